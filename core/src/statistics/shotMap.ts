@@ -1,0 +1,54 @@
+import { getScoringSide, getShootingSide } from '../game/builtInActions';
+import { mergeLinkedShots } from '../game/linkedShots';
+import { getEventLocation, RINK, type RinkLocation } from '../game/rink';
+import type { Side } from '../game/side';
+import type { GameEvent } from '../records/gameEvent';
+
+const BIN_METRES = 3;
+
+export interface ShotMarker extends RinkLocation {
+  actionId: string;
+  side: Side;
+  isGoal: boolean;
+  period: number;
+  playerId: string | null;
+}
+
+/** The mean location of the shots in one square of the rink. */
+export interface DensityBin extends RinkLocation {
+  shotCount: number;
+}
+
+/** Returns one marker for each shot that has a location. */
+export function listShotMarkers(events: GameEvent[]): ShotMarker[] {
+  return mergeLinkedShots(events).flatMap((event) => {
+    const { actionTypeId: actionId, period, playerId } = event;
+    const side = getShootingSide(actionId);
+    const location = getEventLocation(event);
+    if (!side || !location) return [];
+    return {
+      ...location,
+      actionId,
+      side,
+      isGoal: getScoringSide(actionId) !== null,
+      period,
+      playerId,
+    };
+  });
+}
+
+export function computeShotDensity(locations: RinkLocation[]): DensityBin[] {
+  const sumsByBin = new Map<string, DensityBin>();
+  for (const { x, y } of locations) {
+    const columnIndex = Math.floor((x * RINK.length) / BIN_METRES);
+    const rowIndex = Math.floor((y * RINK.width) / BIN_METRES);
+    const key = `${columnIndex},${rowIndex}`;
+    const sum = sumsByBin.get(key) ?? { x: 0, y: 0, shotCount: 0 };
+    sumsByBin.set(key, { x: sum.x + x, y: sum.y + y, shotCount: sum.shotCount + 1 });
+  }
+  return [...sumsByBin.values()].map(({ x, y, shotCount }) => ({
+    x: x / shotCount,
+    y: y / shotCount,
+    shotCount,
+  }));
+}

@@ -1,0 +1,56 @@
+import { expect, test } from 'vitest';
+import { resolveTeamActions } from '../src/game/teamActions';
+import { createTranslator } from '../src/locales/translator';
+import { buildPlayerTable, sortPlayerTable } from '../src/statistics/playerTable';
+import { buildBoxScore, buildEvent, PLAYERS } from './builders';
+
+function buildTable(events, { group = 'skaters', disabledActionId = null, roster = PLAYERS } = {}) {
+  const actions = resolveTeamActions([]).map((action) => ({
+    ...action,
+    enabled: action.id !== disabledActionId,
+  }));
+  return buildPlayerTable(buildBoxScore(events).players, roster, {
+    group,
+    span: 'single_game',
+    actions,
+    translator: createTranslator('en'),
+  });
+}
+
+const listPlayerIds = (table) => table.rows.map((row) => row.player.id);
+
+test('goalies are not in the skater table', () => {
+  expect(listPlayerIds(buildTable([]))).toEqual(['defender', 'centre', 'winger']);
+});
+
+test('a skater who was put in goal is in the goalie table', () => {
+  const table = buildTable([buildEvent('goalie_change', '5:00', { playerId: 'centre' })], {
+    group: 'goalies',
+  });
+
+  expect(listPlayerIds(table)).toEqual(['centre', 'starter', 'backup']);
+});
+
+test('disabling an action removes exactly its columns', () => {
+  const remainingIds = buildTable([], { disabledActionId: 'faceoff_won' }).columns.map(
+    ({ id }) => id,
+  );
+
+  const removedColumns = buildTable([]).columns.filter(({ id }) => !remainingIds.includes(id));
+
+  expect(removedColumns.map(({ heading }) => heading)).toEqual(['FO%', 'FOW']);
+});
+
+test('a table shows the number that the player wore in that game', () => {
+  const roster = PLAYERS.map((player) => ({ ...player, number: 99 }));
+
+  expect(buildTable([], { roster }).rows.map((row) => row.player.number)).toEqual([4, 9, 17]);
+});
+
+test('rows without a value sort last in ascending order', () => {
+  const table = buildTable([buildEvent('shot_on_goal', '1:00', { playerId: 'winger' })]);
+
+  expect(
+    listPlayerIds(sortPlayerTable(table, { columnId: 'shotPercentage', direction: 'ascending' })),
+  ).toEqual(['winger', 'defender', 'centre']);
+});
