@@ -1,0 +1,79 @@
+import { INITIAL_CLOCK, type ClockState } from '@hockey/core/game/clockState';
+import { findActiveSeason, type Season } from '@hockey/core/records/season';
+import type { Team } from '@hockey/core/records/team';
+import type { Tournament } from '@hockey/core/records/tournament';
+import { runReadTransaction, type Database } from './database/database';
+import { findGameClock } from './gameLogs';
+import { listGameSummaries, type GameSummary } from './gameSummaries';
+import { listPlayers } from './players';
+import { listSeasons } from './seasons';
+import { listTeams } from './teams';
+import { listTournaments } from './tournaments';
+
+export interface LiveGameOverview {
+  game: GameSummary;
+  tournament: Tournament;
+  clock: ClockState;
+}
+
+export interface TeamOverview {
+  team: Team;
+  playerCount: number;
+  activeSeason: Season | null;
+  /** The games of the active season, oldest first. */
+  seasonGames: GameSummary[];
+  /** The live games of every season. */
+  liveGames: LiveGameOverview[];
+}
+
+export function listTeamOverviews(database: Database): Promise<TeamOverview[]> {
+  return runReadTransaction(database, async (transaction) => {
+    const overviews: TeamOverview[] = [];
+    for (const team of await listTeams(transaction)) {
+      const teamId = team.id;
+      const activeSeason = findActiveSeason(
+        await listSeasons(transaction, teamId),
+        transaction.getNow(),
+      );
+      overviews.push({
+        team,
+        playerCount: (await listPlayers(transaction, teamId)).length,
+        activeSeason,
+        seasonGames: activeSeason
+          ? await listGameSummaries(transaction, { teamId, seasonId: activeSeason.id })
+          : [],
+        liveGames: await listLiveGames(transaction, teamId),
+      });
+    }
+    return overviews;
+  });
+}
+
+/** Reads only the tournaments that have an unfinished game, so past seasons need no box scores. */
+async function listLiveGames(database: Database, teamId: string): Promise<LiveGameOverview[]> {
+  const unfinishedRows = await database.sql
+    .selectFrom('game')
+    .leftJoin('game_result as result', (join) =>
+      join
+        .onRef('result.teamId', '=', 'game.teamId')
+        .onRef('result.id', '=', 'game.id')
+        .on('result.deleted', '=', false),
+    )
+    .select('tournamentId')
+    .distinct()
+    .where('game.teamId', '=', teamId)
+    .where('game.deleted', '=', false)
+    .where('result.id', 'is', null)
+    .execute();
+
+  const liveGames: LiveGameOverview[] = [];
+  for (const tournament of await listTournaments(database, teamId)) {
+    if (!unfinishedRows.some((row) => row.tournamentId === tournament.id)) continue;
+    const games = await listGameSummaries(database, { teamId, tournamentId: tournament.id });
+    for (const game of games.filter(({ status }) => status === 'live')) {
+      const clock = await findGameClock(database, { teamId, gameId: game.id });
+      liveGames.push({ game, tournament, clock: clock ?? INITIAL_CLOCK });
+    }
+  }
+  return liveGames;
+}
