@@ -1,0 +1,62 @@
+export const common = {
+  appName: 'Hockey Stats',
+  back: 'Back',
+  close: 'Close',
+  menu: 'Menu',
+  more: 'More',
+  cancel: 'Cancel',
+  save: 'Save',
+  done: 'Done',
+  goBack: 'Go back',
+  tryAgain: 'Try again',
+  loading: 'Loading',
+  sheet: 'Options',
+  time: 'Time',
+  noDate: 'No date',
+  picker: { date: 'Choose a date', time: 'Choose a time' },
+  clearField: 'Clear {{label}}',
+  decrease: 'Decrease {{name}}',
+  increase: 'Increase {{name}}',
+  minutes: '{{minutes}} min',
+  games_one: '{{count}} game',
+  games_other: '{{count}} games',
+  players_one: '{{count}} player',
+  players_other: '{{count}} players',
+  sorted: { ascending: '{{name}}, lowest first', descending: '{{name}}, highest first' },
+  invalid: {
+    name: 'Enter a name of 1 to 40 characters.',
+    text: 'Use 40 characters at most, on one line.',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard changes',
+    cancel: 'Keep editing',
+  },
+  deleted: {
+    title: 'This is no longer here',
+    message: 'It was deleted, possibly on another phone.',
+  },
+  readError: { title: 'This could not be loaded', message: 'Your data has not been changed.' },
+  writeError: {
+    storageFull: 'Not saved: your phone’s storage is full. Free some space and try again.',
+    other: 'Not saved. Please try again.',
+  },
+  failure: {
+    crash: {
+      title: 'Something went wrong',
+      message: 'Everything you recorded is still on this phone.',
+      retry: 'Back to teams',
+    },
+    unreadableDatabase: {
+      title: 'Your data could not be opened',
+      message: 'Nothing has been deleted. Check that the phone has free storage, then try again.',
+      retry: 'Try again',
+    },
+    newerDatabase: {
+      title: 'Update the app',
+      message:
+        'Your data was saved by a newer version of Hockey Stats. It is unchanged, and opens again once you update.',
+    },
+  },
+};

@@ -1,0 +1,44 @@
+import type { use as registerChartExtension } from 'echarts/core';
+import type { ComponentType, Ref } from 'react';
+import type { Metrics } from 'react-native-safe-area-context';
+import type { SqlConnection } from './SqlConnection';
+
+export interface ChartViewProps {
+  /** Receives the element that `echarts.init` draws into. */
+  elementRef: Ref<never>;
+  width: number;
+  height: number;
+}
+
+export interface ChartService {
+  ChartView: ComponentType<ChartViewProps>;
+  renderer: Parameters<typeof registerChartExtension>[0];
+}
+
+/** The picker is open while it is mounted. */
+export interface DatePickerProps {
+  label: string;
+  mode: 'date' | 'time';
+  value: Date;
+  isDark: boolean;
+  onChange: (value: Date) => void;
+  onClose: () => void;
+}
+
+export type HapticEffect = 'selection' | 'success' | 'error';
+
+/** Everything outside the app's own code. Each entry point builds one and passes it to `App`. */
+export interface Services {
+  openSqlConnection: () => Promise<SqlConnection>;
+  /** Milliseconds since the Unix epoch. */
+  getNow: () => number;
+  /** Returns a UUIDv7. */
+  generateId: () => string;
+  reportError: (error: unknown) => void;
+  playHaptic: (effect: HapticEffect) => void;
+  /** Returns the function that lets the screen sleep again. */
+  keepScreenAwake: () => () => void;
+  initialWindowMetrics: Metrics | null;
+  chart: ChartService;
+  DatePicker: ComponentType<DatePickerProps>;
+}

@@ -1,0 +1,30 @@
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { runReadTransaction, type Database } from '../data/database/database';
+import { useDatabase } from './DatabaseProvider';
+
+/**
+ * Reads the database for the current screen, and again after every commit. `read` returns null when
+ * its record is deleted. A covered screen waits until it is focused, so that a write in Live entry
+ * runs no query of the screens below it.
+ */
+export function useScreenQuery<Data>(
+  queryKey: QueryKey,
+  read: (database: Database) => Promise<Data>,
+): UseQueryResult<Data> {
+  const database = useDatabase();
+  const route = useRoute();
+  const isFocused = useIsFocused();
+  return useQuery({
+    // The route key keeps a form from taking its initial values from a covered screen's stale data.
+    queryKey: [route.key, ...queryKey],
+    queryFn: () => runReadTransaction(database, read),
+    enabled: isFocused,
+    placeholderData: keepPreviousData,
+  });
+}

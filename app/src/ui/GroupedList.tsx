@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { useContentStyle } from './Screen';
+import { SectionHeading } from './SectionHeading';
+import { RADII, SPACING, useTheme } from './theme';
+
+export interface ListSection<Item> {
+  key: string;
+  title?: string;
+  detail?: string;
+  data: Item[];
+}
+
+interface GroupedListProps<Item> {
+  /** Sections without items are left out. */
+  sections: ListSection<Item>[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+  header?: ReactElement;
+  footer?: ReactElement;
+  empty?: ReactElement;
+}
+
+/** A virtualized list that draws each section as a card. */
+export function GroupedList<Item>({
+  sections,
+  getKey,
+  renderItem,
+  header,
+  footer,
+  empty,
+}: GroupedListProps<Item>): ReactNode {
+  const { colors } = useTheme();
+  const contentStyle = useContentStyle();
+  const cellColors = { backgroundColor: colors.surface, borderColor: colors.border };
+  return (
+    <SectionList
+      sections={sections.filter((section) => section.data.length > 0)}
+      keyExtractor={getKey}
+      initialNumToRender={20}
+      stickySectionHeadersEnabled={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentStyle}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
+      renderSectionHeader={({ section }) =>
+        section.title ? (
+          <View style={styles.sectionHeading}>
+            <SectionHeading title={section.title} detail={section.detail} />
+          </View>
+        ) : null
+      }
+      renderItem={({ item, index, section }) => (
+        <View
+          style={[
+            styles.cell,
+            cellColors,
+            index === 0 && styles.firstCell,
+            index === section.data.length - 1 && styles.lastCell,
+          ]}
+        >
+          {renderItem(item)}
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginBottom: SPACING.md },
+  sectionHeading: { marginBottom: SPACING.sm },
+  cell: { borderWidth: 1, borderTopWidth: 0 },
+  firstCell: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
+  lastCell: {
+    marginBottom: SPACING.md,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
+});

@@ -1,0 +1,76 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ChoiceProps } from './ChoiceProps';
+import { layout } from './layout';
+import { Text } from './Text';
+import { RADII, SPACING, useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+const TRACK_PADDING = 3;
+
+interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  /** These options show a check mark. */
+  completedValues?: Value[];
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  completedValues,
+}: SegmentedControlProps<Value>): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.surfaceRaised }]}
+    >
+      {options.map((option) => {
+        const isChecked = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isChecked}
+            hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              isChecked && [styles.checked, { backgroundColor: colors.surfaceSelected }],
+            ]}
+          >
+            <Text
+              variant="bodyStrong"
+              color={isChecked ? 'text' : 'textMuted'}
+              align="center"
+              style={[styles.label, layout.shrink]}
+            >
+              {option.label}
+            </Text>
+            {completedValues?.includes(option.value) && <Check size={15} color={colors.positive} />}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: RADII.button },
+  segment: {
+    flex: 1,
+    minHeight: 38,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.xs,
+    borderRadius: RADII.button - TRACK_PADDING,
+  },
+  checked: { boxShadow: '0 1px 3px rgba(15, 29, 51, 0.16)' },
+  label: { fontSize: 14 },
+});
