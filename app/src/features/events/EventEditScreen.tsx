@@ -1,0 +1,151 @@
+import { isGoalieAction } from '@hockey/core/game/builtInActions';
+import { isMissingPlayer } from '@hockey/core/game/eventPlayers';
+import type { GameDetail } from '@hockey/core/game/gameDetail';
+import { getEndTime } from '@hockey/core/game/gameLog';
+import { compareGameTimes, SHOOTOUT_PERIOD } from '@hockey/core/game/gameTime';
+import { getNetState, listReassignableEvents } from '@hockey/core/game/goalies';
+import { normalizeEvent } from '@hockey/core/game/normalizeEvent';
+import { getActionName } from '@hockey/core/locales/gameLabels';
+import { getGameKey } from '@hockey/core/records/game';
+import type { EventUpdate, GameEvent } from '@hockey/core/records/gameEvent';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createGameEvent, recordGameEvent, updateGameEvent } from '../../data/gameEvents';
+import { deleteRecord } from '../../data/records/saveRecord';
+import { UI_TRANSLATOR } from '../../i18n/i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { useDatabase } from '../../state/DatabaseProvider';
+import { useWrite } from '../../state/useWrite';
+import { Button } from '../../ui/Button';
+import { Field } from '../../ui/forms/Field';
+import { FormScreen } from '../../ui/forms/FormScreen';
+import { InputButton } from '../../ui/forms/InputButton';
+import { useLeaveGuard } from '../../ui/forms/useLeaveGuard';
+import { QueryFallbackScreen } from '../../ui/QueryFallback';
+import { Sheet } from '../../ui/Sheet';
+import { getOpponentLabel } from '../games/gameText';
+import { useGameDetail } from '../games/useGameDetail';
+import { EventDetailFields } from './EventDetailFields';
+import { EventPickerPage, type EventPickerName } from './EventPickerPage';
+import { GameTimeFields, useGameTimeInput } from './GameTimeFields';
+import { ReassignPage } from './ReassignPage';
+
+export function EventEditScreen({ route }: ScreenProps<'EventEdit'>): ReactNode {
+  const { eventId } = route.params;
+  const query = useGameDetail(route.params);
+  if (!query.data) return <QueryFallbackScreen query={query} />;
+  const storedEvent = query.data.events.find((event) => event.id === eventId) ?? null;
+  if (eventId && !storedEvent) return <QueryFallbackScreen query={{ ...query, data: null }} />;
+  return <EventForm detail={query.data} storedEvent={storedEvent} />;
+}
+
+function EventForm({
+  detail,
+  storedEvent,
+}: {
+  detail: GameDetail;
+  storedEvent: GameEvent | null;
+}): ReactNode {
+  const { game } = detail;
+  const { t } = useTranslation(['events', 'common']);
+  const database = useDatabase();
+  const runWrite = useWrite();
+  const endTime = getEndTime(detail);
+  const [initialEvent] = useState(
+    () =>
+      storedEvent ??
+      createGameEvent(database, getGameKey(game), { ...endTime, actionTypeId: 'goal' }),
+  );
+  const [draft, setDraft] = useState(initialEvent);
+  const [sheetName, setSheetName] = useState<EventPickerName | 'reassign' | null>(null);
+  const timeInput = useGameTimeInput(game, initialEvent);
+  const timedDraft = { ...draft, ...timeInput.time };
+  const event = storedEvent ? timedDraft : applyGoalieInNet(detail, timedDraft);
+  const guard = useLeaveGuard(
+    draft !== initialEvent || !timeInput.time || compareGameTimes(event, initialEvent) !== 0,
+  );
+
+  function updateDraft(update: EventUpdate): void {
+    setDraft((current) => normalizeEvent({ ...current, ...update(current) }));
+  }
+
+  async function submitForm(): Promise<void> {
+    if (!timeInput.time) return timeInput.showError();
+    const isSaved = await runWrite((transaction) =>
+      storedEvent
+        ? updateGameEvent(transaction, event, () => event)
+        : recordGameEvent(transaction, event, event),
+    );
+    if (!isSaved) return;
+    const isLateGoalieChange =
+      event.actionTypeId === 'goalie_change' &&
+      listReassignableEvents(detail.events, event).length > 0;
+    if (isLateGoalieChange) setSheetName('reassign');
+    else guard.leaveScreen();
+  }
+
+  function closeSheet(): void {
+    setSheetName(null);
+    if (sheetName === 'reassign') guard.leaveScreen();
+  }
+
+  const deletion = storedEvent && {
+    title: t('deletion.title'),
+    message: t('deletion.message'),
+    confirmLabel: t('deletion.confirm'),
+    async onConfirm(): Promise<void> {
+      const isDeleted = await runWrite((transaction) =>
+        deleteRecord(transaction, 'event', storedEvent),
+      );
+      if (isDeleted) guard.leaveScreen();
+    },
+  };
+  const fieldProps = { detail, event, onUpdate: updateDraft };
+
+  return (
+    <FormScreen
+      title={t(storedEvent ? 'edit' : 'add')}
+      subtitle={getOpponentLabel(game)}
+      guard={guard}
+      deletion={deletion}
+      footer={<Button label={t('common:save')} onPress={submitForm} />}
+    >
+      <Field label={t('action')}>
+        <InputButton
+          label={t('action')}
+          text={getActionName(event.actionTypeId, detail.actions, UI_TRANSLATOR)}
+          icon={ChevronDown}
+          onPress={() => setSheetName('action')}
+        />
+      </Field>
+      {event.period !== SHOOTOUT_PERIOD && (
+        <GameTimeFields
+          input={timeInput}
+          lastPeriod={detail.result ? Math.max(endTime.period, game.periods) : endTime.period}
+        />
+      )}
+      <EventDetailFields {...fieldProps} onOpenPicker={setSheetName} />
+      {sheetName && (
+        <Sheet onClose={closeSheet}>
+          {sheetName === 'reassign' ? (
+            <ReassignPage detail={detail} change={event} />
+          ) : (
+            <EventPickerPage name={sheetName} {...fieldProps} />
+          )}
+        </Sheet>
+      )}
+    </FormScreen>
+  );
+}
+
+/** A new save or goal against defaults to the goalie in net at its time, or to the empty net. */
+function applyGoalieInNet(detail: GameDetail, event: GameEvent): GameEvent {
+  if (!isGoalieAction(event.actionTypeId) || !isMissingPlayer(event)) return event;
+  const { goalieId, isEmptyNet } = getNetState(detail, event);
+  return {
+    ...event,
+    playerId: goalieId,
+    isEmptyNet: isEmptyNet && event.actionTypeId === 'goal_against',
+  };
+}

@@ -1,0 +1,37 @@
+import { getNumberedName, getShortName, type Player } from '@hockey/core/records/player';
+import type { ReactNode } from 'react';
+import { Tile, TileGrid } from './Tile';
+
+interface PlayerGridProps {
+  players: Player[];
+  onPress: (player: Player) => void;
+  /** Makes the grid a multiple choice. */
+  selectedIds?: string[];
+  disabledId?: string | null;
+  getMarker?: (playerId: string) => string | undefined;
+}
+
+export function PlayerGrid({
+  players,
+  onPress,
+  selectedIds,
+  disabledId,
+  getMarker,
+}: PlayerGridProps): ReactNode {
+  return (
+    <TileGrid>
+      {players.map((player) => (
+        <Tile
+          key={player.id}
+          number={player.number}
+          caption={getShortName(player)}
+          accessibilityLabel={getNumberedName(player)}
+          isChecked={selectedIds?.includes(player.id)}
+          isDisabled={player.id === disabledId}
+          marker={getMarker?.(player.id)}
+          onPress={() => onPress(player)}
+        />
+      ))}
+    </TileGrid>
+  );
+}

@@ -1,0 +1,91 @@
+import type { GameDetail } from '@hockey/core/game/gameDetail';
+import { computeScore, type Score } from '@hockey/core/game/score';
+import { getGameKey } from '@hockey/core/records/game';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { reopenGame, saveFinalScore } from '../../data/games';
+import { useAppNavigation } from '../../navigation/routes';
+import { useWrite } from '../../state/useWrite';
+import { IconBadge } from '../../ui/Badge';
+import { RowCard } from '../../ui/Card';
+import { ConfirmationPage } from '../../ui/ConfirmationPage';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet, SheetPage } from '../../ui/Sheet';
+import { FinalScorePage } from '../games/FinalScorePage';
+import { getOpponentLabel } from '../games/gameText';
+
+export type GameSheetPage = 'menu' | 'reopen' | 'finalScore';
+
+interface GameSheetProps {
+  detail: GameDetail;
+  page: GameSheetPage;
+  /** Null closes the sheet. */
+  onPageChange: (page: GameSheetPage | null) => void;
+}
+
+/** The menu of the game statistics screen, and the pages that it leads to. */
+export function GameSheet({ detail, page, onPageChange }: GameSheetProps): ReactNode {
+  const gameKey = getGameKey(detail.game);
+  const { t } = useTranslation('games');
+  const navigation = useAppNavigation();
+  const runWrite = useWrite();
+
+  function openDetails(): void {
+    onPageChange(null);
+    navigation.navigate('GameEdit', gameKey);
+  }
+
+  async function confirmReopening(): Promise<void> {
+    if (!(await runWrite((database) => reopenGame(database, gameKey)))) return;
+    onPageChange(null);
+    navigation.popTo('LiveEntry', gameKey);
+  }
+
+  async function saveScore(score: Score): Promise<void> {
+    if (await runWrite((database) => saveFinalScore(database, gameKey, score))) onPageChange(null);
+  }
+
+  return (
+    <Sheet onClose={() => onPageChange(null)}>
+      {page === 'menu' && (
+        <SheetPage title={t('menu.title')} subtitle={getOpponentLabel(detail.game)}>
+          <RowCard>
+            <ListRow
+              title={t('menu.details')}
+              subtitle={t('menu.detailsHint')}
+              leading={<IconBadge icon={ClipboardList} />}
+              onPress={openDetails}
+            />
+            {detail.result && (
+              <ListRow
+                title={t('menu.reopen')}
+                subtitle={t('menu.reopenHint')}
+                leading={<IconBadge icon={RotateCcw} />}
+                onPress={() => onPageChange('reopen')}
+              />
+            )}
+          </RowCard>
+        </SheetPage>
+      )}
+      {page === 'reopen' && (
+        <ConfirmationPage
+          icon={RotateCcw}
+          title={t('editFinished.title')}
+          message={t('editFinished.reopenMessage')}
+          confirmLabel={t('menu.reopen')}
+          onConfirm={confirmReopening}
+        />
+      )}
+      {page === 'finalScore' && (
+        <FinalScorePage
+          teamName={detail.team.name}
+          opponent={detail.game.opponent}
+          score={computeScore(detail)}
+          onSave={saveScore}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,125 @@
+import { getPenalizedSide, getScoringSide } from '@hockey/core/game/builtInActions';
+import { isMissingPlayer } from '@hockey/core/game/eventPlayers';
+import type { GameDetail } from '@hockey/core/game/gameDetail';
+import { formatScore } from '@hockey/core/game/score';
+import { getPeriodName } from '@hockey/core/locales/gameLabels';
+import { getGameKey } from '@hockey/core/records/game';
+import type { GameEvent } from '@hockey/core/records/gameEvent';
+import type { GameAnalysis } from '@hockey/core/statistics/analyzeGame';
+import { computeScoreSheet, groupByPeriod } from '@hockey/core/statistics/scoreSheet';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation, type Routes, type ScoreSheetFilter } from '../../navigation/routes';
+import { useReportTranslator } from '../../state/SettingsProvider';
+import { Chip } from '../../ui/Chip';
+import { ChipGroup } from '../../ui/ChipGroup';
+import { ConfirmationPage } from '../../ui/ConfirmationPage';
+import { EmptyState } from '../../ui/EmptyState';
+import { GroupedList } from '../../ui/GroupedList';
+import { layout, Row } from '../../ui/layout';
+import { Sheet } from '../../ui/Sheet';
+import { EventRow } from '../events/EventRow';
+
+const FILTERS: Record<ScoreSheetFilter, (event: GameEvent) => boolean> = {
+  all: () => true,
+  goals: (event) => getScoringSide(event.actionTypeId) !== null,
+  penalties: (event) => getPenalizedSide(event.actionTypeId) !== null,
+  incomplete: isMissingPlayer,
+};
+
+interface ScoreSheetTabProps {
+  detail: GameDetail;
+  analysis: GameAnalysis;
+  filter: ScoreSheetFilter;
+  onFilterChange: (filter: ScoreSheetFilter) => void;
+}
+
+export function ScoreSheetTab({
+  detail,
+  analysis,
+  filter,
+  onFilterChange,
+}: ScoreSheetTabProps): ReactNode {
+  const { t } = useTranslation(['events', 'games']);
+  const translator = useReportTranslator();
+  const navigation = useAppNavigation();
+  const [isEditingConfirmed, setIsEditingConfirmed] = useState(false);
+  const [unconfirmedEdit, setUnconfirmedEdit] = useState<Routes['EventEdit'] | null>(null);
+
+  function editEvent(eventId?: string): void {
+    const params = { ...getGameKey(detail.game), eventId };
+    if (detail.result && !isEditingConfirmed) setUnconfirmedEdit(params);
+    else navigation.navigate('EventEdit', params);
+  }
+
+  function confirmEdit(params: Routes['EventEdit']): void {
+    setIsEditingConfirmed(true);
+    setUnconfirmedEdit(null);
+    navigation.navigate('EventEdit', params);
+  }
+
+  const entries = computeScoreSheet(analysis, detail.actions);
+  const sections = groupByPeriod(entries).map((group) => ({
+    key: String(group.period),
+    title: getPeriodName(detail.game, group.period, translator),
+    detail: formatScore(group),
+    data: group.entries.filter(({ event }) => FILTERS[filter](event)),
+  }));
+  const filters: ScoreSheetFilter[] = ['all', 'goals', 'penalties'];
+  if (filter === 'incomplete' || entries.some(({ event }) => isMissingPlayer(event))) {
+    filters.push('incomplete');
+  }
+
+  return (
+    <>
+      <GroupedList
+        sections={sections}
+        getKey={({ event }) => event.id}
+        renderItem={(entry) => (
+          <EventRow
+            entry={entry}
+            detail={detail}
+            translator={translator}
+            isScoreVisible
+            onEdit={() => editEvent(entry.event.id)}
+          />
+        )}
+        header={
+          <Row style={[layout.spaceBetween, layout.alignTop]}>
+            <ChipGroup
+              label={t('action')}
+              options={filters.map((value) => ({
+                value,
+                label: translator.t(`scoreSheet.filters.${value}`),
+              }))}
+              value={filter}
+              onChange={onFilterChange}
+            />
+            <Chip label={t('add')} icon={Plus} tone="primaryTint" onPress={() => editEvent()} />
+          </Row>
+        }
+        empty={
+          <EmptyState
+            icon={ClipboardList}
+            tone="neutral"
+            title={translator.t('scoreSheet.empty')}
+          />
+        }
+      />
+      {unconfirmedEdit && (
+        <Sheet onClose={() => setUnconfirmedEdit(null)}>
+          <ConfirmationPage
+            icon={Pencil}
+            title={t('games:editFinished.title')}
+            message={t('games:editFinished.message')}
+            confirmLabel={t('games:editFinished.confirm')}
+            onConfirm={() => confirmEdit(unconfirmedEdit)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

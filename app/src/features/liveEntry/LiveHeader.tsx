@@ -1,0 +1,136 @@
+import { toggleClock } from '@hockey/core/game/clockState';
+import type { GameDetail } from '@hockey/core/game/gameDetail';
+import { SHOOTOUT_PERIOD } from '@hockey/core/game/gameTime';
+import { countShootoutGoals, formatScore } from '@hockey/core/game/score';
+import { getPeriodName, joinLabels } from '@hockey/core/locales/gameLabels';
+import { getGameKey } from '@hockey/core/records/game';
+import type { GameAnalysis } from '@hockey/core/statistics/analyzeGame';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { updateGameClock } from '../../data/games';
+import { UI_TRANSLATOR } from '../../i18n/i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { useServices } from '../../services/ServicesContext';
+import { useWrite } from '../../state/useWrite';
+import { Header } from '../../ui/Header';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { GRID_FONT_SCALE, RADII, SPACING, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { Scoreboard } from '../games/Scoreboard';
+import { useGameClock } from '../games/useGameClock';
+import { useSetStep } from './entryStore';
+import { ScoreboardChips } from './ScoreboardChips';
+
+export function LiveHeader({
+  detail,
+  analysis,
+}: {
+  detail: GameDetail;
+  analysis: GameAnalysis;
+}): ReactNode {
+  const { team, game, tournament, clock } = detail;
+  const { t } = useTranslation(['liveEntry', 'common']);
+  const navigation = useAppNavigation();
+  const setStep = useSetStep();
+  useChangeAnnouncement(
+    t('scoreAnnouncement', { team: team.name, opponent: game.opponent, ...analysis.score }),
+  );
+
+  return (
+    <Header
+      isScoreboard
+      subtitle={joinLabels([
+        tournament.name,
+        UI_TRANSLATOR.t(game.home ? 'game.home' : 'game.away'),
+      ])}
+      trailing={
+        <>
+          <IconButton
+            label={t('statistics')}
+            icon={ChartColumn}
+            color="onScoreboard"
+            onPress={() => navigation.navigate('GameStatistics', getGameKey(game))}
+          />
+          <IconButton
+            label={t('common:more')}
+            icon={Ellipsis}
+            color="onScoreboard"
+            onPress={() => setStep({ name: 'menu' })}
+          />
+        </>
+      }
+    >
+      <Scoreboard detail={detail} analysis={analysis} translator={UI_TRANSLATOR}>
+        <Text variant="label" color="onScoreboardMuted" maxFontSizeMultiplier={GRID_FONT_SCALE}>
+          {getPeriodName(game, clock.isShootout ? SHOOTOUT_PERIOD : clock.period, UI_TRANSLATOR)}
+        </Text>
+        {clock.isShootout ? (
+          <Text variant="digitsLarge" color="onScoreboard" allowFontScaling={false}>
+            {formatScore(countShootoutGoals(detail.events))}
+          </Text>
+        ) : (
+          <ClockButton detail={detail} />
+        )}
+      </Scoreboard>
+      <ScoreboardChips detail={detail} />
+    </Header>
+  );
+}
+
+function ClockButton({ detail: { game, clock } }: { detail: GameDetail }): ReactNode {
+  const { t } = useTranslation('liveEntry');
+  const { colors } = useTheme();
+  const { getNow, playHaptic } = useServices();
+  const runWrite = useWrite();
+  const { clockText, isRunning } = useGameClock(game, clock);
+  const Icon = isRunning ? Pause : Play;
+
+  function handlePress(): void {
+    const now = getNow();
+    playHaptic('selection');
+    void runWrite((database) =>
+      updateGameClock(database, getGameKey(game), (current) => toggleClock(game, current, now)),
+    );
+  }
+
+  return (
+    <Touchable
+      role="button"
+      aria-label={t(isRunning ? 'clock.stop' : 'clock.start', { time: clockText })}
+      onPress={handlePress}
+      style={[styles.clock, { backgroundColor: colors.scoreboardRaised }]}
+    >
+      <Icon size={22} color={isRunning ? colors.live : colors.gold} />
+      <Text variant="digitsLarge" color="onScoreboard" isTabular allowFontScaling={false}>
+        {clockText}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Has the screen reader speak `message` each time it changes. */
+function useChangeAnnouncement(message: string): void {
+  const previousMessageRef = useRef(message);
+  useEffect(() => {
+    if (previousMessageRef.current !== message) AccessibilityInfo.announceForAccessibility(message);
+    previousMessageRef.current = message;
+  }, [message]);
+}
+
+const styles = StyleSheet.create({
+  clock: {
+    alignSelf: 'stretch',
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs + 2,
+    borderRadius: RADII.card,
+  },
+});

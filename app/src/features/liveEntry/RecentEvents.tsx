@@ -1,0 +1,96 @@
+import type { GameDetail } from '@hockey/core/game/gameDetail';
+import { SHOOTOUT_PERIOD } from '@hockey/core/game/gameTime';
+import { getPeriodAbbreviation } from '@hockey/core/locales/gameLabels';
+import { getGameKey } from '@hockey/core/records/game';
+import type { GameAnalysis } from '@hockey/core/statistics/analyzeGame';
+import { computeScoreSheet, type ScoreSheetEntry } from '@hockey/core/statistics/scoreSheet';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { UndoEntry } from '../../data/undoEntries';
+import { UI_TRANSLATOR } from '../../i18n/i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { Card, Divider } from '../../ui/Card';
+import { Chip } from '../../ui/Chip';
+import { layout } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { GRID_FONT_SCALE, SPACING } from '../../ui/theme';
+import { EventRow } from '../events/EventRow';
+import { useEntryActions } from './useEntryActions';
+
+interface RecentEventsProps {
+  detail: GameDetail;
+  analysis: GameAnalysis;
+  undoEntry: UndoEntry | null;
+}
+
+/** This device's last entry stays on top with Undo. The other events follow, latest first. */
+export function RecentEvents({ detail, analysis, undoEntry }: RecentEventsProps): ReactNode {
+  const { game, clock } = detail;
+  const { t } = useTranslation('liveEntry');
+  const navigation = useAppNavigation();
+  const entryActions = useEntryActions(detail);
+  const entries = computeScoreSheet(analysis, detail.actions).reverse();
+  const lastEntry = entries.find(({ event }) => event.id === undoEntry?.event.id);
+
+  function renderRow(entry: ScoreSheetEntry): ReactElement {
+    const { id: eventId, period } = entry.event;
+    const isEarlierPeriod =
+      period !== SHOOTOUT_PERIOD && (period !== clock.period || clock.isShootout);
+    return (
+      <EventRow
+        entry={entry}
+        detail={detail}
+        translator={UI_TRANSLATOR}
+        isScoreVisible={entry.strength !== null && entry !== lastEntry}
+        periodLabel={
+          isEarlierPeriod ? getPeriodAbbreviation(game, period, UI_TRANSLATOR) : undefined
+        }
+        onEdit={() => navigation.navigate('EventEdit', { ...getGameKey(game), eventId })}
+      />
+    );
+  }
+
+  if (entries.length === 0) {
+    return (
+      <Card style={[styles.card, layout.center]}>
+        <Text color="textMuted" align="center">
+          {t('noEvents')}
+        </Text>
+      </Card>
+    );
+  }
+  return (
+    <Card style={styles.card}>
+      {lastEntry && (
+        <>
+          <View style={styles.lastEntry}>
+            <View style={layout.fill}>{renderRow(lastEntry)}</View>
+            <Chip
+              label={t(undoEntry?.assistPlayerId ? 'undoAssist' : 'undo')}
+              icon={Undo2}
+              tone="inverse"
+              maxFontSizeMultiplier={GRID_FONT_SCALE}
+              onPress={entryActions.undoEntry}
+            />
+          </View>
+          <Divider />
+        </>
+      )}
+      <FlatList
+        data={entries.filter((entry) => entry !== lastEntry)}
+        keyExtractor={({ event }) => event.id}
+        renderItem={({ item }) => renderRow(item)}
+        ItemSeparatorComponent={Divider}
+        initialNumToRender={4}
+        windowSize={3}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, minHeight: 56, padding: 0, gap: 0, overflow: 'hidden' },
+  lastEntry: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
+});

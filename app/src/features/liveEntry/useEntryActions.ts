@@ -1,0 +1,103 @@
+import { getScoringSide } from '@hockey/core/game/builtInActions';
+import { createStoppedClock, getClockTime } from '@hockey/core/game/clockState';
+import type { GameDetail } from '@hockey/core/game/gameDetail';
+import { isOvertime, SHOOTOUT_PERIOD } from '@hockey/core/game/gameTime';
+import { getNetState } from '@hockey/core/game/goalies';
+import { countGoals } from '@hockey/core/game/score';
+import { hasLocationStep } from '@hockey/core/game/teamActions';
+import { getGameKey } from '@hockey/core/records/game';
+import type { EventDetails } from '@hockey/core/records/gameEvent';
+import { joinPlayerNames } from '@hockey/core/statistics/describeEvent';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Database } from '../../data/database/database';
+import { recordAssist, recordGameEvent } from '../../data/gameEvents';
+import { updateGameClock } from '../../data/games';
+import { undoLastEntry } from '../../data/undoEntries';
+import { useServices } from '../../services/ServicesContext';
+import { useWrite } from '../../state/useWrite';
+import { useOverlayStore, useShowToast } from '../../ui/overlayStore';
+import { useSetStep, type PendingEntry } from './entryStore';
+
+interface EntryActions {
+  /** Tap 1. It writes nothing, except for a save by the goalie in net. */
+  chooseAction: (actionTypeId: string) => void;
+  /** Tap 2. The sheet stays open only when the action has an optional step. */
+  completeEntry: (entry: PendingEntry, details: Partial<EventDetails>) => Promise<void>;
+  addAssist: (playerId: string) => Promise<void>;
+  undoEntry: () => Promise<void>;
+}
+
+export function useEntryActions(detail: GameDetail): EntryActions {
+  const { game, clock } = detail;
+  const gameKey = getGameKey(game);
+  const { t } = useTranslation('liveEntry');
+  const { getNow, generateId, playHaptic } = useServices();
+  const runWrite = useWrite();
+  const setStep = useSetStep();
+  const showToast = useShowToast();
+  const blockTouches = useOverlayStore((state) => state.blockTouches);
+  const isWritingRef = useRef(false);
+
+  /** Ignores a repeated tap, both during the write and shortly after it began. */
+  async function writeOnce(work: (database: Database) => Promise<unknown>): Promise<boolean> {
+    if (isWritingRef.current) return false;
+    isWritingRef.current = true;
+    blockTouches();
+    const isSaved = await runWrite(work);
+    isWritingRef.current = false;
+    return isSaved;
+  }
+
+  function chooseAction(actionTypeId: string): void {
+    playHaptic('selection');
+    const time = clock.isShootout
+      ? { period: SHOOTOUT_PERIOD, clockSeconds: 0 }
+      : getClockTime(game, clock, getNow());
+    const entry = { ...time, id: generateId(), actionTypeId };
+    const { goalieId } = getNetState(detail, time);
+    if (actionTypeId === 'assist' && countGoals(detail.events).scoreFor === 0) {
+      showToast('error', t('assistRejections.noGoal'));
+    } else if (
+      goalieId &&
+      ['save', 'shootout_save', 'shootout_goal_against'].includes(actionTypeId)
+    ) {
+      if (hasLocationStep(detail.actions, actionTypeId)) setStep({ name: 'entry', entry });
+      void completeEntry(entry, { playerId: goalieId });
+    } else {
+      setStep({ name: 'entry', entry });
+    }
+  }
+
+  async function completeEntry(entry: PendingEntry, details: Partial<EventDetails>): Promise<void> {
+    const { actionTypeId } = entry;
+    const isGoal = getScoringSide(actionTypeId) !== null;
+    const isSaved = await writeOnce(async (database) => {
+      await recordGameEvent(database, gameKey, { ...entry, ...details });
+      if (isGoal && isOvertime(game, entry.period)) {
+        await updateGameClock(database, gameKey, () => createStoppedClock(entry));
+      }
+    });
+    if (!isSaved) return;
+    playHaptic('success');
+    const hasOptionalStep =
+      isGoal || actionTypeId === 'penalty' || hasLocationStep(detail.actions, actionTypeId);
+    if (!hasOptionalStep) setStep(null);
+  }
+
+  async function addAssist(playerId: string): Promise<void> {
+    const name = joinPlayerNames([playerId], detail.players);
+    const isSaved = await writeOnce(async (database) => {
+      const rejection = await recordAssist(database, gameKey, playerId);
+      if (rejection) showToast('error', t(`assistRejections.${rejection}`, { name }));
+    });
+    if (isSaved) setStep(null);
+  }
+
+  async function undoEntry(): Promise<void> {
+    setStep(null);
+    await writeOnce((database) => undoLastEntry(database, gameKey));
+  }
+
+  return { chooseAction, completeEntry, addAssist, undoEntry };
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReportTranslator } from '../../state/SettingsProvider';
+import { Column, layout } from '../../ui/layout';
+import { SectionHeading } from '../../ui/SectionHeading';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+
+/** Explains each abbreviation. A heading that is written out in full is left out. */
+export function Legend({
+  entries,
+}: {
+  entries: { heading: string; description: string }[];
+}): ReactNode {
+  const { t } = useReportTranslator();
+  return (
+    <Column>
+      <SectionHeading title={t('table.legend')} />
+      <View style={styles.entries}>
+        {entries
+          .filter((entry) => entry.heading !== entry.description)
+          .map(({ heading, description }) => (
+            <View key={description} style={styles.entry}>
+              <Text variant="captionStrong" style={styles.heading}>
+                {heading}
+              </Text>
+              <Text variant="caption" color="textMuted" style={layout.fill}>
+                {description}
+              </Text>
+            </View>
+          ))}
+      </View>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  entries: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
+  entry: { width: '50%', flexDirection: 'row', gap: SPACING.xs, paddingRight: SPACING.xs },
+  heading: { minWidth: 36 },
+});

@@ -1,0 +1,81 @@
+import type { ShotMarker } from '@hockey/core/statistics/shotMap';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReportTranslator } from '../../state/SettingsProvider';
+import { Card } from '../../ui/Card';
+import { ShotMap } from '../../ui/charts/ShotMap';
+import { layout, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { useTheme, type ColorName } from '../../ui/theme';
+
+export function ShotMapCard({
+  shots,
+  filters,
+}: {
+  shots: ShotMarker[];
+  filters: ReactNode;
+}): ReactNode {
+  const { t } = useReportTranslator();
+  const ownShotCount = shots.filter((shot) => shot.side === 'us').length;
+  return (
+    <Card>
+      <Row style={[layout.spaceBetween, layout.wrap]}>
+        <Text role="heading" variant="heading">
+          {t('shotMap.title')}
+        </Text>
+        {filters}
+      </Row>
+      <ShotMap shots={shots} label={t('shotMap.summary', { count: shots.length })} />
+      {shots.length === 0 ? (
+        <Text variant="caption" color="textMuted" align="center">
+          {t('shotMap.empty')}
+        </Text>
+      ) : (
+        <Row style={[layout.spaceBetween, layout.wrap]}>
+          <LegendItem
+            label={t('shotMap.against', { shotCount: shots.length - ownShotCount })}
+            fill="opponent"
+            textColor="opponent"
+          />
+          <LegendItem label={t('shotMap.goal')} fill="gold" outline="onGold" />
+          {shots.some((shot) => shot.actionId === 'shot_missed') && (
+            <LegendItem label={t('shotMap.missed')} fill="ice" outline="primary" />
+          )}
+          <LegendItem
+            label={t('shotMap.for', { shotCount: ownShotCount })}
+            fill="primary"
+            textColor="primary"
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+interface LegendItemProps {
+  label: string;
+  fill: ColorName;
+  outline?: ColorName;
+  textColor?: ColorName;
+}
+
+function LegendItem({
+  label,
+  fill,
+  outline = fill,
+  textColor = 'textMuted',
+}: LegendItemProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Row gap="xs">
+      <View style={[styles.dot, { backgroundColor: colors[fill], borderColor: colors[outline] }]} />
+      <Text variant="captionStrong" color={textColor}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 9, height: 9, borderRadius: 5, borderWidth: 1.5 },
+});

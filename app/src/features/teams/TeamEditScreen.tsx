@@ -1,0 +1,105 @@
+import { teamSchema, type Team } from '@hockey/core/records/team';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { listGameSummaries } from '../../data/gameSummaries';
+import { listPlayers } from '../../data/players';
+import { saveRecord } from '../../data/records/saveRecord';
+import { createTeam, deleteTeam, findTeam } from '../../data/teams';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useScreenQuery } from '../../state/useScreenQuery';
+import { useWrite } from '../../state/useWrite';
+import { Button } from '../../ui/Button';
+import { FormScreen } from '../../ui/forms/FormScreen';
+import { FormTextField } from '../../ui/forms/TextField';
+import { useLeaveGuard } from '../../ui/forms/useLeaveGuard';
+import { Notice } from '../../ui/Notice';
+import { QueryFallbackScreen } from '../../ui/QueryFallback';
+
+const teamFormSchema = z.object({
+  name: teamSchema.shape.name,
+  category: teamSchema.shape.category,
+});
+
+interface TeamFormProps {
+  team: Team | null;
+  playerCount: number;
+  gameCount: number;
+}
+
+export function TeamEditScreen({ route }: ScreenProps<'TeamEdit'>): ReactNode {
+  const { teamId } = route.params;
+  const query = useScreenQuery([teamId], async (database): Promise<TeamFormProps | null> => {
+    if (!teamId) return { team: null, playerCount: 0, gameCount: 0 };
+    const team = await findTeam(database, teamId);
+    const players = await listPlayers(database, teamId);
+    const games = await listGameSummaries(database, { teamId });
+    return team && { team, playerCount: players.length, gameCount: games.length };
+  });
+  return query.data ? <TeamForm {...query.data} /> : <QueryFallbackScreen query={query} />;
+}
+
+function TeamForm({ team, playerCount, gameCount }: TeamFormProps): ReactNode {
+  const { t } = useTranslation(['teams', 'common', 'schedule']);
+  const navigation = useAppNavigation();
+  const runWrite = useWrite();
+  const { control, handleSubmit, setFocus, formState } = useForm({
+    resolver: zodResolver(teamFormSchema),
+    defaultValues: { name: team?.name ?? '', category: team?.category ?? '' },
+  });
+  const guard = useLeaveGuard(formState.isDirty);
+
+  const submitForm = handleSubmit(async (values) => {
+    const isSaved = await runWrite((database) =>
+      team
+        ? saveRecord(database, 'team', { ...team, ...values })
+        : createTeam(database, { ...values, tournamentName: t('schedule:defaultTournamentName') }),
+    );
+    if (isSaved) guard.leaveScreen();
+  });
+
+  const deletion = team && {
+    title: t('deletion.title', { name: team.name }),
+    message: t('deletion.message', {
+      players: t('common:players', { count: playerCount }),
+      games: t('common:games', { count: gameCount }),
+    }),
+    confirmLabel: t('deletion.confirm'),
+    async onConfirm(): Promise<void> {
+      const isDeleted = await runWrite((database) => deleteTeam(database, team.id));
+      if (isDeleted) guard.leaveScreen(() => navigation.popToTop());
+    },
+  };
+
+  return (
+    <FormScreen
+      title={t(team ? 'editTeam' : 'newTeam')}
+      guard={guard}
+      deletion={deletion}
+      footer={<Button label={t('common:save')} onPress={submitForm} />}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        invalidMessage={t('common:invalid.name')}
+        autoFocus={!team}
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('category')}
+      />
+      <FormTextField
+        control={control}
+        name="category"
+        label={t('form.category')}
+        hint={t('form.categoryHint')}
+        invalidMessage={t('common:invalid.text')}
+        autoCapitalize="words"
+      />
+      {!team && <Notice message={t('form.newTeamNote')} />}
+    </FormScreen>
+  );
+}
