@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { isSwitchOn, PREVIEW_SWITCHES, setSwitch } from './previewSwitches';
+
+/** Shows the app at phone size, beside the switches for its stand-ins. */
+export function PreviewPage(): ReactNode {
+  const frameParameters = new URLSearchParams(location.search);
+  frameParameters.set('frameless', '');
+  return (
+    <main className="preview">
+      <iframe title="Phone" src={`?${frameParameters.toString()}`} />
+      <aside>
+        <h1>Hockey Stats</h1>
+        <p>The phone app in a browser. Its SQLite database stays in this browser.</p>
+        <h2>Simulate</h2>
+        {PREVIEW_SWITCHES.map(({ name, label }) => (
+          <label key={name}>
+            {label}
+            <input
+              type="checkbox"
+              role="switch"
+              defaultChecked={isSwitchOn(name)}
+              onChange={(event) => setSwitch(name, event.target.checked)}
+            />
+          </label>
+        ))}
+      </aside>
+    </main>
+  );
+}

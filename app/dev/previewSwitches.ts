@@ -1,0 +1,13 @@
+/** The stand-ins' states that the preview page can switch, with their labels. */
+export const PREVIEW_SWITCHES = [{ name: 'isStorageFull', label: 'Storage full' }] as const;
+
+type SwitchName = (typeof PREVIEW_SWITCHES)[number]['name'];
+
+/** Session storage is shared by the preview page and its frame, and by no other tab. */
+export function isSwitchOn(name: SwitchName): boolean {
+  return sessionStorage.getItem(name) === 'true';
+}
+
+export function setSwitch(name: SwitchName, isOn: boolean): void {
+  sessionStorage.setItem(name, String(isOn));
+}

@@ -1,0 +1,30 @@
+/** These packages ship ES modules or JSX. */
+const TRANSFORMED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@wuba',
+  'echarts',
+  'zrender',
+  'lucide-react-native',
+  'uuid',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    rootDir: __dirname,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    transform: {
+      '\\.(js|mjs|ts|tsx)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
+    },
+    transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts'],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };

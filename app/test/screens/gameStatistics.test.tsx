@@ -1,0 +1,148 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Path } from 'react-native-svg';
+import { THEMES } from '../../src/ui/theme';
+import { fillField, press, pressRink, renderGame } from '../support/renderApp';
+
+/** Counts the markers of our shots on goal that the phone's chart renderer has drawn. */
+function countShotMarkers() {
+  const map = screen.getByRole('img', { name: /^Shot map/ });
+  fireEvent(map, 'layout', { nativeEvent: { layout: { width: 320, height: 160 } } });
+  return within(map)
+    .UNSAFE_getAllByType(Path)
+    .filter((path) => path.props.fill === THEMES.light.colors.primary).length;
+}
+
+async function recordShot() {
+  await press('Shot on goal');
+  await press('17 Lindqvist');
+}
+
+describe('statistics', () => {
+  test('acceptance 8: four shots on goal and a goal show a shot% of 25.0', async () => {
+    await renderGame();
+    for (let shotCount = 0; shotCount < 4; shotCount += 1) {
+      await recordShot();
+      await press('Skip');
+    }
+    await press('Goal');
+    await press('17 Lindqvist');
+    await press('Done');
+
+    await press('Live statistics');
+
+    expect(await screen.findByLabelText(/^Lindqvist, Shooting percentage/)).toHaveTextContent(
+      '25.0',
+    );
+  });
+
+  test('acceptance 9: three located shots give three markers and the right period totals', async () => {
+    await renderGame();
+    await recordShot();
+    await pressRink(100, 80);
+    await recordShot();
+    await pressRink(200, 120);
+    await press('End period');
+    await press('Go to 2nd period');
+    await recordShot();
+    await pressRink(150, 220);
+
+    await press('Live statistics');
+    await press('Game', 'tab');
+
+    expect(countShotMarkers()).toBe(3);
+    expect(screen.getByLabelText('Shots on goal: 1st 2, 2nd 1, Total 3')).toBeOnTheScreen();
+  });
+
+  test('the period filter draws only the shots of that period', async () => {
+    const shot = { actionTypeId: 'shot_on_goal', x: 0.8, y: 0.5 };
+    await renderGame({ status: 'finished', getEvents: () => [shot, shot, { ...shot, period: 2 }] });
+    await press('Game', 'tab');
+    expect(countShotMarkers()).toBe(3);
+
+    await press('2nd', 'radio');
+
+    expect(countShotMarkers()).toBe(1);
+  });
+});
+
+describe('corrections', () => {
+  test('adding an event to a finished game needs the confirmation', async () => {
+    await renderGame({ status: 'finished' });
+    await press('Score sheet', 'tab');
+
+    await press('Add event');
+
+    expect(screen.getByText('Edit finished game?')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Time left on the scoreboard')).toBeNull();
+  });
+
+  test('a goal added at an earlier time updates the later running scores', async () => {
+    await renderGame({
+      status: 'finished',
+      getEvents: (ids) => [{ actionTypeId: 'goal_against', playerId: ids[30], clockSeconds: 600 }],
+    });
+    await press('Score sheet', 'tab');
+    await press('Add event');
+    await press('Edit finished game');
+
+    await press('1st', 'radio');
+    await fillField('Time left on the scoreboard', '1500');
+    await press('Save');
+
+    expect(
+      await screen.findByLabelText('10:00, Goal against, In goal: 30 Berg, 1–1'),
+    ).toBeOnTheScreen();
+  });
+
+  test('an entry with no player is listed and can be completed', async () => {
+    await renderGame({ getEvents: () => [{ actionTypeId: 'goal' }] });
+    await press('Live statistics');
+    await press('1 entry has no player yet');
+    await press(/No player yet/);
+
+    await press('Player, No player yet');
+    await press('9 Novak');
+    await press('Save');
+    await press('Single', 'tab');
+
+    expect(await screen.findByLabelText('Novak, Goals: 1')).toBeOnTheScreen();
+  });
+
+  test('a long press in Live entry leads to deleting the event', async () => {
+    await renderGame({ getEvents: (ids) => [{ actionTypeId: 'goal', playerId: ids[9] }] });
+
+    fireEvent(await screen.findByLabelText(/Goal · 9 Novak/), 'longPress');
+    await press('Delete event');
+    await press('Delete event');
+
+    expect(await screen.findByLabelText('Ice Wolves 0')).toBeOnTheScreen();
+  });
+
+  test('a goalie change entered late can take over the later saves', async () => {
+    await renderGame({
+      getEvents: (ids) => [{ actionTypeId: 'save', playerId: ids[30], clockSeconds: 600 }],
+    });
+    await press('More');
+    await press(/^Add an earlier event/);
+    await press('Action, Goal');
+    await press('Goalie change', 'radio');
+    await fillField('Time left on the scoreboard', '15:00');
+    await press('Goalie, Empty net');
+    await press('35 Aalto');
+    await press('Save');
+
+    await press('Move to 35 Aalto');
+
+    expect(await screen.findByLabelText('10:00, Save, 35 Aalto, 0–0')).toBeOnTheScreen();
+  });
+
+  test('a reopened game is back in Live entry', async () => {
+    await renderGame({ status: 'finished' });
+    await press('More');
+
+    await press(/^Reopen game/);
+    await press('Reopen game');
+
+    expect(await screen.findByRole('button', { name: 'End game' })).toBeOnTheScreen();
+  });
+});

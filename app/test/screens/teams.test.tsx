@@ -1,0 +1,172 @@
+import { screen } from '@testing-library/react-native';
+import { listPlayers } from '../../src/data/players';
+import { listTeams } from '../../src/data/teams';
+import { createTestDevice } from '../support/createTestDevice';
+import { fillField, press, renderApp, renderTeam } from '../support/renderApp';
+
+describe('start-up', () => {
+  test('acceptance 1: a fresh install shows the empty state and has no team', async () => {
+    const device = await createTestDevice();
+
+    await renderApp(device);
+
+    expect(await screen.findByRole('button', { name: 'Create your first team' })).toBeOnTheScreen();
+    expect(await listTeams(device.database)).toEqual([]);
+  });
+
+  test('a database from a newer version asks for an update', async () => {
+    const device = await createTestDevice();
+    await (await device.services.openSqlConnection()).execute('PRAGMA user_version = 999', []);
+
+    await renderApp(device);
+
+    expect(await screen.findByText('Update the app')).toBeOnTheScreen();
+  });
+});
+
+describe('teams', () => {
+  test('a new team starts with the current season and a League tournament', async () => {
+    await renderApp(await createTestDevice());
+    await press('Create your first team');
+    await fillField('Team name', 'Polar Kings');
+    await press('Save');
+
+    await press('Polar Kings');
+    await press('Seasons', 'tab');
+    await press(/^2026\/27/);
+
+    expect(await screen.findByRole('button', { name: 'League, 0 games' })).toBeOnTheScreen();
+  });
+
+  test('leaving an edited form asks first', async () => {
+    await renderTeam();
+    await press('New team');
+    await fillField('Team name', 'Polar Kings');
+
+    await press('Close');
+    await press('Keep editing');
+
+    expect(screen.getByLabelText('Team name')).toHaveDisplayValue('Polar Kings');
+  });
+
+  test('deleting the only team returns to the empty state', async () => {
+    await renderTeam();
+    await press('Ice Wolves');
+    await press('Edit team');
+
+    await press('Delete team');
+    await press('Delete team');
+
+    expect(await screen.findByRole('button', { name: 'Create your first team' })).toBeOnTheScreen();
+  });
+});
+
+describe('players', () => {
+  async function fillNewPlayer(number) {
+    const device = await renderTeam();
+    await press('Ice Wolves');
+    await press('Add player');
+    await fillField('Last name', 'Keller');
+    await fillField('Number', number);
+    return device;
+  }
+
+  test('acceptance 2: number 120 is not saved and gets an error beside its field', async () => {
+    const { database, team } = await fillNewPlayer('120');
+
+    await press('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Enter a number from 0 to 99.');
+    expect(screen.getByLabelText('Number')).toHaveDisplayValue('120');
+    expect(await listPlayers(database, team.teamId)).toHaveLength(5);
+  });
+
+  test('a number that is taken names its holder', async () => {
+    await fillNewPlayer('9');
+
+    await press('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Anna Novak already wears 9.');
+  });
+
+  test('"Save and add another" adds two players without leaving the form', async () => {
+    await fillNewPlayer('10');
+
+    await press('Save and add another');
+    await fillField('Last name', 'Rossi');
+    await press('Save');
+
+    expect(await screen.findByRole('button', { name: '10 Keller' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Rossi' })).toBeOnTheScreen();
+  });
+});
+
+describe('schedule', () => {
+  async function openSeason() {
+    await renderTeam();
+    await press('Ice Wolves');
+    await press('Seasons', 'tab');
+    await press(/^2026\/27/);
+  }
+
+  async function fillNewGame() {
+    await openSeason();
+    await press(/^League/);
+    await press('New game');
+    await fillField('Opponent', 'North Stars');
+  }
+
+  test('a season cannot end before it starts', async () => {
+    await openSeason();
+    await press('Edit season');
+    await press(/^End date/);
+    await fillField('Choose a date', '2026-01-01');
+
+    await press('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'The end date must not be before the start date.',
+    );
+  });
+
+  test('a deleted tournament leaves its season’s list', async () => {
+    await openSeason();
+    await press(/^League/);
+    await press('Edit tournament');
+
+    await press('Delete tournament');
+    await press('Delete tournament');
+
+    expect(await screen.findByText('No tournaments')).toBeOnTheScreen();
+  });
+
+  test('a game saved for later is listed as upcoming', async () => {
+    await fillNewGame();
+
+    await press('Save for later');
+
+    expect(await screen.findByText('Upcoming')).toBeOnTheScreen();
+  });
+
+  test('a game can be given only a final score', async () => {
+    await fillNewGame();
+
+    await press('Final score only');
+    await fillField('Ice Wolves', '5');
+    await fillField('North Stars', '0');
+    await press('Save final score');
+
+    expect(await screen.findByRole('button', { name: /^vs North Stars · 5–0/ })).toBeOnTheScreen();
+  });
+
+  test('a game does not start with nobody dressed', async () => {
+    await fillNewGame();
+    await press('Select none');
+
+    await press('Start game');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'Dress at least one player to start the game.',
+    );
+  });
+});

@@ -1,0 +1,40 @@
+import { v7 as createUuidV7 } from 'uuid';
+import { openMemoryConnection } from '../../dev/standIns/openMemoryDatabase';
+import { simulateFullStorage } from '../../dev/standIns/simulateFullStorage';
+import { TextDatePicker } from '../../dev/standIns/TextDatePicker';
+import { openDatabase } from '../../src/data/database/database';
+import { deviceChart } from '../../src/platform/deviceChart';
+
+/**
+ * One phone with an empty SQLite database. Tests change `state` to control its stand-ins. `database`
+ * shares the app's connection, so write through it only before the app is rendered.
+ */
+export async function createTestDevice() {
+  const state = {
+    now: new Date(2027, 0, 9, 18, 0).getTime(),
+    isStorageFull: false,
+    isScreenAwake: false,
+    reportedErrors: [],
+  };
+  const connection = simulateFullStorage(await openMemoryConnection(), () => state.isStorageFull);
+  const services = {
+    openSqlConnection: async () => connection,
+    getNow: () => state.now,
+    generateId: () => createUuidV7(),
+    reportError: (error) => state.reportedErrors.push(error),
+    playHaptic: () => undefined,
+    keepScreenAwake() {
+      state.isScreenAwake = true;
+      return () => {
+        state.isScreenAwake = false;
+      };
+    },
+    initialWindowMetrics: {
+      frame: { x: 0, y: 0, width: 390, height: 844 },
+      insets: { top: 47, left: 0, right: 0, bottom: 34 },
+    },
+    chart: deviceChart,
+    DatePicker: TextDatePicker,
+  };
+  return { state, services, database: await openDatabase(connection, services) };
+}

@@ -1,0 +1,58 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../src/App';
+import { createTestDevice } from './createTestDevice';
+import { seedGame, seedTeam } from './seed';
+
+/** Lets a write finish and the refreshed queries render. Each of the two takes one timer turn. */
+async function flushUpdates() {
+  for (let turn = 0; turn < 2; turn += 1) {
+    await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+  }
+}
+
+export async function renderApp(device) {
+  render(<App services={device.services} />);
+  await flushUpdates();
+}
+
+/** Presses the last match, which is in the open sheet if there is one. */
+export async function press(name, role = 'button') {
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  await flushUpdates();
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
+  await flushUpdates();
+}
+
+export async function pressRink(locationX, locationY) {
+  const rink = await screen.findByRole('button', { name: /^Rink/ });
+  fireEvent(rink, 'pressIn', { nativeEvent: { locationX, locationY } });
+  await press(/^Rink/);
+}
+
+/** Renders Home with the seeded team. */
+export async function renderTeam() {
+  const device = await createTestDevice();
+  const team = await seedTeam(device.database);
+  await renderApp(device);
+  return { ...device, team };
+}
+
+/**
+ * Renders Live entry, or the statistics of a finished game. `getEvents` receives the player ids by
+ * jersey number.
+ */
+export async function renderGame({ status = 'live', game = {}, getEvents = () => [] } = {}) {
+  const device = await createTestDevice();
+  const team = await seedTeam(device.database);
+  const gameKey = await seedGame(device.database, team, {
+    status,
+    game,
+    events: getEvents(team.playerIds),
+  });
+  await renderApp(device);
+  await press(status === 'live' ? 'Resume game' : /^Last: /);
+  return { ...device, team, gameKey };
+}

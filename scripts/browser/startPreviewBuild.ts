@@ -1,0 +1,25 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+/** Builds the preview for production and serves it on a free loopback port. */
+export async function startPreviewBuild(): Promise<{ url: string; stop: () => Promise<void> }> {
+  const { build, preview } = await import('vite');
+  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'hockey-preview-'));
+  const configuration = {
+    configFile: path.resolve(__dirname, '../../app/dev/vite.config.mts'),
+    logLevel: 'error',
+    build: { outDir: outputDirectory, emptyOutDir: true },
+  } as const;
+  await build(configuration);
+  const server = await preview({ ...configuration, preview: { port: 0 } });
+  const url = server.resolvedUrls?.local[0];
+  if (!url) throw new Error('The preview server has no local URL');
+  return {
+    url,
+    async stop() {
+      await server.close();
+      await rm(outputDirectory, { recursive: true });
+    },
+  };
+}
