@@ -5,6 +5,17 @@ const NATIVE_SERVICE_PACKAGES = [
   '@wuba/react-native-echarts',
   'react-native-haptic-feedback',
   'react-native-nitro-sqlite',
+  '@react-native-community/netinfo',
+  '@react-native-documents/picker',
+  'react-native-contacts',
+  'react-native-file-access',
+  'react-native-html-to-pdf',
+  'react-native-keychain',
+  'react-native-localize',
+  'react-native-mail',
+  'react-native-permissions',
+  'react-native-share',
+  'react-native-webview',
 ];
 
 function forbidImport(name, from, to) {
@@ -17,7 +28,7 @@ module.exports = {
     forbidImport(
       'core-is-pure',
       { path: '^core/src' },
-      { pathNot: ['^core/src', '^node_modules/(@types/)?(dayjs|i18next|uuid|zod)/'] },
+      { pathNot: ['^core/src', '^node_modules/(@types/)?(dayjs|i18next|papaparse|uuid|zod)/'] },
     ),
     forbidImport(
       'source-imports-no-dev-or-test',

@@ -3,6 +3,7 @@ const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@shopify/flash-list',
   '@wuba',
   'echarts',
   'zrender',

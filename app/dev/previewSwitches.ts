@@ -1,5 +1,11 @@
 /** The stand-ins' states that the preview page can switch, with their labels. */
-export const PREVIEW_SWITCHES = [{ name: 'isStorageFull', label: 'Storage full' }] as const;
+export const PREVIEW_SWITCHES = [
+  { name: 'isOffline', label: 'Offline' },
+  { name: 'isContactsDenied', label: 'Contacts denied' },
+  { name: 'isContactsLimited', label: 'Contacts limited' },
+  { name: 'hasNoMailAccount', label: 'No mail account' },
+  { name: 'isStorageFull', label: 'Storage full' },
+] as const;
 
 type SwitchName = (typeof PREVIEW_SWITCHES)[number]['name'];
 

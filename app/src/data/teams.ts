@@ -4,7 +4,7 @@ import { runWriteTransaction, type Database } from './database/database';
 import { deleteRecord, saveRecord } from './records/saveRecord';
 import { createSeason } from './seasons';
 
-const TEAM_CONTENT_TABLES = [
+export const TEAM_CONTENT_TABLES = [
   'player',
   'season',
   'tournament',

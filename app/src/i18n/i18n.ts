@@ -6,6 +6,10 @@ import { games } from './en/games';
 import { liveEntry } from './en/liveEntry';
 import { players } from './en/players';
 import { schedule } from './en/schedule';
+import { seasonStatistics } from './en/seasonStatistics';
+import { rosterImport } from './en/rosterImport';
+import { settings } from './en/settings';
+import { reports } from './en/reports';
 import { teams } from './en/teams';
 
 /** The app's own text, with one namespace for each feature. */
@@ -16,6 +20,10 @@ export const UI_STRINGS = {
   liveEntry,
   players,
   schedule,
+  seasonStatistics,
+  rosterImport,
+  settings,
+  reports,
   teams,
 };
 

@@ -2,7 +2,9 @@ import { useDrawerStatus, type DrawerContentComponentProps } from '@react-naviga
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import House from 'lucide-react-native/icons/house';
+import Mail from 'lucide-react-native/icons/mail';
 import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
@@ -72,6 +74,17 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps): Reac
           title={t('newTeam')}
           leading={<IconBadge icon={Plus} tone="neutral" />}
           onPress={() => openScreen({ screen: 'TeamEdit', params: {} })}
+        />
+        <Divider />
+        <ListRow
+          title={t('drawer.sentReports')}
+          leading={<IconBadge icon={Mail} tone="neutral" />}
+          onPress={() => openScreen({ screen: 'SentReports' })}
+        />
+        <ListRow
+          title={t('drawer.settings')}
+          leading={<IconBadge icon={Settings} tone="neutral" />}
+          onPress={() => openScreen({ screen: 'Settings' })}
         />
       </ScrollView>
     </View>

@@ -1,4 +1,3 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { EventEditScreen } from '../features/events/EventEditScreen';
 import { GameEditScreen } from '../features/games/GameEditScreen';
@@ -12,9 +11,10 @@ import { TournamentEditScreen } from '../features/schedule/TournamentEditScreen'
 import { TournamentsScreen } from '../features/schedule/TournamentsScreen';
 import { TeamDetailScreen } from '../features/teams/TeamDetailScreen';
 import { TeamEditScreen } from '../features/teams/TeamEditScreen';
-import type { Routes } from './routes';
-
-const Stack = createNativeStackNavigator<Routes>();
+import { reportScreens } from './reportScreens';
+import { setupScreens } from './setupScreens';
+import { Stack } from './Stack';
+import { statisticsScreens } from './statisticsScreens';
 
 export function StackNavigator(): ReactNode {
   return (
@@ -35,6 +35,9 @@ export function StackNavigator(): ReactNode {
       />
       <Stack.Screen name="EventEdit" component={EventEditScreen} />
       <Stack.Screen name="GameStatistics" component={GameStatisticsScreen} />
+      {statisticsScreens}
+      {setupScreens}
+      {reportScreens}
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,8 @@
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { v7 as createUuidV7 } from 'uuid';
 import type { Services } from '../services/Services';
+import { createDeviceImportServices } from './createDeviceImportServices';
+import { createDeviceReportServices } from './createDeviceReportServices';
 import { deviceChart } from './deviceChart';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { keepDeviceScreenAwake } from './keepDeviceScreenAwake';
@@ -9,6 +11,8 @@ import { playDeviceHaptic } from './playDeviceHaptic';
 
 export function createDeviceServices(): Services {
   return {
+    ...createDeviceImportServices(),
+    ...createDeviceReportServices(),
     openSqlConnection: openDeviceSqlConnection,
     getNow: Date.now,
     generateId: () => createUuidV7(),

@@ -1,6 +1,8 @@
 import type { use as registerChartExtension } from 'echarts/core';
 import type { ComponentType, Ref } from 'react';
 import type { Metrics } from 'react-native-safe-area-context';
+import type { ImportServices } from './ImportServices';
+import type { ReportServices } from './ReportServices';
 import type { SqlConnection } from './SqlConnection';
 
 export interface ChartViewProps {
@@ -28,7 +30,7 @@ export interface DatePickerProps {
 export type HapticEffect = 'selection' | 'success' | 'error';
 
 /** Everything outside the app's own code. Each entry point builds one and passes it to `App`. */
-export interface Services {
+export interface Services extends ImportServices, ReportServices {
   openSqlConnection: () => Promise<SqlConnection>;
   /** Milliseconds since the Unix epoch. */
   getNow: () => number;

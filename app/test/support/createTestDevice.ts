@@ -4,6 +4,8 @@ import { simulateFullStorage } from '../../dev/standIns/simulateFullStorage';
 import { TextDatePicker } from '../../dev/standIns/TextDatePicker';
 import { openDatabase } from '../../src/data/database/database';
 import { deviceChart } from '../../src/platform/deviceChart';
+import { createTestImportServices } from './createTestImportServices';
+import { createTestReportServices } from './createTestReportServices';
 
 /**
  * One phone with an empty SQLite database. Tests change `state` to control its stand-ins. `database`
@@ -17,7 +19,11 @@ export async function createTestDevice() {
     reportedErrors: [],
   };
   const connection = simulateFullStorage(await openMemoryConnection(), () => state.isStorageFull);
+  const imports = createTestImportServices();
+  const reports = createTestReportServices();
   const services = {
+    ...imports.services,
+    ...reports.services,
     openSqlConnection: async () => connection,
     getNow: () => state.now,
     generateId: () => createUuidV7(),
@@ -36,5 +42,11 @@ export async function createTestDevice() {
     chart: deviceChart,
     DatePicker: TextDatePicker,
   };
-  return { state, services, database: await openDatabase(connection, services) };
+  return {
+    state,
+    importState: imports.state,
+    reportState: reports.state,
+    services,
+    database: await openDatabase(connection, services),
+  };
 }

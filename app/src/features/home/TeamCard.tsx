@@ -14,6 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import type { GameSummary } from '../../data/gameSummaries';
 import type { TeamOverview } from '../../data/teamOverviews';
 import { useAppNavigation } from '../../navigation/routes';
+import { Tag } from '../../ui/Badge';
 import { Card, Divider } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { layout, Row } from '../../ui/layout';
@@ -56,6 +57,7 @@ export function TeamCard({
             {joinLabels([team.category, activeSeason?.name])}
           </Text>
         </View>
+        {team.isSample && <Tag label={t('card.sample')} />}
         <ChevronRight size={22} color={colors.textMuted} />
       </Touchable>
       <Row style={[layout.spaceBetween, layout.wrap]}>

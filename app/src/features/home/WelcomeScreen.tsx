@@ -10,6 +10,7 @@ import { Column } from '../../ui/layout';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { SampleTeamButton } from './SampleTeamButton';
 
 /** Decoration: shots that fan out from the net. */
 const ILLUSTRATION_SHOTS = Array.from({ length: 24 }, (_, index): MappedShot => {
@@ -33,7 +34,10 @@ export function WelcomeScreen(): ReactNode {
     <Screen
       header={<Header leading="menu" />}
       footer={
-        <Button label={t('welcome.create')} onPress={() => navigation.navigate('TeamEdit', {})} />
+        <>
+          <Button label={t('welcome.create')} onPress={() => navigation.navigate('TeamEdit', {})} />
+          <SampleTeamButton />
+        </>
       }
     >
       <ScrollContent>

@@ -2,7 +2,12 @@ export const teams = {
   title: 'Teams',
   newTeam: 'New team',
   editTeam: 'Edit team',
-  drawer: { subtitle: 'Statistics from the bench', home: 'Home' },
+  drawer: {
+    subtitle: 'Statistics from the bench',
+    home: 'Home',
+    sentReports: 'Sent reports',
+    settings: 'Settings',
+  },
   welcome: {
     title: 'Every play in two taps',
     message:
@@ -11,6 +16,7 @@ export const teams = {
     create: 'Create your first team',
   },
   card: {
+    sample: 'Sample',
     recordLabel: 'W–L–T',
     lastGame: 'Last: {{score}} {{opponent}}',
     nextGame: 'Next: {{opponent}}',

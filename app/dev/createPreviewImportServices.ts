@@ -1,0 +1,5 @@
+import type { ImportServices } from '../src/services/ImportServices';
+
+export function createPreviewImportServices(): ImportServices {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type StatisticsRoutes = { Player: { teamId: string; playerId: string } };

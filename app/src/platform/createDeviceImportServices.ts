@@ -1,0 +1,5 @@
+import type { ImportServices } from '../services/ImportServices';
+
+export function createDeviceImportServices(): ImportServices {
+  return {};
+}

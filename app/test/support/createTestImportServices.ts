@@ -1,0 +1,3 @@
+export function createTestImportServices() {
+  return { state: {}, services: {} };
+}

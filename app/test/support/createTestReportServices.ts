@@ -1,0 +1,3 @@
+export function createTestReportServices() {
+  return { state: {}, services: {} };
+}
