@@ -1,0 +1,148 @@
+import { LANGUAGES, type Language } from '../locales/languages';
+import { foldText } from './foldText';
+import { HEADER_KINDS, HEADER_TERMS, type HeaderKind } from './headerTerms';
+import { hasLetter } from './parseName';
+import { parseNumber } from './parseNumber';
+import { isPositionText } from './parsePosition';
+
+/** The cell index of each value that a file has. */
+export interface Columns {
+  number?: number;
+  firstName?: number;
+  lastName?: number;
+  fullName?: number;
+  position?: number;
+}
+
+export interface Header {
+  columns: Columns;
+  columnCount: number;
+  /** The languages that match the most headings. */
+  languages: Language[];
+  isLastNameFirst: boolean;
+  hasAmbiguousNumber: boolean;
+  /** The heading of the name column when it is a position, as in "#, Forwards, Height". */
+  sectionHeading: string | null;
+}
+
+interface HeaderTerm {
+  kind: HeaderKind;
+  languages: Language[];
+}
+
+const STANDARD_COLUMNS: Columns = { number: 0, firstName: 1, lastName: 2, position: 3 };
+
+/** The orders that are recognized without a header. An earlier one wins a tie. */
+const HEADERLESS_COLUMNS: Columns[] = [
+  STANDARD_COLUMNS,
+  { number: 0, fullName: 1, position: 2 },
+  { firstName: 0, lastName: 1, number: 2, position: 3 },
+  { firstName: 0, lastName: 1, position: 2, number: 3 },
+  { fullName: 0, number: 1, position: 2 },
+  { fullName: 0, position: 1, number: 2 },
+];
+
+/** These end in a name, so they match only rows without further cells. */
+const NAME_LAST_COLUMNS: Columns[] = [
+  { number: 0, position: 1, firstName: 2, lastName: 3 },
+  { number: 0, position: 1, fullName: 2 },
+  { position: 0, number: 1, firstName: 2, lastName: 3 },
+  { position: 0, number: 1, fullName: 2 },
+  { number: 0, fullName: 1 },
+  { fullName: 0, number: 1 },
+];
+
+const TERMS_BY_KEY = indexHeaderTerms();
+
+/** Also reads "Position (G/D/F)" and the bilingual "Name / Nom". */
+export function findHeaderTerm(cell: string): HeaderTerm | undefined {
+  return (
+    TERMS_BY_KEY.get(getHeadingKey(cell)) ??
+    TERMS_BY_KEY.get(getHeadingKey(cell.replace(/(\(| \/ ).*/, '')))
+  );
+}
+
+/** Returns null unless `cells` hold a name heading and at least one other known heading. */
+export function parseHeader(cells: string[]): Header | null {
+  const terms = cells.map(findHeaderTerm);
+  const kinds = terms.map((term) => term?.kind);
+  const findColumn = (...preferredKinds: HeaderKind[]): number | undefined =>
+    preferredKinds.map((kind) => kinds.indexOf(kind)).find((index) => index >= 0);
+
+  const number = findColumn('jersey', 'number', 'numberSign');
+  const position = findColumn('position', 'role');
+  const firstName = findColumn('firstName', 'name');
+  const lastName = findColumn('lastName', 'name');
+  const hasNamePair = firstName !== undefined && lastName !== undefined && firstName !== lastName;
+  if (!hasNamePair && number === undefined && position === undefined) return null;
+
+  let fullName = hasNamePair ? undefined : findColumn('reversedName', 'fullName', 'name');
+  let sectionHeading: string | null = null;
+  if ((fullName ?? firstName ?? lastName) === undefined) {
+    if (number === undefined) return null;
+    fullName = number + 1;
+    sectionHeading = cells[fullName] ?? '';
+    if (!isPositionText(sectionHeading)) return null;
+  }
+  return {
+    columns: {
+      number,
+      position,
+      ...(fullName === undefined ? { firstName, lastName } : { fullName }),
+    },
+    columnCount: cells.length,
+    languages: findHeaderLanguages(terms),
+    isLastNameFirst: kinds.includes('reversedName'),
+    hasAmbiguousNumber: number !== undefined && kinds.lastIndexOf(kinds[number]) !== number,
+    sectionHeading,
+  };
+}
+
+/** Returns the column order that the most of `rows` match. */
+export function inferColumns(rows: string[][]): Columns {
+  const candidates = [...HEADERLESS_COLUMNS, ...NAME_LAST_COLUMNS];
+  const matchCounts = candidates.map(
+    (columns) => rows.filter((cells) => matchesColumns(cells, columns)).length,
+  );
+  return candidates[matchCounts.indexOf(Math.max(...matchCounts))] ?? STANDARD_COLUMNS;
+}
+
+/** True when each of `columns` holds a value of its kind. */
+export function matchesColumns(cells: string[], columns: Columns): boolean {
+  const entries: [string, number][] = Object.entries(columns);
+  if (NAME_LAST_COLUMNS.includes(columns) && cells.length !== entries.length) return false;
+  return entries.every(([field, index]) => {
+    const cell = cells[index] ?? '';
+    if (field === 'number') return !Number.isNaN(parseNumber(cell));
+    return field === 'position' ? isPositionText(cell) : hasLetter(cell);
+  });
+}
+
+function findHeaderLanguages(terms: (HeaderTerm | undefined)[]): Language[] {
+  const matchCounts = LANGUAGES.map(
+    (language) => terms.filter((term) => term?.languages.includes(language)).length,
+  );
+  const maxCount = Math.max(...matchCounts);
+  return LANGUAGES.filter((_, index) => matchCounts[index] === maxCount);
+}
+
+/** "Jersey #" and "jersey_no" have the same key. A slash is kept in "N/A", which is no heading. */
+function getHeadingKey(heading: string): string {
+  return foldText(heading)
+    .replace(/(.)#/, '$1no')
+    .replace(/(..)\//g, '$1')
+    .replace(/[\s_.,:*°º'’()-]/g, '');
+}
+
+function indexHeaderTerms(): Map<string, HeaderTerm> {
+  const index = new Map<string, HeaderTerm>();
+  for (const language of LANGUAGES) {
+    for (const kind of HEADER_KINDS) {
+      for (const heading of HEADER_TERMS[language][kind]?.split(', ') ?? []) {
+        const key = getHeadingKey(heading);
+        index.set(key, { kind, languages: [...(index.get(key)?.languages ?? []), language] });
+      }
+    }
+  }
+  return index;
+}

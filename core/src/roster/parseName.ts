@@ -1,0 +1,92 @@
+import { optionalNameSchema } from '../records/fields';
+import { hasName } from '../records/player';
+import type { LineCause, PlayerName } from './roster';
+
+/** Captain, rookie and similar marks: "(C)", "[A]", " - C", "*". */
+const MARK_PATTERN =
+  /[([][^()[\]]{1,3}[)\]]|\((captain|kapitän|capitaine)\)|"[CA]"| [-–] [CA]$| ©|\*/gi;
+const PARTICLE_PATTERN =
+  /^(van|von|vom|zu|de|del|della|der|den|di|da|dal|dos|du|la|le|af|ter|ten|ste?\.?)$/i;
+const SUFFIX_PATTERN = /^([js]r\.?|ml\.|ii|iii|iv)$/i;
+const PATRONYMIC_PATTERN = /(вич|ьич|вна|чна)$/i;
+const LETTER_PATTERN = /[a-z\u00c0-\u1fff\u3040-\ud7ff]/i;
+
+/** A formula, a spreadsheet error, or a delimiter that was not split. */
+const NON_NAME_PATTERN = /^[=#@+]|[;|<>]|^NULL$/;
+
+/** What an earlier conversion between encodings leaves behind: "Kova?", "MÃ¼ller", "РђРЅРЅР°". */
+const GARBLED_PATTERN =
+  /[?\u0080-\u00a9\u00ac-\u00b3µ¶¸¹¼-¿€‚ƒ†‡ˆ‰˜™ˇ˘˝]|[ÃÄÅĂĹÐÑ][ŒœšŸžŤľĽ‘’“”–—„…‹›«»ªº´·]|[РС][ђѓєѕіїјљњћќўџЂЃЅЊЏ]/;
+
+export interface NameFormat {
+  isLastNameFirst: boolean;
+  /** True for Spanish, where "Ana García López" has the last name "García López". */
+  hasTwoLastNames: boolean;
+}
+
+export function hasLetter(text: string): boolean {
+  return LETTER_PATTERN.test(text);
+}
+
+export function removeNameMarks(text: string): string {
+  return text.replace(MARK_PATTERN, ' ').replace(/ +/g, ' ').trim();
+}
+
+/** Splits "Anna Novak (C)", "Novak, Anna" or "NOVAK Anna". A single word is a last name. */
+export function splitFullName(text: string, format: NameFormat): PlayerName {
+  const parts = removeNameMarks(text)
+    .split(',')
+    .map((part) => part.trim())
+    .filter(Boolean);
+  const [beforeComma = '', ...afterComma] = parts;
+  if (afterComma.some((part) => !SUFFIX_PATTERN.test(part))) {
+    return { firstName: afterComma.join(' '), lastName: beforeComma };
+  }
+  const words = parts.join(' ').split(' ');
+  const leadingCount = countLeadingLastNameWords(words, format);
+  if (leadingCount > 0) return joinWords(words.slice(leadingCount), words.slice(0, leadingCount));
+  const lastNameIndex = findLastNameIndex(words, format);
+  return joinWords(words.slice(0, lastNameIndex), words.slice(lastNameIndex));
+}
+
+export function findNameCause(name: PlayerName): LineCause | null {
+  if (!hasName(name)) return 'missingName';
+  const parts = [name.firstName, name.lastName];
+  if (parts.some((part) => GARBLED_PATTERN.test(part))) return 'garbledName';
+  const isValid =
+    parts.some(hasLetter) &&
+    parts.every(
+      (part) => optionalNameSchema.safeParse(part).success && !NON_NAME_PATTERN.test(part),
+    );
+  return isValid ? null : 'invalidName';
+}
+
+/** Returns 0 when `words` start with the first name. */
+function countLeadingLastNameWords(words: string[], format: NameFormat): number {
+  const uppercaseCount = words.findIndex(
+    (word) => word !== word.toUpperCase() && !PARTICLE_PATTERN.test(word),
+  );
+  // Initials, as in "TJ Oshie" and "J.T. Miller", are uppercase too.
+  const isUppercaseName = (word: string): boolean =>
+    /^[^.]{3,}$/.test(word.replace('-', '')) && word === word.toUpperCase();
+  if (uppercaseCount > 0 && words.slice(0, uppercaseCount).some(isUppercaseName))
+    return uppercaseCount;
+
+  const [, second = '', third = ''] = words;
+  if (PATRONYMIC_PATTERN.test(third) && !PATRONYMIC_PATTERN.test(second)) return 1;
+  if (!format.isLastNameFirst) return 0;
+  const particleCount = words.findIndex((word) => !PARTICLE_PATTERN.test(word));
+  return Math.min(particleCount + (format.hasTwoLastNames ? 2 : 1), words.length - 1);
+}
+
+function findLastNameIndex(words: string[], format: NameFormat): number {
+  if (words.length === 1) return 0;
+  const suffixCount = SUFFIX_PATTERN.test(words.at(-1) ?? '') ? 1 : 0;
+  let index = Math.max(1, words.length - suffixCount - (format.hasTwoLastNames ? 2 : 1));
+  while (index > 1 && PARTICLE_PATTERN.test(words[index - 1] ?? '')) index -= 1;
+  return index;
+}
+
+function joinWords(firstNameWords: string[], lastNameWords: string[]): PlayerName {
+  return { firstName: firstNameWords.join(' '), lastName: lastNameWords.join(' ') };
+}

@@ -1,0 +1,84 @@
+import type { Language } from '../locales/languages';
+import { getFullName, jerseyNumberSchema } from '../records/player';
+import type { Columns, Header } from './columnLayout';
+import { findNameCause, removeNameMarks, splitFullName } from './parseName';
+import { isPlaceholder, parseNumber } from './parseNumber';
+import { isPositionText, parsePosition } from './parsePosition';
+import type { InvalidLine, LineCause, PlayerName, ValidLine } from './roster';
+import type { Row } from './splitRows';
+
+interface RowContext {
+  header: Header | null;
+  columns: Columns;
+  reportLanguage: Language;
+  /** Applies to a row without a position. Empty when there is none. */
+  defaultPositionText: string;
+}
+
+export function parsePlayerRow(row: Row, context: RowContext): ValidLine | InvalidLine {
+  const { lineNumber, cells } = row;
+  const { header, columns, reportLanguage, defaultPositionText } = context;
+  const name = readName(cells, context);
+  const numberText = getCell(cells, columns.number);
+  const rejectRow = (cause: LineCause): InvalidLine => ({
+    lineNumber,
+    cause,
+    numberText: '',
+    label: cells.join(' ').trim(),
+  });
+  const rejectPlayer = (cause: LineCause, detail?: string): InvalidLine => ({
+    lineNumber,
+    cause,
+    detail,
+    numberText,
+    label: getFullName(name),
+  });
+
+  if (row.hasUnclosedQuote) return rejectRow('unclosedQuote');
+  if (header && hasSplitName(cells, header)) return rejectRow('tooManyColumns');
+  const nameCause = findNameCause(name);
+  if (nameCause === 'missingName')
+    return rejectRow(cells.length === 1 ? 'tooFewColumns' : nameCause);
+  if (nameCause) return rejectPlayer(nameCause);
+
+  const number = parseNumber(numberText);
+  if (!jerseyNumberSchema.safeParse(number).success) return rejectPlayer('invalidNumber');
+
+  const positionCell = getCell(cells, columns.position);
+  const positionText = isPlaceholder(positionCell) ? defaultPositionText : positionCell;
+  if (positionText === '') return rejectPlayer('missingPosition');
+  if (!isPositionText(positionText)) return rejectPlayer('unknownPosition', positionText);
+  const position = parsePosition(positionText, {
+    headerLanguages: header?.languages ?? [],
+    reportLanguage,
+  });
+  if (!position) return rejectPlayer('ambiguousPosition', positionText);
+
+  return { lineNumber, player: { number, ...name, position } };
+}
+
+function readName(cells: string[], { columns, header }: RowContext): PlayerName {
+  if (columns.fullName === undefined) {
+    return {
+      firstName: removeNameMarks(getCell(cells, columns.firstName)),
+      lastName: removeNameMarks(getCell(cells, columns.lastName)),
+    };
+  }
+  return splitFullName(getCell(cells, columns.fullName), {
+    isLastNameFirst: header?.isLastNameFirst ?? false,
+    hasTwoLastNames: header?.languages.every((language) => language === 'es') ?? false,
+  });
+}
+
+/**
+ * True when an unquoted delimiter may have cut the name short. A position after the name would
+ * reveal the shift, so surplus cells are harmless there.
+ */
+function hasSplitName(cells: string[], { columns, columnCount }: Header): boolean {
+  const { position = -1, fullName = -1, firstName = -1, lastName = -1 } = columns;
+  return cells.length > columnCount && position < Math.max(fullName, firstName, lastName);
+}
+
+function getCell(cells: string[], index: number | undefined): string {
+  return index === undefined ? '' : (cells[index] ?? '');
+}
