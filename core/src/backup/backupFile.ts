@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { RECORD_SCHEMAS, type AnyRecord, type RecordType } from '../records/recordSchemas';
+
+export const BACKUP_FORMAT = 'hockey-stats-backup';
+
+/** Increase this when a record type or field is added, and keep every earlier version readable. */
+export const BACKUP_VERSION = 1;
+
+/** About 35 seasons of 60 games. */
+export const MAX_BACKUP_BYTES = 150 * 1024 * 1024;
+
+/** Parents precede their children. */
+export const BACKUP_RECORD_TYPES = Object.keys(RECORD_SCHEMAS) as RecordType[];
+
+/** Field names are stored once for each type, which halves the size of the file. */
+export const backupTableSchema = z.object({
+  type: z.enum(BACKUP_RECORD_TYPES),
+  columns: z.array(z.string()),
+  rows: z.array(z.custom<unknown[]>(Array.isArray)),
+});
+
+export type BackupTable = z.infer<typeof backupTableSchema>;
+
+/** One team's records of one type, including tombstones. */
+export interface RecordSet {
+  type: RecordType;
+  records: AnyRecord[];
+}
+
+/** Returns the 32-bit FNV-1a hash of the UTF-16 code units of each row's compact JSON. */
+export function computeChecksum(tables: BackupTable[]): number {
+  let hash = 0x811c9dc5;
+  for (const { type, columns, rows } of tables) {
+    for (const row of [[type, ...columns], ...rows]) {
+      const json = JSON.stringify(row);
+      for (let index = 0; index < json.length; index += 1) {
+        hash = Math.imul(hash ^ json.charCodeAt(index), 0x01000193);
+      }
+    }
+  }
+  return hash >>> 0;
+}
