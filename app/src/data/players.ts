@@ -20,6 +20,10 @@ export async function listPlayers(database: Database, teamId: string): Promise<P
   return (await listAllPlayers(database, teamId)).filter((player) => !player.deleted);
 }
 
+export function addPlayers(database: Database, players: RecordInput<'player'>[]): Promise<void> {
+  return saveRecords(database, 'player', players);
+}
+
 /** A new number or position also applies to unfinished games. Finished games keep theirs. */
 export function savePlayer(database: Database, player: RecordInput<'player'>): Promise<void> {
   return runWriteTransaction(database, async (transaction) => {

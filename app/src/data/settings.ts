@@ -4,6 +4,8 @@ import { DEFAULT_GAME_FORMAT, gameFormatSchema } from '@hockey/core/records/game
 import { z } from 'zod';
 import { runWriteTransaction, type Database } from './database/database';
 
+export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
+
 const settingsSchema = z.object({
   /** The report language. Null follows the device. */
   language: z.enum(LANGUAGES).nullable().default(null),
@@ -12,7 +14,7 @@ const settingsSchema = z.object({
     DEFAULT_GAME_FORMAT.periodMinutes,
   ),
   clockDirection: z.enum(CLOCK_DIRECTIONS).default('down'),
-  theme: z.enum(['system', 'light', 'dark']).default('system'),
+  theme: z.enum(THEME_SETTINGS).default('system'),
 });
 
 /** Settings belong to this device and are never synced. */

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { layout } from './layout';
 import { Text } from './Text';
-import { SPACING, useTheme, type ColorName } from './theme';
+import { MIN_TOUCH_SIZE, SPACING, useTheme, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 
 interface RowContentProps {
@@ -77,6 +77,27 @@ export function CheckboxRow({
   );
 }
 
+/** One option of a list that has the role `radiogroup`. */
+export function RadioRow({
+  isChecked,
+  onPress,
+  ...content
+}: RowContentProps & { isChecked: boolean; onPress: () => void }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      role="radio"
+      aria-label={getRowLabel(content)}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={[styles.row, styles.compactRow]}
+    >
+      <RowContent {...content} />
+      {isChecked && <Check size={20} color={colors.primary} />}
+    </Touchable>
+  );
+}
+
 export function SwitchRow({ value, onChange, isDisabled, ...content }: ToggleRowProps): ReactNode {
   const { colors } = useTheme();
   return (
@@ -132,5 +153,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  compactRow: { minHeight: MIN_TOUCH_SIZE },
   checkbox: { width: 24, height: 24, borderWidth: 2, borderRadius: 7 },
 });

@@ -1,6 +1,12 @@
 import type { ActionType } from '../records/actionType';
 import { BUILT_IN_ACTION_IDS, isStandardAction, type BuiltInActionId } from './builtInActions';
 
+/** Enforced when an action is added. Phones that add actions before they sync can exceed it. */
+export const MAX_CUSTOM_ACTIONS = 10;
+
+/** Live entry shows these as large buttons, and all other actions as small ones. */
+const LARGE_ACTION_IDS: string[] = ['goal', 'goal_against', 'shot_on_goal', 'save'];
+
 const DISABLED_ACTION_IDS: BuiltInActionId[] = ['hit', 'takeaway', 'giveaway'];
 const LOCATED_ACTION_IDS: BuiltInActionId[] = [
   'goal',
@@ -43,4 +49,37 @@ export function isActionEnabled(actions: TeamAction[], actionId: string): boolea
 
 export function hasLocationStep(actions: TeamAction[], actionId: string): boolean {
   return actions.some((action) => action.id === actionId && action.hasLocationStep);
+}
+
+export function isLargeAction(actionId: string): boolean {
+  return LARGE_ACTION_IDS.includes(actionId);
+}
+
+export function listCustomActions(actions: TeamAction[]): TeamAction[] {
+  return actions.filter((action) => !action.builtIn);
+}
+
+export function canAddCustomAction(actions: TeamAction[]): boolean {
+  return listCustomActions(actions).length < MAX_CUSTOM_ACTIONS;
+}
+
+/**
+ * Swaps an action with its neighbour of the same button size, and returns the actions whose
+ * `sortOrder` changed. It renumbers the whole list, because a sync can leave equal values.
+ */
+export function reorderActions(
+  actions: TeamAction[],
+  actionId: string,
+  offset: -1 | 1,
+): TeamAction[] {
+  const group = actions.filter(({ id }) => isLargeAction(id) === isLargeAction(actionId));
+  const action = group.find(({ id }) => id === actionId);
+  const neighbor = action && group[group.indexOf(action) + offset];
+  if (!action || !neighbor) return [];
+  const reorderedActions = [...actions];
+  reorderedActions[actions.indexOf(action)] = neighbor;
+  reorderedActions[actions.indexOf(neighbor)] = action;
+  return reorderedActions.flatMap((item, sortOrder) =>
+    item.sortOrder === sortOrder ? [] : { ...item, sortOrder },
+  );
 }

@@ -1,4 +1,6 @@
-import { getFullName, POSITIONS } from '@hockey/core/records/player';
+import { getFullName, POSITIONS, type Player } from '@hockey/core/records/player';
+import BookUser from 'lucide-react-native/icons/book-user';
+import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -11,8 +13,10 @@ import { NumberBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { GroupedList } from '../../ui/GroupedList';
+import { Column, layout, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { QueryFallback } from '../../ui/QueryFallback';
+import { findNumberHolder } from './findNumberHolder';
 
 export function PlayersTab({ teamId }: { teamId: string }): ReactNode {
   const { t } = useTranslation('players');
@@ -32,26 +36,71 @@ export function PlayersTab({ teamId }: { teamId: string }): ReactNode {
       onPress={() => navigation.navigate('PlayerEdit', { teamId })}
     />
   );
+  const contactsButtonProps = {
+    label: t('importContacts'),
+    tone: 'primaryTint',
+    onPress: () => navigation.navigate('ContactsImport', { teamId }),
+  } as const;
+  const textButtonProps = {
+    label: t('importText'),
+    tone: 'primaryTint',
+    onPress: () => navigation.navigate('TextImport', { teamId }),
+  } as const;
+  const header = (
+    <Column>
+      {addButton}
+      <Row>
+        <Button {...contactsButtonProps} isCompact style={layout.fill} />
+        <Button {...textButtonProps} isCompact style={layout.fill} />
+      </Row>
+    </Column>
+  );
 
   return (
     <GroupedList
       sections={sections}
       getKey={(player) => player.id}
-      header={players.length > 0 ? addButton : undefined}
+      header={players.length > 0 ? header : undefined}
       empty={
         <EmptyState icon={Users} title={t('empty.title')} message={t('empty.message')}>
           {addButton}
+          <Button {...contactsButtonProps} icon={BookUser} />
+          <Button {...textButtonProps} icon={FileText} />
         </EmptyState>
       }
       renderItem={(player) => (
-        <ListRow
-          title={getFullName(player)}
-          subtitle={UI_TRANSLATOR.t(`positions.${player.position}`)}
-          accessibilityLabel={`${player.number ?? ''} ${getFullName(player)}`.trim()}
-          leading={<NumberBadge number={player.number} />}
+        <PlayerRow
+          player={player}
+          roster={players}
           onPress={() => navigation.navigate('PlayerEdit', { teamId, playerId: player.id })}
         />
       )}
+    />
+  );
+}
+
+function PlayerRow({
+  player,
+  roster,
+  onPress,
+}: {
+  player: Player;
+  roster: Player[];
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation('players');
+  // Two phones can assign the same number before they sync.
+  const holder = findNumberHolder(roster, player);
+  const warning = holder && t('alsoWornBy', { name: getFullName(holder) });
+  const label = `${player.number ?? ''} ${getFullName(player)}`.trim();
+  return (
+    <ListRow
+      title={getFullName(player)}
+      subtitle={warning ?? UI_TRANSLATOR.t(`positions.${player.position}`)}
+      subtitleColor={warning ? 'warning' : 'textMuted'}
+      accessibilityLabel={warning ? `${label}, ${warning}` : label}
+      leading={<NumberBadge number={player.number} tone={warning ? 'warningTint' : 'neutral'} />}
+      onPress={onPress}
     />
   );
 }

@@ -9,8 +9,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { findNumberHolder } from './findNumberHolder';
 
 const { firstName, lastName, position, active } = playerSchema.shape;
+
+export const numberFieldSchema = z
+  .string()
+  .trim()
+  .regex(/^\d*$/)
+  .transform((text) => (text === '' ? null : Number(text)))
+  .pipe(jerseyNumberSchema);
 
 const playerFormSchema = z
   .object({
@@ -18,12 +26,7 @@ const playerFormSchema = z
     lastName,
     position,
     active,
-    number: z
-      .string()
-      .trim()
-      .regex(/^\d*$/)
-      .transform((text) => (text === '' ? null : Number(text)))
-      .pipe(jerseyNumberSchema),
+    number: numberFieldSchema,
   })
   .refine(hasName, { path: ['lastName'] });
 
@@ -49,19 +52,11 @@ export function usePlayerForm(player: Player | null, roster: Player[]): PlayerFo
     },
   });
 
-  function findNumberHolder({ number, active }: PlayerValues): Player | undefined {
-    if (number === null || !active) return undefined;
-    return roster.find(
-      (other) =>
-        other.id !== player?.id && other.active && !other.deleted && other.number === number,
-    );
-  }
-
   return {
     form,
     submitForm: (save) =>
       form.handleSubmit(async (values) => {
-        const holder = findNumberHolder(values);
+        const holder = findNumberHolder(roster, { ...values, id: player?.id });
         if (!holder) return save(values);
         const message = t('form.numberTaken', { name: getFullName(holder), number: holder.number });
         form.setError('number', { type: 'conflict', message }, { shouldFocus: true });

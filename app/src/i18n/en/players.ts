@@ -1,5 +1,8 @@
 export const players = {
   add: 'Add player',
+  importContacts: 'Import contacts',
+  importText: 'Import text file',
+  alsoWornBy: 'Also worn by {{name}}',
   newPlayer: 'New player',
   editPlayer: 'Edit player',
   sections: { F: 'Forwards', D: 'Defence', G: 'Goalies', inactive: 'Inactive' },

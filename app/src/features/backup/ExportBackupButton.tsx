@@ -1,0 +1,38 @@
+import { MAX_BACKUP_BYTES } from '@hockey/core/backup/backupFile';
+import { ISO_DATE_FORMAT } from '@hockey/core/records/season';
+import type { Team } from '@hockey/core/records/team';
+import dayjs from 'dayjs';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { exportBackup } from '../../data/backups';
+import { buildFileName } from '../../services/buildFileName';
+import { useServices } from '../../services/ServicesContext';
+import { useDatabase } from '../../state/DatabaseProvider';
+import { Button } from '../../ui/Button';
+import { useShowToast } from '../../ui/overlayStore';
+
+export function ExportBackupButton({ team }: { team: Team }): ReactNode {
+  const { t } = useTranslation('settings');
+  const { writeCacheFile, shareFile, getNow, reportError } = useServices();
+  const database = useDatabase();
+  const showToast = useShowToast();
+
+  async function shareBackup(): Promise<void> {
+    try {
+      const text = await exportBackup(database, team.id);
+      if (text.length > MAX_BACKUP_BYTES) return showToast('error', t('backup.exportTooLarge'));
+      const title = t('backup.fileTitle', {
+        name: team.name,
+        date: dayjs(getNow()).format(ISO_DATE_FORMAT),
+      });
+      const path = await writeCacheFile(buildFileName(title, 'json'), text);
+      await shareFile({ path, mimeType: 'application/json', subject: title });
+    } catch (error) {
+      reportError(error);
+      showToast('error', t('backup.exportFailed'));
+    }
+  }
+
+  return <Button label={t('backup.export')} icon={Share} onPress={shareBackup} />;
+}
