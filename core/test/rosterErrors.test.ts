@@ -40,6 +40,12 @@ describe('an invalid line', () => {
     ]);
   });
 
+  test('a second table does not take the position of the first', () => {
+    const roster = parseText('Goalies\nNo;Name\n1;Ida Holm\nNo;Skater\n7;Eva Lind');
+
+    expect(roster.invalidLines).toMatchObject([{ lineNumber: 5, cause: 'missingPosition' }]);
+  });
+
   test('staff below the last section do not take its position', () => {
     const roster = parseText('No;Name\nGoalies\n1;Ida Holm\nCoaches\n;Tom Roth');
 
@@ -74,6 +80,7 @@ test.each([
   ['.xls', Buffer.from('d0cf11e0a1b11ae1', 'hex').toString(), 'workbook'],
   ['PDF', '%PDF-1.7', 'document'],
   ['1,001 lines', ';Eva;Lind;F\n'.repeat(1001), 'tooManyLines'],
+  ['a very long line', 'x'.repeat(20_001), 'lineTooLong'],
   ['over 1 MB', 'x'.repeat(1024 * 1024 + 1), 'tooLarge'],
   ['two possible number columns', '#,Name,No,Pos\n1,Eva Lind,7,F', 'ambiguousNumberColumn'],
   ['only a header', 'No,Name,Pos\n', 'empty'],

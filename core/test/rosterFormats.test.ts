@@ -22,12 +22,16 @@ describe('7 Lena Åberg is read as a defender', () => {
     ['CRLF and blank lines', '\r\n7;Lena;Åberg;D\r\n\r\n;;;\r\n'],
     ['CR line endings', 'No;Name;Pos\r7;Lena Åberg;D\r'],
     ['decomposed accents and no-break spaces', '7;Lena\u00a0A\u030aberg;D'],
+    ['full-width digits', '７;Lena;Åberg;D'],
     ['a leading zero', '07;Lena;Åberg;RD'],
     ['a decimal number', '7.0;Lena;Åberg;defenseman'],
     ['a captain mark', '7;Lena Åberg (C);LD/RD'],
     ['the last name before a comma', '7;Åberg, Lena;D'],
     ['the name before the number', 'Lena,Åberg,7,D'],
     ['a title with another delimiter', 'Wolves, U16, 2026, spring\n\nNo;Name;Pos\n7;Lena Åberg;D'],
+    ['a line saved as one quoted cell', '"7;Lena;Åberg;D"'],
+    ['a nationality column named N', '#,N,Player,Pos\n#7,SWE,Lena Åberg “A”,D'],
+    ['a prefixed jersey heading', 'home_jersey_number,name,pos\n7,Lena Åberg,D'],
     ['a sep directive', 'sep=;\n7;Lena;Åberg;D'],
     ['a row index beside the jersey number', '#,Name,Jersey #,Pos\n1,Lena Åberg,7,D'],
     ['a multi-line cell', 'No,Address,Name,Pos\n7,"1 Rink Rd\nOslo",Lena Åberg,D'],
@@ -105,4 +109,11 @@ describe('positions', () => {
 
 test('a blank number is null', () => {
   expect(parsePlayers('\tEva\tLind\tF')).toMatchObject([{ number: null, lastName: 'Lind' }]);
+});
+
+test('two capitals are a last name in a file that writes last names in capitals', () => {
+  expect(parsePlayers('7;LIND Eva;F\n8;EK Ida;F')[1]).toMatchObject({
+    firstName: 'Ida',
+    lastName: 'EK',
+  });
 });

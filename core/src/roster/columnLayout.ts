@@ -52,14 +52,14 @@ const NAME_LAST_COLUMNS: Columns[] = [
   { fullName: 0, number: 1 },
 ];
 
+const JERSEY_KEY_PATTERN = /(jersey|sweater|shirt|uniform)(number|num|nbr|no|nr)$/;
 const TERMS_BY_KEY = indexHeaderTerms();
 
-/** Also reads "Position (G/D/F)" and the bilingual "Name / Nom". */
+/** Also reads "Position (G/D/F)", the bilingual "Name / Nom" and "home_jersey_number". */
 export function findHeaderTerm(cell: string): HeaderTerm | undefined {
-  return (
-    TERMS_BY_KEY.get(getHeadingKey(cell)) ??
-    TERMS_BY_KEY.get(getHeadingKey(cell.replace(/(\(| \/ ).*/, '')))
-  );
+  const key = getHeadingKey(cell);
+  if (JERSEY_KEY_PATTERN.test(key)) return TERMS_BY_KEY.get('jersey');
+  return TERMS_BY_KEY.get(key) ?? TERMS_BY_KEY.get(getHeadingKey(cell.replace(/(\(| \/ ).*/, '')));
 }
 
 /** Returns null unless `cells` hold a name heading and at least one other known heading. */
@@ -100,6 +100,7 @@ export function parseHeader(cells: string[]): Header | null {
 
 /** Returns the column order that the most of `rows` match. */
 export function inferColumns(rows: string[][]): Columns {
+  if (rows.every((cells) => cells.length <= 1)) return { fullName: 0 };
   const candidates = [...HEADERLESS_COLUMNS, ...NAME_LAST_COLUMNS];
   const matchCounts = candidates.map(
     (columns) => rows.filter((cells) => matchesColumns(cells, columns)).length,
@@ -130,6 +131,7 @@ function findHeaderLanguages(terms: (HeaderTerm | undefined)[]): Language[] {
 function getHeadingKey(heading: string): string {
   return foldText(heading)
     .replace(/(.)#/, '$1no')
+    .replace(/^n[.°º]/, 'no')
     .replace(/(..)\//g, '$1')
     .replace(/[\s_.,:*°º'’()-]/g, '');
 }

@@ -4,11 +4,13 @@ import type { Language } from '../locales/languages';
  * `name` is the full name, unless a `firstName` or `lastName` column makes it the other half.
  * `reversedName` is a full name that starts with the last name. Of the number columns, `jersey`
  * takes precedence over `number`, and `number` over `numberSign`, which often labels a row index.
+ * `numberLetter` comes last, because "N" also stands for nationality.
  */
 export const HEADER_KINDS = [
   'jersey',
   'number',
   'numberSign',
+  'numberLetter',
   'firstName',
   'lastName',
   'name',
@@ -22,12 +24,12 @@ export type HeaderKind = (typeof HEADER_KINDS)[number];
 /** Comma-separated column headings. Case, diacritics, spaces and punctuation are not compared. */
 export const HEADER_TERMS: Record<Language, Partial<Record<HeaderKind, string>>> = {
   en: {
-    jersey:
-      'jersey, jersey number, jersey no, jersey nr, jersey num, sweater, sweater number, sweater no, shirt, shirt number, shirt no, uniform, uniform number, uniform no, squad number, player number, player no, player #',
+    jersey: 'jersey, sweater, shirt, uniform, squad number, player number, player no, player #',
     number: 'number, num',
     numberSign: '#, no, nbr',
-    firstName: 'first name, first, given name, given names, forename, fname, player first name',
-    lastName: 'last name, last, surname, family name, lname, player last name',
+    firstName:
+      'first name, first, given name, given names, forename, fname, player first, player first name',
+    lastName: 'last name, last, surname, family name, lname, player last, player last name',
     name: 'name',
     fullName:
       'player, players, player name, players name, full name, athlete, athlete name, skater, skaters, first and last name',
@@ -48,9 +50,10 @@ export const HEADER_TERMS: Record<Language, Partial<Record<HeaderKind, string>>>
     role: 'pos, rolle, funktion',
   },
   it: {
-    jersey: 'maglia, numero maglia, numero di maglia, n maglia',
+    jersey: 'maglia, numero maglia, numero di maglia, n° maglia',
     number: 'numero, num',
-    numberSign: '#, n, nr',
+    numberSign: '#, n°, nr',
+    numberLetter: 'n',
     lastName: 'cognome',
     name: 'nome',
     fullName:
@@ -61,9 +64,9 @@ export const HEADER_TERMS: Record<Language, Partial<Record<HeaderKind, string>>>
   },
   fr: {
     jersey:
-      'maillot, chandail, dossard, numéro de maillot, numéro de chandail, n maillot, no de chandail, no chandail',
+      'maillot, chandail, dossard, numéro de maillot, numéro de chandail, n° maillot, no de chandail, no chandail',
     number: 'numéro, num',
-    numberSign: '#, n, no',
+    numberSign: '#, n°',
     firstName: 'prénom',
     lastName: 'nom de famille',
     name: 'nom',
@@ -73,9 +76,9 @@ export const HEADER_TERMS: Record<Language, Partial<Record<HeaderKind, string>>>
     role: 'pos, rôle',
   },
   es: {
-    jersey: 'dorsal, camiseta, número de camiseta, n dorsal',
+    jersey: 'dorsal, camiseta, número de camiseta, n° dorsal',
     number: 'número, núm',
-    numberSign: '#, n, no, nro',
+    numberSign: '#, n°, nro',
     firstName: 'nombre de pila, nombres',
     lastName: 'apellido, apellidos, primer apellido',
     name: 'nombre',

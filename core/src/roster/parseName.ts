@@ -2,9 +2,9 @@ import { optionalNameSchema } from '../records/fields';
 import { hasName } from '../records/player';
 import type { LineCause, PlayerName } from './roster';
 
-/** Captain, rookie and similar marks: "(C)", "[A]", " - C", "*". */
+/** Captain, rookie and similar marks: "(C)", "[A]", " - C", "*", and a site's "\playerid". */
 const MARK_PATTERN =
-  /[([][^()[\]]{1,3}[)\]]|\((captain|kapitän|capitaine)\)|"[CA]"| [-–] [CA]$| ©|\*/gi;
+  /[([][^()[\]]{1,5}[)\]]|\((captain|kapitän|capitaine)\)|["“][CA]["”]| ([-–] |\+)[CA]$| ©|\*|\\\w+$/gi;
 const PARTICLE_PATTERN =
   /^(van|von|vom|zu|de|del|della|der|den|di|da|dal|dos|du|la|le|af|ter|ten|ste?\.?)$/i;
 const SUFFIX_PATTERN = /^([js]r\.?|ml\.|ii|iii|iv)$/i;
@@ -20,6 +20,8 @@ const GARBLED_PATTERN =
 
 export interface NameFormat {
   isLastNameFirst: boolean;
+  /** True when the file writes names as "NOVAK Anna". */
+  hasUppercaseLastNames: boolean;
   /** True for Spanish, where "Ana García López" has the last name "García López". */
   hasTwoLastNames: boolean;
 }
@@ -61,16 +63,23 @@ export function findNameCause(name: PlayerName): LineCause | null {
   return isValid ? null : 'invalidName';
 }
 
+export function startsWithUppercaseName(text: string): boolean {
+  return text !== text.toUpperCase() && isUppercaseName(text.split(' ')[0] ?? '');
+}
+
+/** False for initials, as in "TJ Lind" and "J.T. Lind". */
+function isUppercaseName(word: string): boolean {
+  return /^[^.\d]{3,}$/.test(word.replace('-', '')) && word === word.toUpperCase();
+}
+
 /** Returns 0 when `words` start with the first name. */
 function countLeadingLastNameWords(words: string[], format: NameFormat): number {
   const uppercaseCount = words.findIndex(
     (word) => word !== word.toUpperCase() && !PARTICLE_PATTERN.test(word),
   );
-  // Initials, as in "TJ Oshie" and "J.T. Miller", are uppercase too.
-  const isUppercaseName = (word: string): boolean =>
-    /^[^.]{3,}$/.test(word.replace('-', '')) && word === word.toUpperCase();
-  if (uppercaseCount > 0 && words.slice(0, uppercaseCount).some(isUppercaseName))
-    return uppercaseCount;
+  const hasUppercaseName =
+    format.hasUppercaseLastNames || words.slice(0, uppercaseCount).some(isUppercaseName);
+  if (uppercaseCount > 0 && hasUppercaseName) return uppercaseCount;
 
   const [, second = '', third = ''] = words;
   if (PATRONYMIC_PATTERN.test(third) && !PATRONYMIC_PATTERN.test(second)) return 1;

@@ -8,5 +8,5 @@ export function isPlaceholder(text: string): boolean {
 
 /** Reads "9", "#9", "09" or "9.0". Returns null for a placeholder and NaN for any other text. */
 export function parseNumber(text: string): number | null {
-  return isPlaceholder(text) ? null : Number(NUMBER_PATTERN.exec(text)?.[1]);
+  return isPlaceholder(text) ? null : Number(NUMBER_PATTERN.exec(text.normalize('NFKC'))?.[1]);
 }

@@ -11,6 +11,7 @@ interface RowContext {
   header: Header | null;
   columns: Columns;
   reportLanguage: Language;
+  hasUppercaseLastNames: boolean;
   /** Applies to a row without a position. Empty when there is none. */
   defaultPositionText: string;
 }
@@ -57,7 +58,10 @@ export function parsePlayerRow(row: Row, context: RowContext): ValidLine | Inval
   return { lineNumber, player: { number, ...name, position } };
 }
 
-function readName(cells: string[], { columns, header }: RowContext): PlayerName {
+function readName(
+  cells: string[],
+  { columns, header, hasUppercaseLastNames }: RowContext,
+): PlayerName {
   if (columns.fullName === undefined) {
     return {
       firstName: removeNameMarks(getCell(cells, columns.firstName)),
@@ -66,6 +70,7 @@ function readName(cells: string[], { columns, header }: RowContext): PlayerName 
   }
   return splitFullName(getCell(cells, columns.fullName), {
     isLastNameFirst: header?.isLastNameFirst ?? false,
+    hasUppercaseLastNames,
     hasTwoLastNames: header?.languages.every((language) => language === 'es') ?? false,
   });
 }

@@ -1,6 +1,7 @@
 import type { Language } from '../locales/languages';
 import type { Player, Position } from '../records/player';
 import { inferColumns, matchesColumns, parseHeader, type Header } from './columnLayout';
+import { startsWithUppercaseName } from './parseName';
 import { parsePlayerRow } from './parsePlayerRow';
 import { isPositionText } from './parsePosition';
 import { rejectConflicts } from './rejectConflicts';
@@ -12,6 +13,9 @@ import {
   type RosterResult,
 } from './roster';
 import { splitRows, type Row } from './splitRows';
+
+/** Fits a spreadsheet row that is padded with a delimiter for each of Excel's 16,384 columns. */
+const MAX_LINE_LENGTH = 20_000;
 
 /** The first bytes of a ZIP file (.xlsx, .ods, .numbers) and of an .xls file, decoded as UTF-8. */
 const WORKBOOK_SIGNATURES = ['PK\u0003\u0004', '\ufffd\ufffd\u0011'];
@@ -36,6 +40,7 @@ export function parseRoster(text: string, options: RosterOptions): RosterResult 
     .trimEnd()
     .split(/\r{0,2}\n|[\r\u2028\u2029]/);
   if (lines.length > MAX_ROSTER_LINES) return { refusal: 'tooManyLines' };
+  if (lines.some((line) => line.length > MAX_LINE_LENGTH)) return { refusal: 'lineTooLong' };
 
   const rows = splitRows(lines);
   const headers = rows.map((row) => parseHeader(row.cells));
@@ -63,6 +68,12 @@ function parseRows(
   const roster: Roster = { validLines: [], invalidLines: [], ignoredLineNumbers: [] };
   const firstHeaderIndex = headers.findIndex(Boolean);
   const inferredColumns = inferColumns(rows.map((row) => row.cells));
+  const { fullName: nameIndex = -1 } = headers[firstHeaderIndex]?.columns ?? inferredColumns;
+  const uppercaseNameRows = rows.filter((row) =>
+    startsWithUppercaseName(row.cells[nameIndex] ?? ''),
+  );
+  const hasUppercaseLastNames = uppercaseNameRows.length > rows.length / 3;
+  let hasSectionPlayers = false;
   let header: Header | null = null;
   let sectionHeading: string | null = null;
 
@@ -74,20 +85,24 @@ function parseRows(
 
     if (rowHeader) {
       header = rowHeader;
-      sectionHeading = rowHeader.sectionHeading ?? sectionHeading;
+      // A header below a section's players starts another table.
+      sectionHeading = rowHeader.sectionHeading ?? (hasSectionPlayers ? null : sectionHeading);
       roster.ignoredLineNumbers.push(row.lineNumber);
     } else if (isSingleCell && isPositionText(removePlayerCount(rowText))) {
       sectionHeading = removePlayerCount(rowText);
+      hasSectionPlayers = false;
       roster.ignoredLineNumbers.push(row.lineNumber);
     } else if (isTitle || FILLER_PATTERN.test(rowText)) {
       roster.ignoredLineNumbers.push(row.lineNumber);
     } else {
       // Any other heading, such as "Coaches", ends the section of a position.
       if (row.cells.length === 1) sectionHeading = null;
+      hasSectionPlayers = true;
       const line = parsePlayerRow(row, {
         header,
         columns: header?.columns ?? inferredColumns,
         reportLanguage,
+        hasUppercaseLastNames,
         defaultPositionText: sectionHeading ?? defaultPosition ?? '',
       });
       if ('player' in line) roster.validLines.push(line);

@@ -11,6 +11,7 @@ export type RosterPlayer = Pick<Player, 'number' | 'firstName' | 'lastName' | 'p
 export type RosterRefusal =
   | 'tooLarge'
   | 'tooManyLines'
+  | 'lineTooLong'
   | 'workbook'
   | 'document'
   | 'encoding'

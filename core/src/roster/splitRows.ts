@@ -25,7 +25,7 @@ export function splitRows(lines: string[]): Row[] {
   let index = 0;
   while (index < lines.length) {
     const row = readRow(lines, index, delimiter);
-    if (lines[index]?.trim()) rows.push(row);
+    if (lines[index]?.trim()) rows.push(row.cells.length === 1 ? splitSingleCell(row) : row);
     index += row.lineCount;
   }
   return rows;
@@ -70,6 +70,14 @@ function readRow(lines: string[], index: number, delimiter: string | null): Row 
     if (errors.some((error) => error.code === 'InvalidQuotes')) break;
   }
   return { ...row, cells: cleanCells(line.split(delimiter)), hasUnclosedQuote: true };
+}
+
+/** Splits a line that has another delimiter, or that a spreadsheet saved as one quoted cell. */
+function splitSingleCell(row: Row): Row {
+  const cells = DELIMITERS.map((delimiter) => readRow(row.cells, 0, delimiter).cells).find(
+    (candidate) => candidate.length > 2,
+  );
+  return cells ? { ...row, cells } : row;
 }
 
 /** Splits aligned columns, "9 - Anna Novak - F" and "9 Anna Novak F". */

@@ -48,6 +48,8 @@ export const rosterImport = {
     tooLarge: 'This roster is larger than 1 MB. Keep only your team’s players and try again.',
     tooManyLines:
       'This roster has more than 1,000 lines. Keep only your team’s players and try again.',
+    lineTooLong:
+      'This text has a line of more than 20,000 characters. Put one player on each line.',
     workbook: `This is a workbook, not a text file. ${SAVE_AS_CSV}`,
     document:
       'This is a PDF, web page or formatted document, not a text file. Copy the players and paste them, or save them as CSV UTF-8.',
