@@ -19,7 +19,7 @@ interface ContactListProps {
   teamPlayers: Player[];
   selectedContacts: IndexedContact[];
   onSelectionChange: (contacts: IndexedContact[]) => void;
-  footer: ReactNode;
+  header: ReactNode;
 }
 
 export function ContactList({
@@ -27,7 +27,7 @@ export function ContactList({
   teamPlayers,
   selectedContacts,
   onSelectionChange,
-  footer,
+  header,
 }: ContactListProps): ReactNode {
   const { t } = useTranslation('rosterImport');
   const { colors } = useTheme();
@@ -89,7 +89,7 @@ export function ContactList({
             message={t('contacts.noMatch.message')}
           />
         }
-        ListFooterComponent={<Column style={styles.footer}>{footer}</Column>}
+        ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
         renderItem={({ item, index }) => (
           <View
             style={[
@@ -112,8 +112,8 @@ const styles = StyleSheet.create({
   search: { justifyContent: 'center', marginHorizontal: SPACING.lg, marginVertical: SPACING.md },
   searchInput: { paddingLeft: 44 },
   searchIcon: { position: 'absolute', left: 14, pointerEvents: 'none' },
-  content: { paddingHorizontal: SPACING.lg },
-  footer: { paddingVertical: SPACING.md },
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  header: { paddingBottom: SPACING.md },
   cell: { borderWidth: 1, borderTopWidth: 0 },
   firstCell: {
     borderTopWidth: 1,

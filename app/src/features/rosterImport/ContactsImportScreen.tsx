@@ -1,6 +1,7 @@
 import type { IndexedContact } from '@hockey/core/roster/contacts';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
@@ -10,6 +11,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { DiscardSheet } from '../../ui/forms/DiscardSheet';
 import { useLeaveGuard } from '../../ui/forms/useLeaveGuard';
 import { Header } from '../../ui/Header';
+import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen, ScrollContent } from '../../ui/Screen';
@@ -52,19 +54,14 @@ export function ContactsImportScreen({
     openSystemSettings().catch(reportError);
   }
 
-  const header = <Header title={t('contacts.title')} leading="close" />;
-  const manualEntryButton = (
-    <Button
-      label={t('contacts.addManually')}
-      tone="link"
-      onPress={() => navigation.replace('PlayerEdit', { teamId })}
-    />
-  );
+  function startManualEntry(): void {
+    navigation.replace('PlayerEdit', { teamId });
+  }
 
   if (contacts.length === 0) {
     const state = access === 'denied' ? 'denied' : 'empty';
     return (
-      <Screen header={header}>
+      <Screen header={<Header title={t('contacts.title')} leading="close" />}>
         <ScrollContent>
           <EmptyState
             icon={access === 'denied' ? Lock : BookUser}
@@ -74,7 +71,7 @@ export function ContactsImportScreen({
             {access !== 'granted' && (
               <Button label={t('contacts.openSettings')} onPress={openSettings} />
             )}
-            {manualEntryButton}
+            <Button label={t('contacts.addManually')} tone="link" onPress={startManualEntry} />
           </EmptyState>
         </ScrollContent>
         <DiscardSheet guard={guard} />
@@ -84,7 +81,15 @@ export function ContactsImportScreen({
 
   return (
     <Screen
-      header={header}
+      header={
+        <Header
+          title={t('contacts.title')}
+          leading="close"
+          trailing={
+            <IconButton label={t('contacts.addManually')} icon={Plus} onPress={startManualEntry} />
+          }
+        />
+      }
       footer={
         <Button
           label={selectedCount > 0 ? t('import', { count: selectedCount }) : t('contacts.select')}
@@ -98,20 +103,18 @@ export function ContactsImportScreen({
         teamPlayers={playersQuery.data}
         selectedContacts={selectedContacts}
         onSelectionChange={setSelectedContacts}
-        footer={
-          <>
-            {access === 'limited' && (
-              <>
-                <Notice tone="warningTint" message={t('contacts.limited')} />
-                <Button
-                  label={t('contacts.openSettings')}
-                  tone="primaryTint"
-                  onPress={openSettings}
-                />
-              </>
-            )}
-            {selectedCount === 0 && manualEntryButton}
-          </>
+        header={
+          access === 'limited' && (
+            <>
+              <Notice tone="warningTint" message={t('contacts.limited')} />
+              <Button
+                label={t('contacts.openSettings')}
+                tone="primaryTint"
+                isCompact
+                onPress={openSettings}
+              />
+            </>
+          )
         }
       />
       <DiscardSheet guard={guard} />

@@ -13,16 +13,17 @@ interface AddressBook {
 /** Requests access once, and reads again whenever the user returns from the system settings. */
 export function useContacts(): UseQueryResult<AddressBook> {
   const { requestContactsAccess, checkContactsAccess, listContacts } = useServices();
-  const accessRequestRef = useRef<Promise<unknown> | null>(null);
+  const hasRequestedRef = useRef(false);
   const query = useQuery({
     queryKey: ['contacts'],
     // Database commits invalidate every query that is not static.
     staleTime: 'static',
     async queryFn() {
       // Closing the prompt also makes the app active, so a request on each read would prompt again.
-      if (accessRequestRef.current === null) accessRequestRef.current = requestContactsAccess();
-      await accessRequestRef.current;
-      const access = await checkContactsAccess();
+      const access = await (hasRequestedRef.current
+        ? checkContactsAccess()
+        : requestContactsAccess());
+      hasRequestedRef.current = true;
       return { access, contacts: access === 'denied' ? [] : indexContacts(await listContacts()) };
     },
   });
