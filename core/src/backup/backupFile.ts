@@ -12,7 +12,7 @@ export const MAX_BACKUP_BYTES = 150 * 1024 * 1024;
 /** Parents precede their children. */
 export const BACKUP_RECORD_TYPES = Object.keys(RECORD_SCHEMAS) as RecordType[];
 
-/** Field names are stored once for each type, which halves the size of the file. */
+/** Field names are stored once for each type, to keep the file small. */
 export const backupTableSchema = z.object({
   type: z.enum(BACKUP_RECORD_TYPES),
   columns: z.array(z.string()),

@@ -1,6 +1,7 @@
 import { MAX_BACKUP_BYTES } from '@hockey/core/backup/backupFile';
 import { ISO_DATE_FORMAT } from '@hockey/core/records/season';
 import type { Team } from '@hockey/core/records/team';
+import { Buffer } from 'buffer';
 import dayjs from 'dayjs';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
@@ -21,7 +22,7 @@ export function ExportBackupButton({ team }: { team: Team }): ReactNode {
   async function shareBackup(): Promise<void> {
     try {
       const text = await exportBackup(database, team.id);
-      if (text.length > MAX_BACKUP_BYTES) return showToast('error', t('backup.exportTooLarge'));
+      if (isTooLargeToRestore(text)) return showToast('error', t('backup.exportTooLarge'));
       const title = t('backup.fileTitle', {
         name: team.name,
         date: dayjs(getNow()).format(ISO_DATE_FORMAT),
@@ -35,4 +36,10 @@ export function ExportBackupButton({ team }: { team: Team }): ReactNode {
   }
 
   return <Button label={t('backup.export')} icon={Share} onPress={shareBackup} />;
+}
+
+function isTooLargeToRestore(text: string): boolean {
+  // Only non-ASCII text is encoded, because Buffer would need an array element for every byte.
+  const nonAsciiText = text.replace(/[ -~]+/g, '');
+  return text.length - nonAsciiText.length + Buffer.byteLength(nonAsciiText) > MAX_BACKUP_BYTES;
 }
