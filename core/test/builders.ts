@@ -1,7 +1,9 @@
 import { parseClockText } from '../src/game/clockText';
 import { sortEvents } from '../src/game/sortEvents';
+import { resolveTeamActions } from '../src/game/teamActions';
 import { DEFAULT_GAME_FORMAT } from '../src/records/game';
 import { EMPTY_EVENT_DETAILS } from '../src/records/gameEvent';
+import { generateSampleTeam } from '../src/sample/generateSampleTeam';
 import { computeBoxScore } from '../src/statistics/computeBoxScore';
 
 const BASE_RECORD = { teamId: 'team', updatedAt: 1, deleted: false };
@@ -84,4 +86,25 @@ export function buildBoxScore(events, logOptions = {}) {
 
 export function getTotals({ players }, playerId) {
   return players.find((row) => row.playerId === playerId).totals;
+}
+
+/** Every built-in action is enabled except `disabledActionIds`. */
+export function buildScope(logs, { disabledActionIds = [], actionTypes = [] } = {}) {
+  return {
+    games: logs.map((log) => ({ game: log.game, boxScore: computeBoxScore(log) })),
+    actions: resolveTeamActions(actionTypes).map((action) => ({
+      ...action,
+      enabled: !disabledActionIds.includes(action.id),
+    })),
+  };
+}
+
+export function buildEvents(count, actionTypeId, fields = {}) {
+  return Array.from({ length: count }, () => buildEvent(actionTypeId, '1:00', fields));
+}
+
+export function buildSampleTeam(options = {}, now = Date.UTC(2027, 0, 9)) {
+  let idCount = 0;
+  const generateId = () => `00000000-0000-7000-8000-${String((idCount += 1)).padStart(12, '0')}`;
+  return generateSampleTeam({ now, generateId }, options);
 }

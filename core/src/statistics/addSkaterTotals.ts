@@ -1,7 +1,6 @@
-import { getScoringSide } from '../game/builtInActions';
 import { listAssistIds } from '../game/eventPlayers';
 import type { GameEvent } from '../records/gameEvent';
-import type { GameAnalysis } from './analyzeGame';
+import { isPlusMinusGoal, type GameAnalysis } from './analyzeGame';
 import { addActionCount, type PlayerRow } from './boxScore';
 import { getOrCreatePlayerRow, type PlayerRowsById } from './playerRows';
 
@@ -38,10 +37,11 @@ function addOwnEvent(
 }
 
 function addPlusMinus(rows: PlayerRowsById, event: GameEvent, analysis: GameAnalysis): void {
-  const scoringSide = getScoringSide(event.actionTypeId);
-  if (!scoringSide || analysis.manpower.goalStrengths.get(event.id) === 'power_play') return;
+  if (!isPlusMinusGoal(event, analysis)) return;
   for (const playerId of new Set(event.onIceIds)) {
     const row = getOrCreatePlayerRow(rows, playerId);
-    if (row.position !== 'G') row.totals.plusMinus += scoringSide === 'us' ? 1 : -1;
+    if (row.position === 'G') continue;
+    row.totals.plusMinus += event.actionTypeId === 'goal' ? 1 : -1;
+    row.totals.onIceGoals += 1;
   }
 }

@@ -4,7 +4,7 @@ import type { GameStatus } from '../records/game';
 import type { Position } from '../records/player';
 
 /** Increase this when `computeBoxScore` changes its output. It invalidates every cached box score. */
-export const STATISTICS_VERSION = 1;
+export const STATISTICS_VERSION = 2;
 
 /** Event counts by action id. An action without events has no key. */
 export type ActionCounts = Record<string, number>;
@@ -15,6 +15,8 @@ export const EMPTY_PLAYER_TOTALS = {
   goals: 0,
   assists: 0,
   plusMinus: 0,
+  /** The goals of either team that entered `plusMinus`. */
+  onIceGoals: 0,
   penaltyMinutes: 0,
   shotsOnGoal: 0,
   powerPlayGoals: 0,
@@ -80,6 +82,13 @@ export interface BoxScore extends Score {
   sides: Record<Side, SideTotals>;
   periods: PeriodTotals[];
   players: PlayerRow[];
+  /** The entries that still need their player. */
+  missingPlayerCounts: ActionCounts;
+  /** The goals of either team that count in plus-minus, and those of them without on-ice players. */
+  plusMinusGoalCount: number;
+  missingOnIceCount: number;
+  /** The located shots, as written by `encodeShots`. */
+  encodedShots: string;
 }
 
 export function addActionCount(counts: ActionCounts, actionId: string, amount: number): void {

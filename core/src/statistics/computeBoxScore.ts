@@ -1,9 +1,12 @@
+import { isMissingPlayer } from '../game/eventPlayers';
 import { getGameStatus, type GameLog } from '../game/gameLog';
 import { addGoalieTotals } from './addGoalieTotals';
 import { addSkaterTotals } from './addSkaterTotals';
-import { analyzeGame } from './analyzeGame';
-import type { BoxScore } from './boxScore';
+import { analyzeGame, isMissingOnIce, isPlusMinusGoal } from './analyzeGame';
+import { addActionCount, type ActionCounts, type BoxScore } from './boxScore';
+import { encodeShots } from './boxScoreEncoding';
 import { getOrCreatePlayerRow, type PlayerRowsById } from './playerRows';
+import { listShotMarkers } from './shotMap';
 import { computePeriodTotals, computeSideTotals } from './teamTotals';
 
 export function computeBoxScore(log: GameLog): BoxScore {
@@ -17,6 +20,11 @@ export function computeBoxScore(log: GameLog): BoxScore {
   }
   addSkaterTotals(rows, analysis);
   addGoalieTotals(rows, analysis);
+  const players = [...rows.values()];
+  const missingPlayerCounts: ActionCounts = {};
+  for (const event of log.events.filter(isMissingPlayer)) {
+    addActionCount(missingPlayerCounts, event.actionTypeId, 1);
+  }
 
   return {
     ...analysis.score,
@@ -29,6 +37,10 @@ export function computeBoxScore(log: GameLog): BoxScore {
       opponent: computeSideTotals(analysis, 'opponent'),
     },
     periods: computePeriodTotals(analysis),
-    players: [...rows.values()],
+    players,
+    missingPlayerCounts,
+    plusMinusGoalCount: log.events.filter((event) => isPlusMinusGoal(event, analysis)).length,
+    missingOnIceCount: log.events.filter((event) => isMissingOnIce(event, analysis)).length,
+    encodedShots: encodeShots(listShotMarkers(log.events), players),
   };
 }

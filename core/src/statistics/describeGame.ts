@@ -2,6 +2,7 @@ import { formatScore } from '../game/score';
 import { isActionEnabled, type TeamAction } from '../game/teamActions';
 import { joinLabels } from '../locales/gameLabels';
 import type { Translator } from '../locales/translator';
+import type { Game } from '../records/game';
 import type { BoxScore } from './boxScore';
 
 /** Returns "Live", "Final", "Final · OT" or "Final · SO". */
@@ -11,6 +12,11 @@ export function describeGameStatus({ status, ending }: BoxScore, { t }: Translat
     t(`game.status.${status}`),
     hasExtraTime && t(`periods.${ending}Abbreviation`),
   ]);
+}
+
+/** Returns "vs River Hawks" at home and "at River Hawks" away. */
+export function describeOpponent({ home, opponent }: Game, { t }: Translator): string {
+  return t(home ? 'player.homeGame' : 'player.awayGame', { opponent });
 }
 
 /** Returns "1–1 · 2–0 · 1–1". */

@@ -24,3 +24,9 @@ export function formatStatistic(
       return formatDuration(value);
   }
 }
+
+/** Returns "23.1%". A table cell has no percent sign, because its heading has one. */
+export function formatPercentage(value: number | null, translator: Translator): string {
+  if (value === null) return NO_VALUE;
+  return translator.t('values.percentage', { value: translator.formatDecimal(value, 1) });
+}

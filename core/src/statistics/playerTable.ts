@@ -8,11 +8,12 @@ import {
   type StatisticColumn,
 } from './columnDefinitions';
 import { formatStatistic } from './formatStatistic';
+import { computeHighlights, type Highlight } from './highlights';
 
 interface PlayerTableRow {
   player: Player;
   /** One cell for each column. */
-  cells: { value: number | null; text: string }[];
+  cells: { value: number | null; text: string; highlight: Highlight | null }[];
 }
 
 export interface PlayerTable {
@@ -25,6 +26,11 @@ export interface TableSort {
   direction: 'ascending' | 'descending';
 }
 
+export const DEFAULT_SORTS: Record<PlayerGroup, TableSort> = {
+  skaters: { columnId: 'points', direction: 'descending' },
+  goalies: { columnId: 'saves', direction: 'descending' },
+};
+
 /** Returns the skater or goalie table, ordered by jersey number. */
 export function buildPlayerTable(
   playerRows: PlayerRow[],
@@ -32,7 +38,7 @@ export function buildPlayerTable(
   options: ColumnOptions,
 ): PlayerTable {
   const columns = listColumns(options);
-  const rows = playerRows.flatMap((row) => {
+  const rows = playerRows.flatMap((row): PlayerTableRow[] => {
     const rosterPlayer = findPlayer(roster, row.playerId);
     if (!rosterPlayer) return [];
     const player = row.position
@@ -41,12 +47,35 @@ export function buildPlayerTable(
     if (!isInGroup(options.group, player, row)) return [];
     const cells = columns.map((column) => {
       const value = column.getValue(row);
-      return { value, text: formatStatistic(value, column.format, options.translator) };
+      return {
+        value,
+        text: formatStatistic(value, column.format, options.translator),
+        highlight: null,
+      };
     });
-    return { player, cells };
+    return [{ player, cells }];
   });
   rows.sort((first, second) => comparePlayers(first.player, second.player));
-  return { columns, rows };
+  return options.span === 'several_games' ? addHighlights({ columns, rows }) : { columns, rows };
+}
+
+function addHighlights({ columns, rows }: PlayerTable): PlayerTable {
+  const highlightsByColumn = columns.map((column, columnIndex) =>
+    computeHighlights(
+      rows.flatMap((row) => row.cells[columnIndex] ?? []),
+      column,
+    ),
+  );
+  return {
+    columns,
+    rows: rows.map(({ player, cells }, rowIndex) => ({
+      player,
+      cells: cells.map((cell, columnIndex) => ({
+        ...cell,
+        highlight: highlightsByColumn[columnIndex]?.[rowIndex] ?? null,
+      })),
+    })),
+  };
 }
 
 /** A skater who was put in goal is in both groups, and so is a goalie with a shot on goal. */

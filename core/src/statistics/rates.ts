@@ -2,7 +2,7 @@ import type { Side } from '../game/side';
 import type { ActionCounts, PlayerTotals, SideTotals } from './boxScore';
 
 /** Returns null when `total` is 0, as does every rate in this file. */
-function computePercentage(count: number, total: number): number | null {
+export function computePercentage(count: number, total: number): number | null {
   return total === 0 ? null : (count * 100) / total;
 }
 

@@ -5,6 +5,10 @@ import type { Side } from '../game/side';
 import type { GameEvent } from '../records/gameEvent';
 
 const BIN_METRES = 3;
+const BIN_ROW_COUNT = RINK.width / BIN_METRES + 1;
+
+/** A map marks at most this many shots, the latest ones. One game has fewer. */
+export const MAX_MARKER_COUNT = 200;
 
 export interface ShotMarker extends RinkLocation {
   actionId: string;
@@ -38,11 +42,11 @@ export function listShotMarkers(events: GameEvent[]): ShotMarker[] {
 }
 
 export function computeShotDensity(locations: RinkLocation[]): DensityBin[] {
-  const sumsByBin = new Map<string, DensityBin>();
+  const sumsByBin = new Map<number, DensityBin>();
   for (const { x, y } of locations) {
     const columnIndex = Math.floor((x * RINK.length) / BIN_METRES);
     const rowIndex = Math.floor((y * RINK.width) / BIN_METRES);
-    const key = `${columnIndex},${rowIndex}`;
+    const key = columnIndex * BIN_ROW_COUNT + rowIndex;
     const sum = sumsByBin.get(key) ?? { x: 0, y: 0, shotCount: 0 };
     sumsByBin.set(key, { x: sum.x + x, y: sum.y + y, shotCount: sum.shotCount + 1 });
   }

@@ -14,10 +14,8 @@ export interface SummedBoxScores extends Score {
 /** Sums the finished games of `boxScores`, which is ordered from oldest to latest. */
 export function sumBoxScores(boxScores: BoxScore[]): SummedBoxScores {
   const finishedGames = boxScores.filter((boxScore) => boxScore.status === 'finished');
-  const sides = { us: { ...EMPTY_SIDE_TOTALS }, opponent: { ...EMPTY_SIDE_TOTALS } };
   const rows: PlayerRowsById = new Map();
   for (const boxScore of finishedGames) {
-    for (const side of SIDES) addCounts(sides[side], boxScore.sides[side]);
     for (const gameRow of boxScore.players) addPlayerRow(rows, gameRow);
   }
   return {
@@ -25,9 +23,24 @@ export function sumBoxScores(boxScores: BoxScore[]): SummedBoxScores {
     record: computeWinLossRecord(finishedGames),
     scoreFor: finishedGames.reduce((sum, game) => sum + game.scoreFor, 0),
     scoreAgainst: finishedGames.reduce((sum, game) => sum + game.scoreAgainst, 0),
-    sides,
+    sides: sumSides(finishedGames),
     players: [...rows.values()].filter((row) => row.totals.gamesPlayed > 0),
   };
+}
+
+export function sumSides(boxScores: BoxScore[]): Record<Side, SideTotals> {
+  const sides = { us: { ...EMPTY_SIDE_TOTALS }, opponent: { ...EMPTY_SIDE_TOTALS } };
+  for (const boxScore of boxScores) {
+    for (const side of SIDES) addCounts(sides[side], boxScore.sides[side]);
+  }
+  return sides;
+}
+
+/** Sums one player's `gameRows`, which are ordered from oldest to latest. */
+export function sumPlayerRows(playerId: string, gameRows: PlayerRow[]): PlayerRow {
+  const rows: PlayerRowsById = new Map();
+  for (const gameRow of gameRows) addPlayerRow(rows, gameRow);
+  return getOrCreatePlayerRow(rows, playerId);
 }
 
 function addPlayerRow(rows: PlayerRowsById, gameRow: PlayerRow): void {

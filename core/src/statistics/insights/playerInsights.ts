@@ -1,0 +1,94 @@
+import type { Translator } from '../../locales/translator';
+import type { Player } from '../../records/player';
+import type { BoxScore } from '../boxScore';
+import { isRecorded, type ScopeGames } from '../scope';
+import { filterByZone, SHOT_ZONES, type ScopeShots } from '../shotZones';
+import { buildInsights, type Insights, type Topic } from './buildInsights';
+import { createSaveMeasure, listSkaterMeasures, type PlayerMeasure } from './playerMeasures';
+import { getSaveSample, getSlotSample } from './shotSamples';
+
+type ComparedPlayer = Pick<Player, 'id' | 'position'>;
+
+/** Compares a player with the teammates who were dressed in the same position. */
+export function computePlayerInsights(
+  { games, actions }: ScopeGames,
+  shots: ScopeShots,
+  player: ComparedPlayer,
+  translator: Translator,
+): Insights {
+  const boxScores = games.map((game) => game.boxScore).filter(isRecorded);
+  const measures =
+    player.position === 'G'
+      ? [createSaveMeasure(translator)]
+      : listSkaterMeasures(actions, translator);
+  const topics = [
+    ...measures.map((measure) => sumMeasure(measure, boxScores, player)),
+    ...listZoneTopics(shots, boxScores, player, translator),
+  ];
+  return buildInsights(topics, { referenceGroup: player.position, actions, translator });
+}
+
+function sumMeasure(
+  { isEntered, getGameSample, ...topic }: PlayerMeasure,
+  boxScores: BoxScore[],
+  player: ComparedPlayer,
+): Topic {
+  const subject = { count: 0, size: 0 };
+  const reference = { count: 0, size: 0 };
+  let gameCount = 0;
+  for (const boxScore of isEntered ? boxScores.filter(isEntered) : boxScores) {
+    if (hasPlayed(boxScore, player)) gameCount += 1;
+    for (const row of boxScore.players) {
+      if (row.position !== player.position) continue;
+      const { count, size } = getGameSample(row);
+      const sample = row.playerId === player.id ? subject : reference;
+      sample.count += count;
+      sample.size += size;
+    }
+  }
+  return { ...topic, subject, reference, gameCount };
+}
+
+function hasPlayed({ players }: BoxScore, { id, position }: ComparedPlayer): boolean {
+  const row = players.find(({ playerId }) => playerId === id);
+  return row?.position === position && (position !== 'G' || row.totals.gamesInNet > 0);
+}
+
+function listZoneTopics(
+  { rated }: ScopeShots,
+  boxScores: BoxScore[],
+  player: ComparedPlayer,
+  { t }: Translator,
+): Topic[] {
+  const teammateIds = new Set<string | null>();
+  for (const { playerId, position } of boxScores.flatMap((boxScore) => boxScore.players)) {
+    if (position === player.position && playerId !== player.id) teammateIds.add(playerId);
+  }
+  const shots = player.position === 'G' ? rated.opponent : rated.us;
+  const ownShots = shots.filter((shot) => shot.playerId === player.id);
+  const teammateShots = shots.filter((shot) => teammateIds.has(shot.playerId));
+  const gameCount = boxScores.filter((boxScore) => hasPlayed(boxScore, player)).length;
+
+  if (player.position === 'G') {
+    return SHOT_ZONES.map((zone) => ({
+      id: `${zone}Saves`,
+      title: t(`insights.topics.${zone}Saves`),
+      evidence: 'saved',
+      actionIds: ['save', 'goal_against'],
+      subject: getSaveSample(filterByZone(ownShots, zone)),
+      reference: getSaveSample(filterByZone(teammateShots, zone)),
+      gameCount,
+    }));
+  }
+  return [
+    {
+      id: 'slot',
+      title: t('insights.topics.slot'),
+      evidence: 'mappedShots',
+      actionIds: ['shot_on_goal'],
+      subject: getSlotSample(ownShots),
+      reference: getSlotSample(teammateShots),
+      gameCount,
+    },
+  ];
+}

@@ -1,0 +1,115 @@
+import { RINK } from '../game/rink';
+import type { Side } from '../game/side';
+import type { TeamAction } from '../game/teamActions';
+import type { Translator } from '../locales/translator';
+import type { BoxScore } from './boxScore';
+import { decodeShots } from './boxScoreEncoding';
+import { formatStatistic } from './formatStatistic';
+import { computePercentage } from './rates';
+import { areActionsEnabled, type ScopeGames } from './scope';
+import type { ShotMarker } from './shotMap';
+import type { SummaryTableModel } from './summaryModels';
+
+export const SHOT_ZONES = ['slot', 'circles', 'point'] as const;
+export type ShotZone = (typeof SHOT_ZONES)[number];
+
+/** In metres from the long axis. */
+const SLOT_HALF_WIDTH = 4;
+
+/** By default goals against have a location and saves have none, which would give a save% of 0. */
+const MIN_LOCATED_SHARE = 0.8;
+
+export interface ScopeShots {
+  /** Every located shot of an enabled action, oldest first. */
+  markers: ShotMarker[];
+  /** The shots on goal that enter rates by zone: those of games in which most have a location. */
+  rated: Record<Side, ShotMarker[]>;
+}
+
+/** The slot runs from the goal line to the top of the circles. The point is everything above it. */
+export function getShotZone({ x, y, side }: Pick<ShotMarker, 'x' | 'y' | 'side'>): ShotZone {
+  const endBoardsDistance = (side === 'us' ? 1 - x : x) * RINK.length;
+  const axisDistance = Math.abs(y - 0.5) * RINK.width;
+  if (endBoardsDistance > RINK.endZoneSpotDistance + RINK.circleRadius) return 'point';
+  return endBoardsDistance >= RINK.goalLineDistance && axisDistance <= SLOT_HALF_WIDTH
+    ? 'slot'
+    : 'circles';
+}
+
+export function listScopeShots({ games, actions }: ScopeGames): ScopeShots {
+  const enabledIds = new Set(actions.filter((action) => action.enabled).map(({ id }) => id));
+  const { markers, rated }: ScopeShots = { markers: [], rated: { us: [], opponent: [] } };
+  for (const { boxScore } of games) {
+    const shots = decodeShots(boxScore);
+    markers.push(...shots.filter((shot) => enabledIds.has(shot.actionId)));
+    if (boxScore.hasShots) rated.us.push(...listRatedShots(shots, boxScore, 'us'));
+    if (boxScore.hasSaves) rated.opponent.push(...listRatedShots(shots, boxScore, 'opponent'));
+  }
+  return { markers, rated };
+}
+
+function listRatedShots(gameShots: ShotMarker[], boxScore: BoxScore, side: Side): ShotMarker[] {
+  const { goals, shotsOnGoal } = boxScore.sides[side];
+  const shots = gameShots.filter((shot) => shot.side === side && shot.actionId !== 'shot_missed');
+  const savedCount = countSavedShots(shots);
+  const isMapped =
+    savedCount >= (shotsOnGoal - goals) * MIN_LOCATED_SHARE &&
+    shots.length - savedCount >= goals * MIN_LOCATED_SHARE;
+  return isMapped ? shots : [];
+}
+
+export function countSavedShots(shotsOnGoal: ShotMarker[]): number {
+  return shotsOnGoal.filter((shot) => !shot.isGoal).length;
+}
+
+export function filterByZone(shots: ShotMarker[], zone: ShotZone): ShotMarker[] {
+  return shots.filter((shot) => getShotZone(shot) === zone);
+}
+
+/** Returns a goalie's located goals against and saves, and save%. Null without a located shot. */
+export function buildGoalieZoneTable(
+  { markers, rated }: ScopeShots,
+  goalieId: string,
+  actions: TeamAction[],
+  translator: Translator,
+): SummaryTableModel | null {
+  const { t } = translator;
+  const shots = markers.filter((shot) => shot.side === 'opponent' && shot.playerId === goalieId);
+  const ratedShots = rated.opponent.filter((shot) => shot.playerId === goalieId);
+  if (shots.length === 0) return null;
+  const countShots = (zone: ShotZone, actionId: string): number =>
+    filterByZone(shots, zone).filter((shot) => shot.actionId === actionId).length;
+
+  function formatSavePercentage(zone: ShotZone): string {
+    const zoneShots = filterByZone(ratedShots, zone);
+    return formatStatistic(
+      computePercentage(countSavedShots(zoneShots), zoneShots.length),
+      'percentage',
+      translator,
+    );
+  }
+
+  const columns = [
+    areActionsEnabled(actions, ['goal_against']) && {
+      heading: t('columns.goalsAgainst.heading'),
+      getValue: (zone: ShotZone) => countShots(zone, 'goal_against'),
+    },
+    areActionsEnabled(actions, ['save']) && {
+      heading: t('columns.saves.heading'),
+      getValue: (zone: ShotZone) => countShots(zone, 'save'),
+    },
+    areActionsEnabled(actions, ['save', 'goal_against']) && {
+      heading: t('columns.savePercentage.heading'),
+      getValue: formatSavePercentage,
+    },
+  ].filter((column) => column !== false);
+  return {
+    title: t('zones.title'),
+    headings: columns.map((column) => column.heading),
+    rows: SHOT_ZONES.map((zone) => ({
+      id: zone,
+      label: t(`zones.${zone}`),
+      values: columns.map((column) => column.getValue(zone)),
+    })),
+  };
+}
