@@ -1,6 +1,8 @@
 import type { Game } from '@hockey/core/records/game';
 import { STATISTICS_VERSION, type BoxScore } from '@hockey/core/statistics/boxScore';
+import { parseBoxScore, serializeBoxScore } from '@hockey/core/statistics/boxScoreEncoding';
 import { computeBoxScore } from '@hockey/core/statistics/computeBoxScore';
+import type { GameWithBoxScore, ScopeFilter } from '@hockey/core/statistics/scope';
 import type { SelectQueryBuilder } from 'kysely';
 import { runReadTransaction, type Database, type Transaction } from './database/database';
 import type { Schema } from './database/schema';
@@ -8,18 +10,11 @@ import { getGameLog } from './gameLogs';
 import { listTournaments } from './tournaments';
 
 /** A team's games, optionally limited to one season or one tournament. */
-export interface GameScope {
+export interface GameScope extends ScopeFilter {
   teamId: string;
-  seasonId?: string;
-  tournamentId?: string;
 }
 
 export type GameSummary = Game & Pick<BoxScore, 'status' | 'ending' | 'scoreFor' | 'scoreAgainst'>;
-
-export interface GameWithBoxScore {
-  game: Game;
-  boxScore: BoxScore;
-}
 
 /** Returns the games with their scores, oldest first. */
 export function listGameSummaries(database: Database, scope: GameScope): Promise<GameSummary[]> {
@@ -46,7 +41,7 @@ export function listFinishedGames(
       .execute();
     return rows.map(({ boxScoreJson, ...game }) => ({
       game,
-      boxScore: JSON.parse(boxScoreJson) as BoxScore,
+      boxScore: parseBoxScore(boxScoreJson),
     }));
   });
 }
@@ -118,7 +113,7 @@ async function fillBoxScoreCache(
         ending,
         scoreFor,
         scoreAgainst,
-        boxScoreJson: JSON.stringify(boxScore),
+        boxScoreJson: serializeBoxScore(boxScore),
       })
       .execute();
   }

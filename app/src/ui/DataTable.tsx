@@ -1,13 +1,21 @@
+import type { Highlight } from '@hockey/core/statistics/highlights';
 import type { TableSort } from '@hockey/core/statistics/playerTable';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Animated,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { layout } from './layout';
 import { useContentStyle } from './Screen';
 import { Text } from './Text';
-import { CONTENT_COLUMN, GRID_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, useTheme } from './theme';
+import { CONTENT_COLUMN, GRID_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, TONES, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
 const NAME_COLUMN_WIDTH = 128;
@@ -16,17 +24,26 @@ const MAX_COLUMN_WIDTH = 104;
 const CHARACTER_WIDTH = 9;
 const COLUMN_PADDING = 16;
 
+const HIGHLIGHT_TONES = { best: TONES.positiveTint, worst: TONES.negativeTint };
+
 interface DataTableColumn {
   id: string;
   heading: string;
   description: string;
 }
 
+interface DataTableCell {
+  text: string;
+  highlight: Highlight | null;
+}
+
 interface DataTableRow {
   id: string;
   number: number | null;
   name: string;
-  cells: { text: string }[];
+  /** Says what pressing the row opens. */
+  accessibilityLabel: string;
+  cells: DataTableCell[];
 }
 
 interface DataTableProps {
@@ -35,6 +52,7 @@ interface DataTableProps {
   rows: DataTableRow[];
   sort: TableSort;
   onSortChange: (sort: TableSort) => void;
+  onRowPress: (rowId: string) => void;
   /** Scrolls away above the table. */
   header: ReactNode;
   footer: ReactNode;
@@ -47,6 +65,7 @@ export function DataTable({
   rows,
   sort,
   onSortChange,
+  onRowPress,
   header,
   footer,
 }: DataTableProps): ReactNode {
@@ -93,7 +112,13 @@ export function DataTable({
       <View style={[styles.body, { backgroundColor: colors.surface }]}>
         <View style={nameColumnStyle}>
           {rows.map((row) => (
-            <View key={row.id} style={[rowStyle, styles.nameCell]}>
+            <Touchable
+              key={row.id}
+              role="button"
+              aria-label={row.accessibilityLabel}
+              onPress={() => onRowPress(row.id)}
+              style={[rowStyle, styles.nameCell]}
+            >
               <Text
                 variant="digitsSmall"
                 color="textMuted"
@@ -110,7 +135,7 @@ export function DataTable({
               >
                 {row.name}
               </Text>
-            </View>
+            </Touchable>
           ))}
         </View>
         <Animated.ScrollView
@@ -124,27 +149,64 @@ export function DataTable({
         >
           <View>
             {rows.map((row) => (
-              <View key={row.id} style={rowStyle}>
+              // Screen readers and keyboards open the row through its name, and read each cell alone.
+              <Pressable
+                key={row.id}
+                accessible={false}
+                tabIndex={-1}
+                onPress={() => onRowPress(row.id)}
+                style={({ pressed }) => [
+                  rowStyle,
+                  pressed && { backgroundColor: colors.surfaceRaised },
+                ]}
+              >
                 {columns.map((column, index) => (
-                  <Text
+                  <ValueCell
                     key={column.id}
-                    aria-label={`${row.name}, ${column.description}: ${row.cells[index]?.text}`}
-                    variant={column.id === sort.columnId ? 'bodyStrong' : 'body'}
-                    align="center"
-                    isTabular
-                    maxFontSizeMultiplier={GRID_FONT_SCALE}
-                    style={[styles.cellText, { width: widths[index] }]}
-                  >
-                    {row.cells[index]?.text}
-                  </Text>
+                    label={`${row.name}, ${column.description}`}
+                    cell={row.cells[index]}
+                    width={widths[index]}
+                    isSorted={column.id === sort.columnId}
+                  />
                 ))}
-              </View>
+              </Pressable>
             ))}
           </View>
         </Animated.ScrollView>
       </View>
       <View style={[contentStyle, styles.footer]}>{footer}</View>
     </ScrollView>
+  );
+}
+
+interface ValueCellProps {
+  label: string;
+  cell: DataTableCell | undefined;
+  width: number | undefined;
+  isSorted: boolean;
+}
+
+function ValueCell({ label, cell, width, isSorted }: ValueCellProps): ReactNode {
+  const { colors } = useTheme();
+  const tone = cell?.highlight && HIGHLIGHT_TONES[cell.highlight];
+  const text = (
+    <Text
+      aria-label={`${label}: ${cell?.text}`}
+      variant={isSorted || tone ? 'bodyStrong' : 'body'}
+      color={tone?.foreground}
+      align="center"
+      isTabular
+      maxFontSizeMultiplier={GRID_FONT_SCALE}
+      style={[styles.cellText, !tone && { width }, cell?.highlight === 'worst' && styles.worstText]}
+    >
+      {cell?.text}
+    </Text>
+  );
+  if (!tone) return text;
+  return (
+    <View style={[layout.center, { width }]}>
+      <View style={[styles.highlight, { backgroundColor: colors[tone.background] }]}>{text}</View>
+    </View>
   );
 }
 
@@ -226,4 +288,6 @@ const styles = StyleSheet.create({
   },
   number: { minWidth: 18, fontSize: 18 },
   cellText: { fontSize: 14 },
+  highlight: { minWidth: 30, paddingHorizontal: SPACING.xs, paddingVertical: 3, borderRadius: 8 },
+  worstText: { textDecorationLine: 'underline' },
 });

@@ -1,4 +1,5 @@
 import type { GameDetail } from '@hockey/core/game/gameDetail';
+import { isActionEnabled } from '@hockey/core/game/teamActions';
 import { getPeriodAbbreviation } from '@hockey/core/locales/gameLabels';
 import type { BoxScore } from '@hockey/core/statistics/boxScore';
 import { buildPeriodTable } from '@hockey/core/statistics/periodTable';
@@ -24,10 +25,10 @@ export function GameTotalsTab({
   const [selectedPeriod, setSelectedPeriod] = useState<number | null>(null);
   const shots = useMemo(
     () =>
-      listShotMarkers(events).filter(
-        ({ period }) => selectedPeriod === null || period === selectedPeriod,
-      ),
-    [events, selectedPeriod],
+      listShotMarkers(events)
+        .filter(({ actionId }) => isActionEnabled(actions, actionId))
+        .filter(({ period }) => selectedPeriod === null || period === selectedPeriod),
+    [events, actions, selectedPeriod],
   );
   const periodOptions = boxScore.periods.map(({ period }) => ({
     value: period,

@@ -8,20 +8,18 @@ import type { GameEvent } from '@hockey/core/records/gameEvent';
 import type { GameAnalysis } from '@hockey/core/statistics/analyzeGame';
 import { computeScoreSheet, groupByPeriod } from '@hockey/core/statistics/scoreSheet';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, type Routes, type ScoreSheetFilter } from '../../navigation/routes';
+import type { ScoreSheetFilter } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
 import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';
-import { ConfirmationPage } from '../../ui/ConfirmationPage';
 import { EmptyState } from '../../ui/EmptyState';
 import { GroupedList } from '../../ui/GroupedList';
 import { layout, Row } from '../../ui/layout';
-import { Sheet } from '../../ui/Sheet';
 import { EventRow } from '../events/EventRow';
+import { useEventEditor } from './useEventEditor';
 
 const FILTERS: Record<ScoreSheetFilter, (event: GameEvent) => boolean> = {
   all: () => true,
@@ -43,23 +41,10 @@ export function ScoreSheetTab({
   filter,
   onFilterChange,
 }: ScoreSheetTabProps): ReactNode {
-  const { t } = useTranslation(['events', 'games']);
+  const { t } = useTranslation('events');
   const translator = useReportTranslator();
-  const navigation = useAppNavigation();
-  const [isEditingConfirmed, setIsEditingConfirmed] = useState(false);
-  const [unconfirmedEdit, setUnconfirmedEdit] = useState<Routes['EventEdit'] | null>(null);
-
-  function editEvent(eventId?: string): void {
-    const params = { ...getGameKey(detail.game), eventId };
-    if (detail.result && !isEditingConfirmed) setUnconfirmedEdit(params);
-    else navigation.navigate('EventEdit', params);
-  }
-
-  function confirmEdit(params: Routes['EventEdit']): void {
-    setIsEditingConfirmed(true);
-    setUnconfirmedEdit(null);
-    navigation.navigate('EventEdit', params);
-  }
+  const { editEvent, confirmationSheet } = useEventEditor({ isFinished: detail.result !== null });
+  const gameKey = getGameKey(detail.game);
 
   const entries = computeScoreSheet(analysis, detail.actions);
   const sections = groupByPeriod(entries).map((group) => ({
@@ -84,7 +69,7 @@ export function ScoreSheetTab({
             detail={detail}
             translator={translator}
             isScoreVisible
-            onEdit={() => editEvent(entry.event.id)}
+            onEdit={() => editEvent({ ...gameKey, eventId: entry.event.id })}
           />
         )}
         header={
@@ -98,7 +83,12 @@ export function ScoreSheetTab({
               value={filter}
               onChange={onFilterChange}
             />
-            <Chip label={t('add')} icon={Plus} tone="primaryTint" onPress={() => editEvent()} />
+            <Chip
+              label={t('add')}
+              icon={Plus}
+              tone="primaryTint"
+              onPress={() => editEvent(gameKey)}
+            />
           </Row>
         }
         empty={
@@ -109,17 +99,7 @@ export function ScoreSheetTab({
           />
         }
       />
-      {unconfirmedEdit && (
-        <Sheet onClose={() => setUnconfirmedEdit(null)}>
-          <ConfirmationPage
-            icon={Pencil}
-            title={t('games:editFinished.title')}
-            message={t('games:editFinished.message')}
-            confirmLabel={t('games:editFinished.confirm')}
-            onConfirm={() => confirmEdit(unconfirmedEdit)}
-          />
-        </Sheet>
-      )}
+      {confirmationSheet}
     </>
   );
 }

@@ -17,6 +17,7 @@ import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
+import { StatisticsLink } from '../statistics/StatisticsLink';
 import { GameRow } from './GameRow';
 
 const SECTION_STATUSES = ['live', 'draft', 'finished'] as const;
@@ -74,6 +75,15 @@ export function GamesScreen({ route, navigation }: ScreenProps<'Games'>): ReactN
       }
     >
       <GroupedList
+        header={
+          games.length > 0 ? (
+            <StatisticsLink
+              teamId={teamId}
+              filter={{ seasonId: season.id, tournamentId }}
+              games={games}
+            />
+          ) : undefined
+        }
         sections={sections}
         getKey={(game) => game.id}
         renderItem={(game) => <GameRow game={game} />}

@@ -19,6 +19,7 @@ import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
+import { StatisticsLink } from '../statistics/StatisticsLink';
 import { describeGames } from './describeGames';
 
 export function TournamentsScreen({ route, navigation }: ScreenProps<'Tournaments'>): ReactNode {
@@ -63,6 +64,11 @@ export function TournamentsScreen({ route, navigation }: ScreenProps<'Tournament
       }
     >
       <GroupedList
+        header={
+          games.length > 0 ? (
+            <StatisticsLink teamId={teamId} filter={{ seasonId }} games={games} />
+          ) : undefined
+        }
         sections={[{ key: 'tournaments', title: t('tournaments.title'), data: tournaments }]}
         getKey={(tournament) => tournament.id}
         empty={

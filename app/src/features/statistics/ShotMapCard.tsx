@@ -1,12 +1,11 @@
 import type { ShotMarker } from '@hockey/core/statistics/shotMap';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useReportTranslator } from '../../state/SettingsProvider';
 import { Card } from '../../ui/Card';
 import { ShotMap } from '../../ui/charts/ShotMap';
 import { layout, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { useTheme, type ColorName } from '../../ui/theme';
+import { LegendItem } from './LegendItem';
 
 export function ShotMapCard({
   shots,
@@ -51,31 +50,3 @@ export function ShotMapCard({
     </Card>
   );
 }
-
-interface LegendItemProps {
-  label: string;
-  fill: ColorName;
-  outline?: ColorName;
-  textColor?: ColorName;
-}
-
-function LegendItem({
-  label,
-  fill,
-  outline = fill,
-  textColor = 'textMuted',
-}: LegendItemProps): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <Row gap="xs">
-      <View style={[styles.dot, { backgroundColor: colors[fill], borderColor: colors[outline] }]} />
-      <Text variant="captionStrong" color={textColor}>
-        {label}
-      </Text>
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  dot: { width: 9, height: 9, borderRadius: 5, borderWidth: 1.5 },
-});

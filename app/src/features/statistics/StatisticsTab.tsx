@@ -1,47 +1,94 @@
-import type { TeamAction } from '@hockey/core/game/teamActions';
-import type { Player } from '@hockey/core/records/player';
-import type { SummedBoxScores } from '@hockey/core/statistics/sumBoxScores';
+import type { PlayerGroup } from '@hockey/core/statistics/columnDefinitions';
+import { listEntryNotes } from '@hockey/core/statistics/entryNotes';
+import { getScopeFilter, type ScopeDetail, type ScopeFilter } from '@hockey/core/statistics/scope';
+import { sumBoxScores } from '@hockey/core/statistics/sumBoxScores';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import type { ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
+import { useReportTranslator } from '../../state/SettingsProvider';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ScrollContent } from '../../ui/Screen';
-import { PlayerTables } from './PlayerTables';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { EntryNotes } from './EntryNotes';
+import { PlayerTable } from './PlayerTable';
+import { ScopePicker } from './ScopePicker';
+import { TeamSummaryCards } from './TeamSummaryCards';
 
 interface StatisticsTabProps {
-  teamId: string;
-  totals: SummedBoxScores;
-  players: Player[];
-  actions: TeamAction[];
+  scope: ScopeDetail;
+  onFilterChange: (filter: ScopeFilter) => void;
 }
 
-export function StatisticsTab({ teamId, totals, players, actions }: StatisticsTabProps): ReactNode {
-  const { t } = useTranslation(['teams', 'games']);
+/** The skater table, the goalie table and the team page of one scope. */
+export function StatisticsTab({ scope, onFilterChange }: StatisticsTabProps): ReactNode {
+  const { t } = useTranslation('games');
+  const translator = useReportTranslator();
   const navigation = useAppNavigation();
-  if (totals.gameCount > 0) {
+  const [view, setView] = useState<PlayerGroup | 'team'>('skaters');
+  const { games, players, actions } = scope;
+  const totals = useMemo(() => sumBoxScores(games.map((game) => game.boxScore)), [games]);
+  const teamId = scope.team.id;
+  const filter = getScopeFilter(scope);
+  const scopePicker = <ScopePicker scope={scope} onChange={onFilterChange} />;
+
+  if (games.length === 0) {
+    const tournament =
+      scope.tournament ?? scope.tournaments.find(({ seasonId }) => seasonId === filter.seasonId);
     return (
-      <PlayerTables
-        span="several_games"
-        playerRows={totals.players}
-        players={players}
-        actions={actions}
+      <ScrollContent>
+        {scopePicker}
+        <EmptyState
+          icon={ChartColumn}
+          title={translator.t('scope.emptyTitle')}
+          message={translator.t('scope.emptyMessage')}
+        >
+          <Button
+            label={t('new')}
+            onPress={() =>
+              navigation.navigate('GameEdit', { teamId, tournamentId: tournament?.id })
+            }
+          />
+        </EmptyState>
+      </ScrollContent>
+    );
+  }
+  const controls = (
+    <>
+      {scopePicker}
+      <SegmentedControl<PlayerGroup | 'team'>
+        label={scope.team.name}
+        value={view}
+        onChange={setView}
+        options={[
+          { value: 'skaters', label: translator.t('table.skaters') },
+          { value: 'goalies', label: translator.t('table.goalies') },
+          { value: 'team', label: translator.t('team.title') },
+        ]}
       />
+    </>
+  );
+  if (view === 'team') {
+    return (
+      <ScrollContent>
+        {controls}
+        <TeamSummaryCards scope={scope} />
+      </ScrollContent>
     );
   }
   return (
-    <ScrollContent>
-      <EmptyState
-        icon={ChartColumn}
-        title={t('noStatistics.title')}
-        message={t('noStatistics.message')}
-      >
-        <Button
-          label={t('games:new')}
-          onPress={() => navigation.navigate('GameEdit', { teamId })}
-        />
-      </EmptyState>
-    </ScrollContent>
+    <PlayerTable
+      group={view}
+      span="several_games"
+      playerRows={totals.players}
+      players={players}
+      actions={actions}
+      header={controls}
+      notes={<EntryNotes notes={listEntryNotes(scope, view, translator)} scope={scope} />}
+      onPlayerPress={(playerId) =>
+        navigation.navigate('Player', { teamId, playerId, filter, group: view })
+      }
+    />
   );
 }

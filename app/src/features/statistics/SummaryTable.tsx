@@ -1,3 +1,4 @@
+import type { SummaryTableModel } from '@hockey/core/statistics/summaryModels';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider, RowCard } from '../../ui/Card';
@@ -5,19 +6,34 @@ import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 
-const MIN_LABEL_WIDTH = 96;
-const VALUE_WIDTH = 42;
+const MIN_LABEL_WIDTH = 72;
+const MIN_VALUE_WIDTH = 38;
+const CHARACTER_WIDTH = 9.5;
+const VALUE_PADDING = 10;
 
-interface SummaryTableProps {
-  title: string;
-  headings: string[];
-  rows: { id: string; label: string; values: (string | number)[] }[];
+interface SummaryTableProps extends SummaryTableModel {
+  /** Emphasizes the last column. Defaults to true. */
+  hasTotalColumn?: boolean;
 }
 
-/** A small table in a card. Its last column is emphasized. It scrolls sideways when it must. */
-export function SummaryTable({ title, headings, rows }: SummaryTableProps): ReactNode {
+/** A small table in a card. It scrolls sideways when it must. */
+export function SummaryTable({
+  title,
+  headings,
+  rows,
+  hasTotalColumn = true,
+}: SummaryTableProps): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const valueStyle = { width: VALUE_WIDTH * fontScale };
+  const valueStyles = headings.map((heading, index) => {
+    const characterCount = Math.max(
+      heading.length,
+      ...rows.map((row) => String(row.values[index]).length),
+    );
+    return {
+      width:
+        Math.max(MIN_VALUE_WIDTH, characterCount * CHARACTER_WIDTH + VALUE_PADDING) * fontScale,
+    };
+  });
   const labelStyle = [styles.label, { width: MIN_LABEL_WIDTH * fontScale }];
   return (
     <RowCard>
@@ -27,13 +43,13 @@ export function SummaryTable({ title, headings, rows }: SummaryTableProps): Reac
             <Text role="heading" variant="captionStrong" color="textMuted" style={labelStyle}>
               {title}
             </Text>
-            {headings.map((heading) => (
+            {headings.map((heading, index) => (
               <Text
                 key={heading}
                 variant="smallStrong"
                 color="textMuted"
                 align="center"
-                style={valueStyle}
+                style={valueStyles[index]}
               >
                 {heading}
               </Text>
@@ -52,10 +68,10 @@ export function SummaryTable({ title, headings, rows }: SummaryTableProps): Reac
                 {values.map((value, index) => (
                   <Text
                     key={headings[index]}
-                    variant={index === values.length - 1 ? 'bodyStrong' : 'body'}
+                    variant={hasTotalColumn && index === values.length - 1 ? 'bodyStrong' : 'body'}
                     align="center"
                     isTabular
-                    style={valueStyle}
+                    style={valueStyles[index]}
                   >
                     {value}
                   </Text>

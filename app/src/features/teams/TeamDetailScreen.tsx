@@ -1,15 +1,11 @@
 import { joinLabels } from '@hockey/core/locales/gameLabels';
-import { findActiveSeason } from '@hockey/core/records/season';
-import { sumBoxScores } from '@hockey/core/statistics/sumBoxScores';
+import { describeScope, type ScopeFilter } from '@hockey/core/statistics/scope';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listTeamActions } from '../../data/actionTypes';
-import { listFinishedGames } from '../../data/gameSummaries';
-import { listAllPlayers } from '../../data/players';
-import { listSeasons } from '../../data/seasons';
-import { findTeam } from '../../data/teams';
+import { findScopeDetail } from '../../data/scopeDetails';
 import type { ScreenProps, TeamTab } from '../../navigation/routes';
+import { useReportTranslator } from '../../state/SettingsProvider';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
@@ -26,21 +22,14 @@ const TABS: TeamTab[] = ['players', 'seasons', 'statistics'];
 export function TeamDetailScreen({ route, navigation }: ScreenProps<'TeamDetail'>): ReactNode {
   const { teamId, tab = 'players' } = route.params;
   const { t } = useTranslation('teams');
-  const query = useScreenQuery(['team', teamId], async (database) => {
-    const team = await findTeam(database, teamId);
-    if (!team) return null;
-    const season = findActiveSeason(await listSeasons(database, teamId), database.getNow());
-    const games = await listFinishedGames(database, { teamId, seasonId: season?.id });
-    return {
-      team,
-      season,
-      totals: sumBoxScores(games.map((game) => game.boxScore)),
-      players: await listAllPlayers(database, teamId),
-      actions: await listTeamActions(database, teamId),
-    };
-  });
+  const translator = useReportTranslator();
+  const [filter, setFilter] = useState<ScopeFilter>();
+  const query = useScreenQuery(['team', teamId, filter], (database) =>
+    findScopeDetail(database, teamId, filter),
+  );
   if (!query.data) return <QueryFallbackScreen query={query} isScoreboard />;
-  const { team, season, totals, players, actions } = query.data;
+  const scope = query.data;
+  const { team } = scope;
 
   return (
     <Screen
@@ -48,7 +37,10 @@ export function TeamDetailScreen({ route, navigation }: ScreenProps<'TeamDetail'
         <Header
           isScoreboard
           title={team.name}
-          subtitle={joinLabels([team.category, season?.name])}
+          subtitle={joinLabels([
+            team.isSample ? t('card.sample') : team.category,
+            describeScope(scope, translator),
+          ])}
           trailing={
             <IconButton
               label={t('editTeam')}
@@ -58,7 +50,7 @@ export function TeamDetailScreen({ route, navigation }: ScreenProps<'TeamDetail'
             />
           }
         >
-          <TeamFigures totals={totals} />
+          <TeamFigures scope={scope} />
           <TabBar
             label={team.name}
             options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
@@ -70,9 +62,7 @@ export function TeamDetailScreen({ route, navigation }: ScreenProps<'TeamDetail'
     >
       {tab === 'players' && <PlayersTab teamId={teamId} />}
       {tab === 'seasons' && <SeasonsTab teamId={teamId} />}
-      {tab === 'statistics' && (
-        <StatisticsTab teamId={teamId} totals={totals} players={players} actions={actions} />
-      )}
+      {tab === 'statistics' && <StatisticsTab scope={scope} onFilterChange={setFilter} />}
     </Screen>
   );
 }

@@ -1,37 +1,64 @@
-import type { RinkLocation } from '@hockey/core/game/rink';
-import { SIDES } from '@hockey/core/game/side';
-import { computeShotDensity, type ShotMarker } from '@hockey/core/statistics/shotMap';
+import { convertToHalfRinkPoint, type RinkLocation } from '@hockey/core/game/rink';
+import { SIDES, type Side } from '@hockey/core/game/side';
+import {
+  computeShotDensity,
+  MAX_MARKER_COUNT,
+  type ShotMarker,
+} from '@hockey/core/statistics/shotMap';
 import type { ScatterSeriesOption } from 'echarts/charts';
 import { color as chartColor, type EChartsCoreOption } from 'echarts/core';
 import type { Colors } from '../theme';
 
-/** The diameter of one bin's gradient, as a fraction of the rink's length. */
-const DENSITY_DIAMETER = 0.19;
+/** `densityDiameter` is the diameter of one bin's gradient, as a fraction of the map's width. */
+const VIEW_STYLES = {
+  full: { densityDiameter: 0.19, markerScale: 1 },
+  half: { densityDiameter: 0.3, markerScale: 1.2 },
+};
 
 /** Keeps a game's first few shots from being drawn at full density. */
 const MIN_PEAK_SHOT_COUNT = 3;
 
 export type MappedShot = Pick<ShotMarker, 'x' | 'y' | 'side' | 'isGoal' | 'actionId'>;
 
+interface MapLayout {
+  colors: Colors;
+  width: number;
+  view: keyof typeof VIEW_STYLES;
+}
+
 /** ECharts' heatmap needs a canvas, so density is drawn as symbols with a radial gradient. */
-export function buildShotMapOption(
-  shots: MappedShot[],
-  colors: Colors,
-  width: number,
-): EChartsCoreOption {
+export function buildShotMapOption(shots: MappedShot[], mapLayout: MapLayout): EChartsCoreOption {
+  const { colors, view } = mapLayout;
+  const markedShots = shots.slice(-MAX_MARKER_COUNT);
+
+  function buildMarkerSeries(
+    markers: MappedShot[],
+    size: number,
+    itemStyle: ScatterSeriesOption['itemStyle'],
+  ): ScatterSeriesOption {
+    return {
+      type: 'scatter',
+      silent: true,
+      progressive: 0,
+      symbolSize: size * VIEW_STYLES[view].markerScale,
+      itemStyle: { opacity: 1, ...itemStyle },
+      data: markers.map((shot) => getChartPoint(shot, shot.side, view)),
+    };
+  }
+
   const sideSeries = SIDES.flatMap((side) => {
-    const color = side === 'us' ? colors.primary : colors.opponent;
-    const sideShots = shots.filter((shot) => shot.side === side);
-    const missedShots = sideShots.filter((shot) => shot.actionId === 'shot_missed');
-    const savedShots = sideShots.filter((shot) => !shot.isGoal && shot.actionId !== 'shot_missed');
+    const color = getSideColor(side, colors);
+    const stoppedShots = markedShots.filter((shot) => shot.side === side && !shot.isGoal);
+    const missedShots = stoppedShots.filter((shot) => shot.actionId === 'shot_missed');
+    const savedShots = stoppedShots.filter((shot) => shot.actionId !== 'shot_missed');
     return [
-      buildDensitySeries(sideShots, color, width * DENSITY_DIAMETER),
+      buildDensitySeries(shots, side, mapLayout),
       buildMarkerSeries(missedShots, 4, { color: colors.ice, borderColor: color, borderWidth: 1 }),
       buildMarkerSeries(savedShots, 5, { color }),
     ];
   });
   const goalSeries = buildMarkerSeries(
-    shots.filter((shot) => shot.isGoal),
+    markedShots.filter((shot) => shot.isGoal),
     9,
     { color: colors.gold, borderColor: colors.onGold, borderWidth: 1.5 },
   );
@@ -43,27 +70,23 @@ export function buildShotMapOption(
   };
 }
 
-function buildMarkerSeries(
-  locations: RinkLocation[],
-  symbolSize: number,
-  itemStyle: ScatterSeriesOption['itemStyle'],
-): ScatterSeriesOption {
-  return {
-    type: 'scatter',
-    silent: true,
-    progressive: 0,
-    symbolSize,
-    itemStyle: { opacity: 1, ...itemStyle },
-    data: locations.map(({ x, y }) => [x, y]),
-  };
+function getSideColor(side: Side, colors: Colors): string {
+  return side === 'us' ? colors.primary : colors.opponent;
+}
+
+function getChartPoint(location: RinkLocation, side: Side, view: MapLayout['view']): number[] {
+  if (view === 'full') return [location.x, location.y];
+  const { left, top } = convertToHalfRinkPoint(location, side);
+  return [left, top];
 }
 
 function buildDensitySeries(
-  locations: RinkLocation[],
-  color: string,
-  symbolSize: number,
+  shots: MappedShot[],
+  side: Side,
+  { colors, width, view }: MapLayout,
 ): ScatterSeriesOption {
-  const bins = computeShotDensity(locations);
+  const color = getSideColor(side, colors);
+  const bins = computeShotDensity(shots.filter((shot) => shot.side === side));
   const peakShotCount = Math.max(MIN_PEAK_SHOT_COUNT, ...bins.map((bin) => bin.shotCount));
   const colorStops = [
     { offset: 0, color: chartColor.modifyAlpha(color, 0.62) },
@@ -73,11 +96,11 @@ function buildDensitySeries(
   return {
     type: 'scatter',
     silent: true,
-    symbolSize,
+    symbolSize: width * VIEW_STYLES[view].densityDiameter,
     itemStyle: { color: { type: 'radial', x: 0.5, y: 0.5, r: 0.5, colorStops } },
-    data: bins.map(({ x, y, shotCount }) => ({
-      value: [x, y],
-      itemStyle: { opacity: shotCount / peakShotCount },
+    data: bins.map((bin) => ({
+      value: getChartPoint(bin, side, view),
+      itemStyle: { opacity: bin.shotCount / peakShotCount },
     })),
   };
 }

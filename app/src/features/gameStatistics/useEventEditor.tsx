@@ -1,0 +1,44 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation, type Routes } from '../../navigation/routes';
+import { ConfirmationPage } from '../../ui/ConfirmationPage';
+import { Sheet } from '../../ui/Sheet';
+
+interface EventEditor {
+  editEvent: (params: Routes['EventEdit']) => void;
+  /** The screen must render this. */
+  confirmationSheet: ReactNode;
+}
+
+/** Opens the event editor. For finished games it asks first, once while the screen is open. */
+export function useEventEditor({ isFinished }: { isFinished: boolean }): EventEditor {
+  const { t } = useTranslation('games');
+  const navigation = useAppNavigation();
+  const [isEditingConfirmed, setIsEditingConfirmed] = useState(false);
+  const [unconfirmedEdit, setUnconfirmedEdit] = useState<Routes['EventEdit'] | null>(null);
+
+  function editEvent(params: Routes['EventEdit']): void {
+    if (isFinished && !isEditingConfirmed) setUnconfirmedEdit(params);
+    else navigation.navigate('EventEdit', params);
+  }
+
+  function confirmEdit(params: Routes['EventEdit']): void {
+    setIsEditingConfirmed(true);
+    setUnconfirmedEdit(null);
+    navigation.navigate('EventEdit', params);
+  }
+
+  const confirmationSheet = unconfirmedEdit && (
+    <Sheet onClose={() => setUnconfirmedEdit(null)}>
+      <ConfirmationPage
+        icon={Pencil}
+        title={t('editFinished.title')}
+        message={t('editFinished.message')}
+        confirmLabel={t('editFinished.confirm')}
+        onConfirm={() => confirmEdit(unconfirmedEdit)}
+      />
+    </Sheet>
+  );
+  return { editEvent, confirmationSheet };
+}

@@ -1,0 +1,76 @@
+import { joinLabels } from '@hockey/core/locales/gameLabels';
+import { getFullName } from '@hockey/core/records/player';
+import { NO_VALUE } from '@hockey/core/statistics/formatStatistic';
+import type { PlayerDetail } from '@hockey/core/statistics/playerSummary';
+import { describeScope } from '@hockey/core/statistics/scope';
+import type { Figure } from '@hockey/core/statistics/summaryModels';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../navigation/routes';
+import { useReportTranslator } from '../../state/SettingsProvider';
+import { FigureStrip } from '../../ui/FigureStrip';
+import { Header } from '../../ui/Header';
+import { IconButton } from '../../ui/IconButton';
+import { layout, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { GRID_FONT_SCALE, RADII, SPACING, TEAM_COLORS } from '../../ui/theme';
+
+export function PlayerHeader({
+  detail: { player, scope },
+  figures,
+}: {
+  detail: PlayerDetail;
+  figures: Figure[];
+}): ReactNode {
+  const { t } = useTranslation('seasonStatistics');
+  const translator = useReportTranslator();
+  const navigation = useAppNavigation();
+  return (
+    <Header
+      isScoreboard
+      subtitle={describeScope(scope, translator)}
+      trailing={
+        !player.deleted && (
+          <IconButton
+            label={t('editPlayer')}
+            icon={Pencil}
+            color="onScoreboard"
+            onPress={() =>
+              navigation.navigate('PlayerEdit', { teamId: player.teamId, playerId: player.id })
+            }
+          />
+        )
+      }
+    >
+      <Row gap="md" style={styles.identity}>
+        <View style={[layout.center, styles.number]}>
+          <Text variant="digitsLarge" color="onScoreboard" maxFontSizeMultiplier={1}>
+            {player.number ?? NO_VALUE}
+          </Text>
+        </View>
+        <View style={layout.fill}>
+          <Text
+            role="heading"
+            variant="title"
+            color="onScoreboard"
+            numberOfLines={2}
+            maxFontSizeMultiplier={GRID_FONT_SCALE}
+          >
+            {getFullName(player)}
+          </Text>
+          <Text color="onScoreboardMuted" numberOfLines={1} maxFontSizeMultiplier={GRID_FONT_SCALE}>
+            {joinLabels([translator.t(`positions.${player.position}`), scope.team.name])}
+          </Text>
+        </View>
+      </Row>
+      <FigureStrip figures={figures} />
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  number: { width: 56, height: 56, borderRadius: RADII.button, backgroundColor: TEAM_COLORS[0] },
+});

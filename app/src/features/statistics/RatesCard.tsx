@@ -1,0 +1,54 @@
+import type { RateFigure } from '@hockey/core/statistics/teamSummary';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../ui/Card';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { SPACING, useTheme } from '../../ui/theme';
+
+/** Percentages in two columns, each with its counts and a bar. */
+export function RatesCard({ rates }: { rates: RateFigure[] }): ReactNode {
+  const { colors } = useTheme();
+  if (rates.length === 0) return null;
+  return (
+    <Card style={styles.card}>
+      {rates.map(({ label, value, detail, percentage }) => (
+        <Column
+          key={label}
+          gap="xs"
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}, ${detail}`}
+          style={styles.rate}
+        >
+          <Text variant="captionStrong" color="textMuted">
+            {label}
+          </Text>
+          <Row style={styles.values}>
+            <Text variant="digits">{value}</Text>
+            {percentage !== null && (
+              <Text variant="small" color="textMuted" isTabular>
+                {detail}
+              </Text>
+            )}
+          </Row>
+          <View style={[styles.bar, { backgroundColor: colors.surfaceRaised }]}>
+            <View
+              style={[
+                styles.bar,
+                { width: `${percentage ?? 0}%`, backgroundColor: colors.primary },
+              ]}
+            />
+          </View>
+        </Column>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.lg },
+  rate: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between' },
+  values: { flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', rowGap: 0 },
+  bar: { height: 6, borderRadius: 3, overflow: 'hidden' },
+});

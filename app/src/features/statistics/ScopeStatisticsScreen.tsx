@@ -1,0 +1,39 @@
+import { describeScope } from '@hockey/core/statistics/scope';
+import type { ReactNode } from 'react';
+import { findScopeDetail } from '../../data/scopeDetails';
+import type { ScreenProps } from '../../navigation/routes';
+import { useReportTranslator } from '../../state/SettingsProvider';
+import { useScreenQuery } from '../../state/useScreenQuery';
+import { Header } from '../../ui/Header';
+import { QueryFallbackScreen } from '../../ui/QueryFallback';
+import { Screen } from '../../ui/Screen';
+import { StatisticsTab } from './StatisticsTab';
+import { TeamFigures } from './TeamFigures';
+
+/** The statistics that a season or a tournament opens. */
+export function ScopeStatisticsScreen({
+  route,
+  navigation,
+}: ScreenProps<'ScopeStatistics'>): ReactNode {
+  const { teamId, filter } = route.params;
+  const translator = useReportTranslator();
+  const query = useScreenQuery([teamId, filter], (database) =>
+    findScopeDetail(database, teamId, filter),
+  );
+  if (!query.data) return <QueryFallbackScreen query={query} isScoreboard />;
+  const scope = query.data;
+  return (
+    <Screen
+      header={
+        <Header isScoreboard title={scope.team.name} subtitle={describeScope(scope, translator)}>
+          <TeamFigures scope={scope} />
+        </Header>
+      }
+    >
+      <StatisticsTab
+        scope={scope}
+        onFilterChange={(value) => navigation.setParams({ filter: value })}
+      />
+    </Screen>
+  );
+}
