@@ -45,7 +45,12 @@ test('the squared z-score of two proportions is Yates’ chi-squared', () => {
 describe('a player', () => {
   test('a claim has its number, its sample and its comparison', () => {
     expect(getPlayerInsights(buildScope(buildLogs(5, FACEOFFS)), CENTRE).weaknesses).toEqual([
-      { topicId: 'faceoffs', title: 'Faceoffs', detail: '25.0% of 80 won · other forwards 60.0%' },
+      {
+        topicId: 'faceoffs',
+        title: 'Faceoffs',
+        detail: '25.0% of 80 won',
+        comparison: 'Other forwards: 60.0%',
+      },
     ]);
   });
 
@@ -60,7 +65,12 @@ describe('a player', () => {
     const logs = buildLogs(5, [...FACEOFFS, ...buildEvents(1, 'hit', { playerId: 'centre' })]);
 
     expect(getPlayerInsights(buildScope(logs), CENTRE).pending).toEqual([
-      { topicId: 'hit', title: 'Hits', detail: 'Too early to tell. Record about 5 more games.' },
+      {
+        topicId: 'hit',
+        title: 'Hits',
+        detail: 'Too early to tell. Record about 5 more games.',
+        comparison: null,
+      },
     ]);
   });
 
@@ -74,7 +84,7 @@ describe('a player', () => {
     const scope = buildScope(buildLogs(10, buildEvents(9, 'hit', { playerId: 'defender' })));
 
     expect(getPlayerInsights(scope, { id: 'defender', position: 'D' }).notice).toBe(
-      'There is no teammate in this position to compare with yet.',
+      'No teammate in this position has figures to compare with yet.',
     );
   });
 
@@ -85,7 +95,7 @@ describe('a player', () => {
     ];
 
     expect(getPlayerInsights(buildScope(logs), CENTRE).strengths).toMatchObject([
-      { detail: '4.00 a game over 5 games · other forwards 0.00' },
+      { detail: '4.00 a game over 5 games', comparison: 'Other forwards: 0.00' },
     ]);
   });
 
@@ -96,7 +106,7 @@ describe('a player', () => {
     ];
 
     expect(getPlayerInsights(buildScope(logs), CENTRE).strengths).toMatchObject([
-      { detail: '3.00 a game over 5 games · other forwards 0.00' },
+      { detail: '3.00 a game over 5 games', comparison: 'Other forwards: 0.00' },
     ]);
   });
 
@@ -127,7 +137,7 @@ describe('the team', () => {
     const events = [...buildEvents(15, 'faceoff_won'), ...buildEvents(5, 'faceoff_lost')];
 
     expect(getTeamInsights(buildScope(buildLogs(5, events))).strengths).toMatchObject([
-      { detail: '75.0% of 100 won · opponents 25.0%' },
+      { detail: '75.0% of 100 won', comparison: 'Opponents: 25.0%' },
     ]);
   });
 

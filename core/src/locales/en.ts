@@ -211,7 +211,7 @@ export const en = {
     strength: 'Strength',
     weakness: 'Weakness',
     nothingStandsOut: 'Nothing stands out. The differences so far could be chance.',
-    noTeammates: 'There is no teammate in this position to compare with yet.',
+    noTeammates: 'No teammate in this position has figures to compare with yet.',
     tooEarly_one: 'Too early to tell. Record about {{count}} more game.',
     tooEarly_other: 'Too early to tell. Record about {{count}} more games.',
     topics: {
@@ -262,10 +262,10 @@ export const en = {
       },
     },
     references: {
-      F: 'other forwards {{value}}',
-      D: 'other defenders {{value}}',
-      G: 'other goalies {{value}}',
-      opponents: 'opponents {{value}}',
+      F: 'Other forwards: {{value}}',
+      D: 'Other defenders: {{value}}',
+      G: 'Other goalies: {{value}}',
+      opponents: 'Opponents: {{value}}',
     },
   },
 };

@@ -4,7 +4,7 @@ import type { TeamAction } from '../game/teamActions';
 import type { Translator } from '../locales/translator';
 import type { BoxScore } from './boxScore';
 import { decodeShots } from './boxScoreEncoding';
-import { formatStatistic } from './formatStatistic';
+import { formatStatistic, NO_VALUE } from './formatStatistic';
 import { computePercentage } from './rates';
 import { areActionsEnabled, type ScopeGames } from './scope';
 import type { ShotMarker } from './shotMap';
@@ -77,6 +77,7 @@ export function buildGoalieZoneTable(
   const shots = markers.filter((shot) => shot.side === 'opponent' && shot.playerId === goalieId);
   const ratedShots = rated.opponent.filter((shot) => shot.playerId === goalieId);
   if (shots.length === 0) return null;
+  const hasLocatedSaves = shots.some((shot) => !shot.isGoal);
   const countShots = (zone: ShotZone, actionId: string): number =>
     filterByZone(shots, zone).filter((shot) => shot.actionId === actionId).length;
 
@@ -96,7 +97,7 @@ export function buildGoalieZoneTable(
     },
     areActionsEnabled(actions, ['save']) && {
       heading: t('columns.saves.heading'),
-      getValue: (zone: ShotZone) => countShots(zone, 'save'),
+      getValue: (zone: ShotZone) => (hasLocatedSaves ? countShots(zone, 'save') : NO_VALUE),
     },
     areActionsEnabled(actions, ['save', 'goal_against']) && {
       heading: t('columns.savePercentage.heading'),

@@ -1,4 +1,5 @@
 import { joinLabels } from '@hockey/core/locales/gameLabels';
+import { isEventGap } from '@hockey/core/statistics/entryNotes';
 import {
   buildPlayerSummary,
   type PlayerDetail,
@@ -88,9 +89,11 @@ function SummaryCards({
   summary: PlayerSummary;
 }): ReactNode {
   const { t } = useReportTranslator();
+  const noteProps = { scope: detail.scope, playerId: detail.player.id };
   return (
     <>
       <InsightsSection insights={summary.insights} />
+      <EntryNotes {...noteProps} notes={summary.notes.filter(({ gap }) => isEventGap(gap))} />
       {summary.chart && <GameChartCard chart={summary.chart} />}
       <SideShotMapCard side={summary.shootingSide} shots={summary.shots} />
       {summary.zones && (
@@ -102,7 +105,7 @@ function SummaryCards({
         </Column>
       )}
       <TotalsCard totals={summary.totals} />
-      <EntryNotes notes={summary.notes} scope={detail.scope} playerId={detail.player.id} />
+      <EntryNotes {...noteProps} notes={summary.notes.filter(({ gap }) => !isEventGap(gap))} />
     </>
   );
 }

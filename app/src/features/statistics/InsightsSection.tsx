@@ -1,3 +1,4 @@
+import { joinLabels } from '@hockey/core/locales/gameLabels';
 import type { Insights } from '@hockey/core/statistics/insights/buildInsights';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Scale from 'lucide-react-native/icons/scale';
@@ -31,14 +32,18 @@ export function InsightsSection({ insights }: { insights: Insights }): ReactNode
     { claims: insights.pending, label: null, icon: Hourglass, tone: 'neutral' },
   ] as const;
   const rows = groups.flatMap(({ claims, label, icon, tone }) =>
-    claims.map(({ topicId, title, detail }) => (
+    claims.map(({ topicId, title, detail, comparison }) => (
       <View
         key={topicId}
         accessible
         role="group"
-        aria-label={[label, title, detail].filter(Boolean).join(': ')}
+        aria-label={joinLabels([label, title, detail, comparison])}
       >
-        <ListRow title={title} subtitle={detail} leading={<IconBadge icon={icon} tone={tone} />} />
+        <ListRow
+          title={title}
+          subtitle={comparison ? `${detail}\n${comparison}` : detail}
+          leading={<IconBadge icon={icon} tone={tone} />}
+        />
       </View>
     )),
   );

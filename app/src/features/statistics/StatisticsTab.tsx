@@ -1,5 +1,5 @@
 import type { PlayerGroup } from '@hockey/core/statistics/columnDefinitions';
-import { listEntryNotes } from '@hockey/core/statistics/entryNotes';
+import { isEventGap, listEntryNotes } from '@hockey/core/statistics/entryNotes';
 import { getScopeFilter, type ScopeDetail, type ScopeFilter } from '@hockey/core/statistics/scope';
 import { sumBoxScores } from '@hockey/core/statistics/sumBoxScores';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -77,6 +77,8 @@ export function StatisticsTab({ scope, onFilterChange }: StatisticsTabProps): Re
       </ScrollContent>
     );
   }
+  // What the coach can still complete goes above the table, and the rest below it.
+  const notes = listEntryNotes(scope, view, translator);
   return (
     <PlayerTable
       group={view}
@@ -84,8 +86,13 @@ export function StatisticsTab({ scope, onFilterChange }: StatisticsTabProps): Re
       playerRows={totals.players}
       players={players}
       actions={actions}
-      header={controls}
-      notes={<EntryNotes notes={listEntryNotes(scope, view, translator)} scope={scope} />}
+      header={
+        <>
+          {controls}
+          <EntryNotes notes={notes.filter(({ gap }) => isEventGap(gap))} scope={scope} />
+        </>
+      }
+      notes={<EntryNotes notes={notes.filter(({ gap }) => !isEventGap(gap))} scope={scope} />}
       onPlayerPress={(playerId) =>
         navigation.navigate('Player', { teamId, playerId, filter, group: view })
       }

@@ -44,7 +44,7 @@ export function buildGameChartOption(chart: GameChartModel, colors: Colors): ECh
       scale: chart.kind === 'savePercentage',
       max: chart.kind === 'savePercentage' ? 100 : undefined,
       minInterval: 1,
-      splitNumber: 3,
+      splitNumber: 4,
       splitLine: { lineStyle: { color: colors.border } },
       axisLabel: {
         color: colors.textMuted,

@@ -1,6 +1,5 @@
 import { formatScore } from '../../game/score';
 import { isActionEnabled, type TeamAction } from '../../game/teamActions';
-import { joinLabels } from '../../locales/gameLabels';
 import type { Translator } from '../../locales/translator';
 import type { Position } from '../../records/player';
 import { formatPercentage } from '../formatStatistic';
@@ -44,8 +43,10 @@ export interface Topic extends Omit<RateComparison, 'unit'> {
 export interface Claim {
   topicId: string;
   title: string;
-  /** The number, its sample and its comparison. */
+  /** The number and its sample. */
   detail: string;
+  /** The teammates' or opponents' number. Null when `detail` needs none, as with a score. */
+  comparison: string | null;
 }
 
 export interface Insights {
@@ -97,7 +98,7 @@ export function buildInsights(topics: Topic[], options: InsightOptions): Insight
       .map(({ topic }) => ({
         topicId: topic.id,
         title: topic.title,
-        detail: describeEvidence(topic, kind, options),
+        ...describeEvidence(topic, kind, options),
       }));
   return {
     strengths: listClaims('strength'),
@@ -109,6 +110,7 @@ export function buildInsights(topics: Topic[], options: InsightOptions): Insight
         topicId: topic.id,
         title: topic.title,
         detail: t('insights.tooEarly', { count: missingGameCount }),
+        comparison: null,
       })),
     notice: significantResults.length === 0 ? t('insights.nothingStandsOut') : null,
   };
@@ -119,13 +121,18 @@ function getClaimKind({ isInverse }: Topic, zScore: number): ClaimKind {
   return isBetter ? 'strength' : 'weakness';
 }
 
-function describeEvidence(topic: Topic, kind: ClaimKind, options: InsightOptions): string {
+function describeEvidence(
+  topic: Topic,
+  kind: ClaimKind,
+  options: InsightOptions,
+): Pick<Claim, 'detail' | 'comparison'> {
   const { evidence, subject, reference } = topic;
   const { translator, referenceGroup } = options;
   const { t } = translator;
   if (evidence === 'goals' || evidence === 'shots') {
     const score = formatScore({ scoreFor: subject.count, scoreAgainst: reference.count });
-    return t(`insights.margins.${evidence}.${kind}`, { score, count: topic.gameCount });
+    const detail = t(`insights.margins.${evidence}.${kind}`, { score, count: topic.gameCount });
+    return { detail, comparison: null };
   }
   if (evidence === 'teamFaceoffs') {
     // Both teams take the same faceoffs, so their wins are tested as counts but read as shares.
@@ -145,8 +152,8 @@ function describeEvidence(topic: Topic, kind: ClaimKind, options: InsightOptions
     EVIDENCE_UNITS[evidence] === 'proportion'
       ? formatPercentage(computePercentage(count, size), translator)
       : translator.formatDecimal(count / size, 2);
-  return joinLabels([
-    t(`insights.evidence.${evidence}`, { value: formatRate(subject), count: subject.size }),
-    t(`insights.references.${referenceGroup}`, { value: formatRate(reference) }),
-  ]);
+  return {
+    detail: t(`insights.evidence.${evidence}`, { value: formatRate(subject), count: subject.size }),
+    comparison: t(`insights.references.${referenceGroup}`, { value: formatRate(reference) }),
+  };
 }

@@ -17,27 +17,33 @@ export function computePlayerInsights(
   translator: Translator,
 ): Insights {
   const boxScores = games.map((game) => game.boxScore).filter(isRecorded);
+  const playedGames = boxScores.filter((boxScore) => hasPlayed(boxScore, player));
   const measures =
     player.position === 'G'
       ? [createSaveMeasure(translator)]
       : listSkaterMeasures(actions, translator);
   const topics = [
-    ...measures.map((measure) => sumMeasure(measure, boxScores, player)),
-    ...listZoneTopics(shots, boxScores, player, translator),
+    ...measures.map((measure) => ({
+      ...measure,
+      ...sumSamples(measure, boxScores.filter(measure.isEntered), player),
+      gameCount: playedGames.filter(measure.isEntered).length,
+    })),
+    ...listZoneTopics(shots, boxScores, player, translator).map((topic) => ({
+      ...topic,
+      gameCount: playedGames.length,
+    })),
   ];
   return buildInsights(topics, { referenceGroup: player.position, actions, translator });
 }
 
-function sumMeasure(
-  { isEntered, getGameSample, ...topic }: PlayerMeasure,
+function sumSamples(
+  { getGameSample }: PlayerMeasure,
   boxScores: BoxScore[],
   player: ComparedPlayer,
-): Topic {
+): Pick<Topic, 'subject' | 'reference'> {
   const subject = { count: 0, size: 0 };
   const reference = { count: 0, size: 0 };
-  let gameCount = 0;
-  for (const boxScore of isEntered ? boxScores.filter(isEntered) : boxScores) {
-    if (hasPlayed(boxScore, player)) gameCount += 1;
+  for (const boxScore of boxScores) {
     for (const row of boxScore.players) {
       if (row.position !== player.position) continue;
       const { count, size } = getGameSample(row);
@@ -46,7 +52,7 @@ function sumMeasure(
       sample.size += size;
     }
   }
-  return { ...topic, subject, reference, gameCount };
+  return { subject, reference };
 }
 
 function hasPlayed({ players }: BoxScore, { id, position }: ComparedPlayer): boolean {
@@ -59,7 +65,7 @@ function listZoneTopics(
   boxScores: BoxScore[],
   player: ComparedPlayer,
   { t }: Translator,
-): Topic[] {
+): Omit<Topic, 'gameCount'>[] {
   const teammateIds = new Set<string | null>();
   for (const { playerId, position } of boxScores.flatMap((boxScore) => boxScore.players)) {
     if (position === player.position && playerId !== player.id) teammateIds.add(playerId);
@@ -67,7 +73,6 @@ function listZoneTopics(
   const shots = player.position === 'G' ? rated.opponent : rated.us;
   const ownShots = shots.filter((shot) => shot.playerId === player.id);
   const teammateShots = shots.filter((shot) => teammateIds.has(shot.playerId));
-  const gameCount = boxScores.filter((boxScore) => hasPlayed(boxScore, player)).length;
 
   if (player.position === 'G') {
     return SHOT_ZONES.map((zone) => ({
@@ -77,7 +82,6 @@ function listZoneTopics(
       actionIds: ['save', 'goal_against'],
       subject: getSaveSample(filterByZone(ownShots, zone)),
       reference: getSaveSample(filterByZone(teammateShots, zone)),
-      gameCount,
     }));
   }
   return [
@@ -88,7 +92,6 @@ function listZoneTopics(
       actionIds: ['shot_on_goal'],
       subject: getSlotSample(ownShots),
       reference: getSlotSample(teammateShots),
-      gameCount,
     },
   ];
 }

@@ -2,6 +2,7 @@ import type { TeamAction } from '../../game/teamActions';
 import { getActionPluralName } from '../../locales/gameLabels';
 import type { Translator } from '../../locales/translator';
 import type { BoxScore, PlayerRow } from '../boxScore';
+import { isRecorded } from '../scope';
 import type { Topic } from './buildInsights';
 import type { Sample } from './compareRates';
 
@@ -9,8 +10,8 @@ const COUNTER_ACTION_IDS = ['blocked_shot', 'hit', 'takeaway', 'giveaway'];
 
 /** A topic whose samples are sums over players' rows. */
 export interface PlayerMeasure extends Omit<Topic, 'subject' | 'reference' | 'gameCount'> {
-  /** False for a game in which the measure was not entered. By default every recorded game counts. */
-  isEntered?: (boxScore: BoxScore) => boolean;
+  /** False for a game in which the measure was not entered. */
+  isEntered: (boxScore: BoxScore) => boolean;
   getGameSample: (row: PlayerRow) => Sample;
 }
 
@@ -25,6 +26,7 @@ export function listSkaterMeasures(actions: TeamAction[], translator: Translator
       title: t('insights.topics.scoring'),
       evidence: 'perGame',
       actionIds: ['goal'],
+      isEntered: isRecorded,
       getGameSample: ({ totals }) => ({ count: totals.goals, size: 1 }),
     },
     {
@@ -32,6 +34,7 @@ export function listSkaterMeasures(actions: TeamAction[], translator: Translator
       title: t('insights.topics.playmaking'),
       evidence: 'perGame',
       actionIds: ['assist'],
+      isEntered: isRecorded,
       getGameSample: ({ totals }) => ({ count: totals.assists, size: 1 }),
     },
     {
@@ -55,6 +58,7 @@ export function listSkaterMeasures(actions: TeamAction[], translator: Translator
       title: t('insights.topics.faceoffs'),
       evidence: 'faceoffs',
       actionIds: ['faceoff_won', 'faceoff_lost'],
+      isEntered: isRecorded,
       getGameSample: ({ actionCounts }) => {
         const count = actionCounts.faceoff_won ?? 0;
         return { count, size: count + (actionCounts.faceoff_lost ?? 0) };
@@ -76,6 +80,7 @@ export function listSkaterMeasures(actions: TeamAction[], translator: Translator
       title: t('insights.topics.discipline'),
       evidence: 'penalties',
       actionIds: ['penalty'],
+      isEntered: isRecorded,
       isInverse: true,
       getGameSample: ({ actionCounts }) => ({ count: actionCounts.penalty ?? 0, size: 1 }),
     },
