@@ -52,7 +52,8 @@ describe('teams', () => {
   test('deleting the only team returns to the empty state', async () => {
     await renderTeam();
     await press('Ice Wolves');
-    await press('Edit team');
+    await press('Team settings');
+    await press(/^Edit team/);
 
     await press('Delete team');
     await press('Delete team');

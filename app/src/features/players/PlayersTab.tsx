@@ -72,7 +72,7 @@ export function PlayersTab({ teamId }: { teamId: string }): ReactNode {
         <PlayerRow
           player={player}
           roster={players}
-          onPress={() => navigation.navigate('PlayerEdit', { teamId, playerId: player.id })}
+          onPress={() => navigation.navigate('Player', { teamId, playerId: player.id })}
         />
       )}
     />

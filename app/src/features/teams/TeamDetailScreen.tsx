@@ -1,6 +1,6 @@
 import { joinLabels } from '@hockey/core/locales/gameLabels';
 import { describeScope, type ScopeFilter } from '@hockey/core/statistics/scope';
-import Pencil from 'lucide-react-native/icons/pencil';
+import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findScopeDetail } from '../../data/scopeDetails';
@@ -21,7 +21,7 @@ const TABS: TeamTab[] = ['players', 'seasons', 'statistics'];
 
 export function TeamDetailScreen({ route, navigation }: ScreenProps<'TeamDetail'>): ReactNode {
   const { teamId, tab = 'players' } = route.params;
-  const { t } = useTranslation('teams');
+  const { t } = useTranslation(['teams', 'settings']);
   const translator = useReportTranslator();
   const [filter, setFilter] = useState<ScopeFilter>();
   const query = useScreenQuery(['team', teamId, filter], (database) =>
@@ -43,10 +43,10 @@ export function TeamDetailScreen({ route, navigation }: ScreenProps<'TeamDetail'
           ])}
           trailing={
             <IconButton
-              label={t('editTeam')}
-              icon={Pencil}
+              label={t('settings:team.title')}
+              icon={Settings}
               color="onScoreboard"
-              onPress={() => navigation.navigate('TeamEdit', { teamId })}
+              onPress={() => navigation.navigate('TeamSettings', { teamId })}
             />
           }
         >
