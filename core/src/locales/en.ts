@@ -268,6 +268,27 @@ export const en = {
       opponents: 'Opponents: {{value}}',
     },
   },
+  report: {
+    titles: {
+      single: 'Single statistics',
+      game: 'Game statistics',
+      sheet: 'Score sheet',
+      tournament: 'Tournament statistics',
+      season: 'Season statistics',
+      all_seasons: 'Team statistics',
+      player: 'Player report',
+    },
+    highlights: 'Highlights',
+    number: 'No.',
+    time: 'Time',
+    action: 'Action',
+    details: 'Details',
+    score: 'Score',
+    date: 'Date',
+    opponent: 'Opponent',
+    attachmentNote: 'The full report is in the attached PDF.',
+    shotMapNote: 'The shot map is in the attached PDF.',
+  },
 };
 
 export type StatisticsStrings = typeof en;

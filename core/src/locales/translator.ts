@@ -1,6 +1,6 @@
 import { createInstance, type TFunction } from 'i18next';
-import { en } from './en';
 import type { Language } from './languages';
+import { STRINGS_BY_LANGUAGE } from './stringsByLanguage';
 
 const DATE_STYLES = {
   dayMonth: { day: 'numeric', month: 'short' },
@@ -20,8 +20,8 @@ export function createTranslator(language: Language): Translator {
   const i18n = createInstance();
   void i18n.init({
     lng: language,
-    fallbackLng: 'en',
-    resources: { en: { statistics: en } },
+    fallbackLng: false,
+    resources: { [language]: { statistics: STRINGS_BY_LANGUAGE[language] } },
     initAsync: false,
     // The result is plain text. Code that puts it into HTML escapes it there.
     interpolation: { escapeValue: false },
