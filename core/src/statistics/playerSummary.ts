@@ -7,7 +7,7 @@ import type { PlayerRow } from './boxScore';
 import { listColumns, type PlayerGroup, type StatisticColumn } from './columnDefinitions';
 import { describeOpponent } from './describeGame';
 import { listEntryNotes, type EntryNote } from './entryNotes';
-import { formatStatistic } from './formatStatistic';
+import { formatStatistic, NO_VALUE } from './formatStatistic';
 import { buildGameChart } from './gameChart';
 import type { Insights } from './insights/buildInsights';
 import { computePlayerInsights } from './insights/playerInsights';
@@ -31,6 +31,8 @@ const COLUMN_IDS = {
   },
 };
 
+const OUTCOME_COLUMN_IDS = { win: 'wins', loss: 'losses', tie: 'ties' } as const;
+
 interface PlayerGame extends GameWithBoxScore {
   row: PlayerRow;
 }
@@ -38,9 +40,13 @@ interface PlayerGame extends GameWithBoxScore {
 export interface GameLogEntry {
   gameId: string;
   opponent: string;
+  startsAt: number;
   date: string;
   score: string;
   outcome: Outcome;
+  outcomeLetter: string;
+  /** One value for each of `gameLogHeadings`. */
+  values: string[];
   /** The player's figures in the game, or why there are none. */
   detail: string;
 }
@@ -59,6 +65,9 @@ export interface PlayerSummary {
   seasons: SummaryTableModel;
   /** Latest first. */
   gameLog: GameLogEntry[];
+  gameLogHeadings: string[];
+  /** The columns that are shown by their abbreviation. */
+  legend: Pick<StatisticColumn, 'heading' | 'description'>[];
 }
 
 export interface PlayerDetail {
@@ -111,6 +120,8 @@ export function buildPlayerSummary(
     gameLog: games
       .map((game) => buildGameLogEntry(game, group, gameLogColumns, translator))
       .reverse(),
+    gameLogHeadings: gameLogColumns.map((column) => column.heading),
+    legend: [...selectColumns('headline'), ...gameLogColumns],
   };
 }
 
@@ -156,21 +167,27 @@ function buildGameLogEntry(
 ): GameLogEntry {
   const { t } = translator;
 
-  function describeFigures(): string {
+  function describeAbsence(): string | null {
     if (!isRecorded(boxScore)) return t('player.scoreOnly');
-    if (group === 'goalies' && row.totals.gamesInNet === 0) return t('player.notInNet');
-    return joinLabels(
-      columns.map((column) => `${column.heading} ${formatCell(column, row, translator)}`),
-    );
+    return group === 'goalies' && row.totals.gamesInNet === 0 ? t('player.notInNet') : null;
   }
 
+  const absence = describeAbsence();
+  const values = columns.map((column) =>
+    absence ? NO_VALUE : formatCell(column, row, translator),
+  );
+  const outcome = getOutcome(boxScore);
   return {
     gameId: game.id,
     opponent: describeOpponent(game, translator),
+    startsAt: game.startsAt,
     date: translator.formatDate(game.startsAt, 'full'),
     score: formatScore(boxScore),
-    outcome: getOutcome(boxScore),
-    detail: describeFigures(),
+    outcome,
+    outcomeLetter: t(`columns.${OUTCOME_COLUMN_IDS[outcome]}.heading`),
+    values,
+    detail:
+      absence ?? joinLabels(columns.map(({ heading }, index) => `${heading} ${values[index]}`)),
   };
 }
 

@@ -1,0 +1,102 @@
+import { sumValues } from '../../statistics/sumValues';
+import type { ReportColumn, TableSection } from '../report';
+import type { PageLayout } from './markup';
+
+// Widths are in em, and generous enough for the widest of the fallback fonts.
+const DIGIT_WIDTH = 0.6;
+const HEADING_CHARACTER_WIDTH = 0.66;
+const CELL_PADDING = 0.7;
+const MIN_VALUE_WIDTH = 2.1;
+const MIN_TEXT_WIDTHS = { mail: 6.5, print: 11 };
+
+/** A longer word of a heading is broken across lines. */
+const MAX_HEADING_WORD_LENGTH = 12;
+
+/** Value columns grow by at most this factor into spare width. Text columns take the rest. */
+const MAX_VALUE_GROWTH = 1.8;
+
+export interface SizedColumn extends ReportColumn {
+  /** The index of the column's cell in each row. */
+  cellIndex: number;
+  /** A fraction of the table's width. */
+  width: number;
+}
+
+/**
+ * Mail and paper cannot scroll sideways, so a wide table becomes several parts that each fit
+ * `layout.width`. Every part repeats the key and text columns.
+ */
+export function splitTable(table: TableSection, layout: PageLayout): SizedColumn[][] {
+  const columns = table.columns.map((column, cellIndex) => ({
+    ...column,
+    cellIndex,
+    width:
+      (estimateWidth(
+        column,
+        table.rows.map(({ cells }) => cells[cellIndex]?.text ?? ''),
+        layout,
+      ) *
+        layout.tableFontSize) /
+      layout.width,
+  }));
+  const repeatedColumns = columns.filter(({ kind }) => kind !== 'value');
+  const availableWidth = 1 - sumWidths(repeatedColumns);
+  return groupColumns(
+    columns.filter(({ kind }) => kind === 'value'),
+    availableWidth,
+  ).map((group) => {
+    const spareWidth = Math.max(0, availableWidth - sumWidths(group));
+    const growth = Math.min(MAX_VALUE_GROWTH, 1 + spareWidth / 2 / sumWidths(group));
+    return [
+      ...repeatedColumns,
+      ...group.map((column) => ({
+        ...column,
+        width: column.width * (group.length > 1 ? growth : 1),
+      })),
+    ];
+  });
+}
+
+/** Fills each group in order, then evens out the last two so that no column is left alone. */
+function groupColumns(columns: SizedColumn[], availableWidth: number): SizedColumn[][] {
+  const groups: SizedColumn[][] = [];
+  for (const column of columns) {
+    const group = groups.at(-1);
+    if (group && sumWidths([...group, column]) <= availableWidth) group.push(column);
+    else groups.push([column]);
+  }
+  if (groups.length < 2) return groups;
+  const lastColumns = groups.slice(-2).flat();
+  const middleIndex = Math.ceil(lastColumns.length / 2);
+  const secondHalf = lastColumns.slice(middleIndex);
+  const isLastGroupNarrow = sumWidths(groups.at(-1) ?? []) < availableWidth / 2;
+  if (
+    !isLastGroupNarrow ||
+    sumWidths(secondHalf) > availableWidth ||
+    secondHalf.length < (groups.at(-1) ?? []).length
+  )
+    return groups;
+  return [...groups.slice(0, -2), lastColumns.slice(0, middleIndex), secondHalf];
+}
+
+function estimateWidth(
+  { kind, heading }: ReportColumn,
+  texts: string[],
+  { isPrint }: PageLayout,
+): number {
+  if (kind === 'text') return MIN_TEXT_WIDTHS[isPrint ? 'print' : 'mail'];
+  const wordLength = Math.min(
+    MAX_HEADING_WORD_LENGTH,
+    Math.max(...heading.split(' ').map((word) => word.length)),
+  );
+  const textLength = Math.max(...texts.map((text) => text.length));
+  return Math.max(
+    MIN_VALUE_WIDTH,
+    wordLength * HEADING_CHARACTER_WIDTH + CELL_PADDING,
+    textLength * DIGIT_WIDTH + CELL_PADDING,
+  );
+}
+
+function sumWidths(columns: SizedColumn[]): number {
+  return sumValues(columns, (column) => column.width);
+}

@@ -1,0 +1,47 @@
+import { resolveTeamActions } from '../src/game/teamActions';
+import { buildGameReport } from '../src/reports/buildGameReport';
+import { buildPlayerReport } from '../src/reports/buildPlayerReport';
+import { buildScopeReport } from '../src/reports/buildScopeReport';
+import { computeBoxScore } from '../src/statistics/computeBoxScore';
+import { buildPlayerSummary } from '../src/statistics/playerSummary';
+
+/** Returns every kind of report of a sample team, with every action enabled. */
+export function buildSampleReports(sample, translator) {
+  const { team, players, seasons, tournaments } = sample;
+  const actions = resolveTeamActions(sample.actionTypes).map((action) => ({
+    ...action,
+    enabled: true,
+  }));
+  const games = sample.games.map((log) => ({ game: log.game, boxScore: computeBoxScore(log) }));
+  const scope = {
+    team,
+    players,
+    seasons,
+    tournaments,
+    actions,
+    games,
+    season: seasons[0],
+    tournament: null,
+  };
+  const gameDetail = { ...sample.games.at(-1), team, tournament: tournaments[0], players, actions };
+
+  function buildPositionReport(position) {
+    const detail = {
+      player: players.find((player) => player.position === position),
+      scope,
+      allGames: games,
+    };
+    return buildPlayerReport(detail, buildPlayerSummary(detail, translator), translator);
+  }
+
+  return {
+    single: buildGameReport('single', gameDetail, translator),
+    game: buildGameReport('game', gameDetail, translator),
+    sheet: buildGameReport('sheet', gameDetail, translator),
+    tournament: buildScopeReport({ ...scope, tournament: tournaments[0] }, translator),
+    season: buildScopeReport(scope, translator),
+    allSeasons: buildScopeReport({ ...scope, season: null }, translator),
+    skater: buildPositionReport('F'),
+    goalie: buildPositionReport('G'),
+  };
+}
