@@ -1,6 +1,6 @@
 import type { ImportServices, SharedFile } from '../../src/services/ImportServices';
 
-const CACHE_DIRECTORY = '/cache/';
+export const CACHE_DIRECTORY = '/cache/';
 
 export interface SharedText extends SharedFile {
   fileName: string;

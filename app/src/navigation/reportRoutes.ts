@@ -1,1 +1,3 @@
-export type ReportRoutes = { SentReports: undefined };
+import type { RecordKey } from '@hockey/core/records/fields';
+
+export type ReportRoutes = { SentReports: undefined; SentReport: RecordKey };

@@ -1,7 +1,9 @@
+import { resolveLanguage } from '@hockey/core/locales/languages';
 import { createTranslator, type Translator } from '@hockey/core/locales/translator';
 import { useQuery } from '@tanstack/react-query';
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { getSettings, type Settings } from '../data/settings';
+import { useServices } from '../services/ServicesContext';
 import { ThemeContext, THEMES, useTheme } from '../ui/theme';
 import { useDatabase } from './DatabaseProvider';
 
@@ -17,13 +19,14 @@ export function SettingsProvider({
   children: ReactNode;
 }): ReactNode {
   const database = useDatabase();
+  const { listDeviceLanguages } = useServices();
   const systemTheme = useTheme();
   const { data: settings } = useQuery({
     queryKey: ['settings'],
     queryFn: () => getSettings(database),
     initialData: initialSettings,
   });
-  const language = settings.language ?? 'en';
+  const language = settings.language ?? resolveLanguage(listDeviceLanguages());
   const translator = useMemo(() => createTranslator(language), [language]);
 
   return (

@@ -1,8 +1,10 @@
 import type { GameDetail } from '@hockey/core/game/gameDetail';
 import { computeScore, type Score } from '@hockey/core/game/score';
 import { getGameKey } from '@hockey/core/records/game';
+import type { Report } from '@hockey/core/reports/report';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reopenGame, saveFinalScore } from '../../data/games';
@@ -15,20 +17,23 @@ import { ListRow } from '../../ui/ListRow';
 import { Sheet, SheetPage } from '../../ui/Sheet';
 import { FinalScorePage } from '../games/FinalScorePage';
 import { getOpponentLabel } from '../games/gameText';
+import { ShareReportPage } from '../reports/ShareReportPage';
 
-export type GameSheetPage = 'menu' | 'reopen' | 'finalScore';
+export type GameSheetPage = 'menu' | 'share' | 'reopen' | 'finalScore';
 
 interface GameSheetProps {
   detail: GameDetail;
+  /** Builds the report of the open tab. Null for a game with only a final score. */
+  buildReport: (() => Report) | null;
   page: GameSheetPage;
   /** Null closes the sheet. */
   onPageChange: (page: GameSheetPage | null) => void;
 }
 
 /** The menu of the game statistics screen, and the pages that it leads to. */
-export function GameSheet({ detail, page, onPageChange }: GameSheetProps): ReactNode {
+export function GameSheet({ detail, buildReport, page, onPageChange }: GameSheetProps): ReactNode {
   const gameKey = getGameKey(detail.game);
-  const { t } = useTranslation('games');
+  const { t } = useTranslation(['games', 'reports']);
   const navigation = useAppNavigation();
   const runWrite = useWrite();
 
@@ -52,6 +57,14 @@ export function GameSheet({ detail, page, onPageChange }: GameSheetProps): React
       {page === 'menu' && (
         <SheetPage title={t('menu.title')} subtitle={getOpponentLabel(detail.game)}>
           <RowCard>
+            {buildReport && (
+              <ListRow
+                title={t('reports:share.title')}
+                subtitle={t('reports:share.hint')}
+                leading={<IconBadge icon={Share} />}
+                onPress={() => onPageChange('share')}
+              />
+            )}
             <ListRow
               title={t('menu.details')}
               subtitle={t('menu.detailsHint')}
@@ -69,6 +82,7 @@ export function GameSheet({ detail, page, onPageChange }: GameSheetProps): React
           </RowCard>
         </SheetPage>
       )}
+      {page === 'share' && buildReport && <ShareReportPage buildReport={buildReport} />}
       {page === 'reopen' && (
         <ConfirmationPage
           icon={RotateCcw}

@@ -1,4 +1,5 @@
 import { joinLabels } from '@hockey/core/locales/gameLabels';
+import { buildGameReport } from '@hockey/core/reports/buildGameReport';
 import { analyzeGame } from '@hockey/core/statistics/analyzeGame';
 import { computeBoxScore } from '@hockey/core/statistics/computeBoxScore';
 import { describeGameStatus, formatPeriodScores } from '@hockey/core/statistics/describeGame';
@@ -19,6 +20,7 @@ import { Text } from '../../ui/Text';
 import { GRID_FONT_SCALE } from '../../ui/theme';
 import { Scoreboard } from '../games/Scoreboard';
 import { useGameDetail } from '../games/useGameDetail';
+import { EmailButton } from '../reports/EmailButton';
 import { GameSheet, type GameSheetPage } from './GameSheet';
 import { GameTotalsTab } from './GameTotalsTab';
 import { ScoreSheetTab } from './ScoreSheetTab';
@@ -40,6 +42,7 @@ export function GameStatisticsScreen({
   const analysis = analyzeGame(detail);
   const boxScore = computeBoxScore(detail);
   const hasOnlyScore = boxScore.ending === 'score_only' && detail.events.length === 0;
+  const buildReport = hasOnlyScore ? null : () => buildGameReport(tab, detail, translator);
 
   const header = (
     <Header
@@ -49,12 +52,15 @@ export function GameStatisticsScreen({
         translator.formatDate(detail.game.startsAt, 'weekday'),
       ])}
       trailing={
-        <IconButton
-          label={t('common:more')}
-          icon={Ellipsis}
-          color="onScoreboard"
-          onPress={() => setSheetPage('menu')}
-        />
+        <>
+          {buildReport && <EmailButton buildReport={buildReport} />}
+          <IconButton
+            label={t('common:more')}
+            icon={Ellipsis}
+            color="onScoreboard"
+            onPress={() => setSheetPage('menu')}
+          />
+        </>
       }
     >
       <Scoreboard detail={detail} analysis={analysis} translator={translator}>
@@ -119,7 +125,14 @@ export function GameStatisticsScreen({
       ) : (
         tabContents[tab]
       )}
-      {sheetPage && <GameSheet detail={detail} page={sheetPage} onPageChange={setSheetPage} />}
+      {sheetPage && (
+        <GameSheet
+          detail={detail}
+          buildReport={buildReport}
+          page={sheetPage}
+          onPageChange={setSheetPage}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { joinLabels } from '@hockey/core/locales/gameLabels';
 import { getFullName } from '@hockey/core/records/player';
+import { buildPlayerReport } from '@hockey/core/reports/buildPlayerReport';
 import { NO_VALUE } from '@hockey/core/statistics/formatStatistic';
-import type { PlayerDetail } from '@hockey/core/statistics/playerSummary';
+import type { PlayerDetail, PlayerSummary } from '@hockey/core/statistics/playerSummary';
 import { describeScope } from '@hockey/core/statistics/scope';
-import type { Figure } from '@hockey/core/statistics/summaryModels';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,14 +16,16 @@ import { IconButton } from '../../ui/IconButton';
 import { layout, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { GRID_FONT_SCALE, RADII, SPACING, TEAM_COLORS } from '../../ui/theme';
+import { ReportButtons } from '../reports/ReportButtons';
 
 export function PlayerHeader({
-  detail: { player, scope },
-  figures,
+  detail,
+  summary,
 }: {
   detail: PlayerDetail;
-  figures: Figure[];
+  summary: PlayerSummary;
 }): ReactNode {
+  const { player, scope } = detail;
   const { t } = useTranslation('seasonStatistics');
   const translator = useReportTranslator();
   const navigation = useAppNavigation();
@@ -32,16 +34,21 @@ export function PlayerHeader({
       isScoreboard
       subtitle={describeScope(scope, translator)}
       trailing={
-        !player.deleted && (
-          <IconButton
-            label={t('editPlayer')}
-            icon={Pencil}
-            color="onScoreboard"
-            onPress={() =>
-              navigation.navigate('PlayerEdit', { teamId: player.teamId, playerId: player.id })
-            }
-          />
-        )
+        <View style={layout.row}>
+          {summary.gameLog.length > 0 && (
+            <ReportButtons buildReport={() => buildPlayerReport(detail, summary, translator)} />
+          )}
+          {!player.deleted && (
+            <IconButton
+              label={t('editPlayer')}
+              icon={Pencil}
+              color="onScoreboard"
+              onPress={() =>
+                navigation.navigate('PlayerEdit', { teamId: player.teamId, playerId: player.id })
+              }
+            />
+          )}
+        </View>
       }
     >
       <Row gap="md" style={styles.identity}>
@@ -65,7 +72,7 @@ export function PlayerHeader({
           </Text>
         </View>
       </Row>
-      <FigureStrip figures={figures} />
+      <FigureStrip figures={summary.headline} />
     </Header>
   );
 }

@@ -43,7 +43,7 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): Reac
   if (!detail || !summary) return <QueryFallbackScreen query={query} isScoreboard />;
 
   return (
-    <Screen header={<PlayerHeader detail={detail} figures={summary.headline} />}>
+    <Screen header={<PlayerHeader detail={detail} summary={summary} />}>
       <GroupedList
         header={
           <Column gap="md">

@@ -1,8 +1,10 @@
-import { LANGUAGES, type Language } from '@hockey/core/locales/languages';
+import { joinLabels } from '@hockey/core/locales/gameLabels';
+import { LANGUAGES, resolveLanguage, type Language } from '@hockey/core/locales/languages';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useServices } from '../../services/ServicesContext';
 import { useSettings } from '../../state/SettingsProvider';
 import { IconBadge } from '../../ui/Badge';
 import { RowCard } from '../../ui/Card';
@@ -13,12 +15,14 @@ import { useUpdateSettings } from './useUpdateSettings';
 
 export function LanguageSection(): ReactNode {
   const { t } = useTranslation('settings');
+  const { listDeviceLanguages } = useServices();
   const settings = useSettings();
   const saveSettings = useUpdateSettings();
   const [isPicking, setIsPicking] = useState(false);
 
   function getLanguageName(language: Language | null): string {
-    return language ? t(`language.names.${language}`) : t('language.device');
+    const name = t(`language.names.${language ?? resolveLanguage(listDeviceLanguages())}`);
+    return language ? name : joinLabels([t('language.device'), name]);
   }
 
   async function selectLanguage(language: Language | null): Promise<void> {

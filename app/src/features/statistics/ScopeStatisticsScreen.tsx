@@ -1,3 +1,4 @@
+import { buildScopeReport } from '@hockey/core/reports/buildScopeReport';
 import { describeScope } from '@hockey/core/statistics/scope';
 import type { ReactNode } from 'react';
 import { findScopeDetail } from '../../data/scopeDetails';
@@ -7,6 +8,7 @@ import { useScreenQuery } from '../../state/useScreenQuery';
 import { Header } from '../../ui/Header';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
+import { ReportButtons } from '../reports/ReportButtons';
 import { StatisticsTab } from './StatisticsTab';
 import { TeamFigures } from './TeamFigures';
 
@@ -25,7 +27,16 @@ export function ScopeStatisticsScreen({
   return (
     <Screen
       header={
-        <Header isScoreboard title={scope.team.name} subtitle={describeScope(scope, translator)}>
+        <Header
+          isScoreboard
+          title={scope.team.name}
+          subtitle={describeScope(scope, translator)}
+          trailing={
+            scope.games.length > 0 && (
+              <ReportButtons buildReport={() => buildScopeReport(scope, translator)} />
+            )
+          }
+        >
           <TeamFigures scope={scope} />
         </Header>
       }

@@ -1,4 +1,5 @@
 import { joinLabels } from '@hockey/core/locales/gameLabels';
+import { buildScopeReport } from '@hockey/core/reports/buildScopeReport';
 import { describeScope, type ScopeFilter } from '@hockey/core/statistics/scope';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactNode } from 'react';
@@ -13,6 +14,7 @@ import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
 import { TabBar } from '../../ui/TabBar';
 import { PlayersTab } from '../players/PlayersTab';
+import { ReportButtons } from '../reports/ReportButtons';
 import { SeasonsTab } from '../schedule/SeasonsTab';
 import { StatisticsTab } from '../statistics/StatisticsTab';
 import { TeamFigures } from '../statistics/TeamFigures';
@@ -42,12 +44,16 @@ export function TeamDetailScreen({ route, navigation }: ScreenProps<'TeamDetail'
             describeScope(scope, translator),
           ])}
           trailing={
-            <IconButton
-              label={t('settings:team.title')}
-              icon={Settings}
-              color="onScoreboard"
-              onPress={() => navigation.navigate('TeamSettings', { teamId })}
-            />
+            tab === 'statistics' && scope.games.length > 0 ? (
+              <ReportButtons buildReport={() => buildScopeReport(scope, translator)} />
+            ) : (
+              <IconButton
+                label={t('settings:team.title')}
+                icon={Settings}
+                color="onScoreboard"
+                onPress={() => navigation.navigate('TeamSettings', { teamId })}
+              />
+            )
           }
         >
           <TeamFigures scope={scope} />

@@ -1,0 +1,23 @@
+import { PAGE_MARGIN_POINTS } from '@hockey/core/reports/renderReportHtml';
+import { Dirs, FileSystem } from 'react-native-file-access';
+import { generatePDF } from 'react-native-html-to-pdf';
+import { getCountry } from 'react-native-localize';
+
+/** In points. */
+const PAGE_SIZES = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
+const LETTER_COUNTRIES = ['US', 'CA', 'MX'];
+
+export async function writeDevicePdf(fileName: string, html: string): Promise<string> {
+  const { filePath } = await generatePDF({
+    html,
+    ...PAGE_SIZES[LETTER_COUNTRIES.includes(getCountry()) ? 'letter' : 'a4'],
+    // These three apply to iOS. Android follows the document's print stylesheet.
+    padding: PAGE_MARGIN_POINTS,
+    bgColor: '#FFFFFF',
+    shouldPrintBackgrounds: true,
+  });
+  // Android appends random digits to a requested name, and iOS writes outside the cache directory.
+  const path = `${Dirs.CacheDir}/${fileName}`;
+  await FileSystem.mv(filePath, path);
+  return path;
+}

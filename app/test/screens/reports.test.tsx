@@ -1,0 +1,246 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { listSentReports } from '../../src/data/sentReports';
+import { createMailComposer } from '../../src/platform/createMailComposer';
+import { createTestDevice } from '../support/createTestDevice';
+import { fillField, press, renderApp } from '../support/renderApp';
+import { seedGame, seedTeam } from '../support/seed';
+
+const SUBJECT = 'Single statistics · Ice Wolves 1–0 River Hawks · 9 Jan 2027';
+
+/** Renders Home after a 1–0 win, in which 17 Lindqvist scores with one of two shots. */
+async function renderHome(reportState = {}) {
+  const device = await createTestDevice();
+  Object.assign(device.reportState, { cacheFiles: device.importState.cacheFiles }, reportState);
+  const team = await seedTeam(device.database);
+  const { playerIds } = team;
+  await seedGame(device.database, team, {
+    status: 'finished',
+    events: [
+      { actionTypeId: 'goal', playerId: playerIds[17], x: 0.88, y: 0.5 },
+      { actionTypeId: 'save', playerId: playerIds[30], period: 2 },
+      { actionTypeId: 'shot_on_goal', playerId: playerIds[17], period: 3 },
+    ],
+  });
+  await renderApp(device);
+  return device;
+}
+
+async function emailGame(reportState) {
+  const device = await renderHome(reportState);
+  await press(/^Last: /);
+  await press('Email');
+  return device;
+}
+
+async function openDrawerItem(name) {
+  fireEvent.press(await screen.findByRole('button', { name, includeHiddenElements: true }));
+}
+
+async function openSentReport() {
+  await press('Back');
+  await openDrawerItem('Sent reports');
+  await press(/^Single statistics/);
+}
+
+describe('email', () => {
+  test('acceptance 11: the German score sheet opens in the composer and is in the sent list', async () => {
+    const { reportState } = await renderHome();
+    await openDrawerItem('Settings');
+    await press(/^Report language/);
+    await press('Deutsch', 'radio');
+    await press('Back');
+    await press(/^Last: /);
+    await press('Spielbericht', 'tab');
+
+    await press('Email');
+    await press('Back');
+    await openDrawerItem('Sent reports');
+
+    expect(reportState.composedMails[0].bodyHtml).toMatch(
+      />1\. Drittel · 1–0<.*>Zeit<.*>Aktion<.*>Tor · 17 Lindqvist</s,
+    );
+    expect(
+      await screen.findByText('Spielbericht · Ice Wolves 1–0 River Hawks · 9. Jan. 2027'),
+    ).toBeOnTheScreen();
+  });
+
+  test('the text summary has the score and the highlights', async () => {
+    const { reportState } = await emailGame();
+
+    expect(reportState.composedMails[0].bodyText.split('\n')).toEqual([
+      'Single statistics',
+      'League · 9 Jan 2027 · Home',
+      '',
+      'Ice Wolves 1–0 River Hawks',
+      'Final · 1–0 · 0–0 · 0–0',
+      '',
+      'Highlights',
+      'Points: 17 Lindqvist (1)',
+      'Goals: 17 Lindqvist (1)',
+      'Shots on goal: 17 Lindqvist (2)',
+      'Saves: 30 Berg (1)',
+      '',
+      'The full report is in the attached PDF.',
+    ]);
+  });
+
+  test('the report language defaults to that of the device', async () => {
+    const { reportState } = await emailGame({ deviceLanguages: ['nn'] });
+
+    expect(reportState.composedMails[0].subject).toMatch(/^Spillerstatistikk/);
+  });
+
+  test('the season, the tournament and the player page each email their own report', async () => {
+    const { reportState } = await renderHome();
+    await press('Ice Wolves');
+    await press('Statistics', 'tab');
+
+    await press('Email');
+    await press(/All tournaments/);
+    await press('League', 'radio');
+    await press('Email');
+    await press('17 Lindqvist, player page');
+    await press('Email');
+
+    expect(reportState.composedMails.map(({ subject }) => subject)).toEqual([
+      'Season statistics · Ice Wolves · 2026/27',
+      'Tournament statistics · Ice Wolves · 2026/27 · League',
+      'Player report · Elin Lindqvist · Ice Wolves · 2026/27 · League',
+    ]);
+  });
+
+  test('without a mail account, the share sheet gets the PDF', async () => {
+    const { importState } = await emailGame({ hasMailAccount: false });
+
+    expect(importState.sharedFiles).toMatchObject([
+      {
+        subject: SUBJECT,
+        mimeType: 'application/pdf',
+        fileName: 'Single-statistics-Ice-Wolves-1-0-River-Hawks-9-Jan-2027.pdf',
+      },
+    ]);
+  });
+
+  test.each([
+    ['writePdf', /^The PDF could not be created/],
+    ['composeMail', /^Your mail app could not take the report/],
+  ])('a failure of %s is explained, and the report is kept', async (failingService, message) => {
+    const { database } = await emailGame({ failingService });
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(await listSentReports(database)).toMatchObject([{ subject: SUBJECT }]);
+  });
+
+  test('the composer stays closed when the report cannot be saved', async () => {
+    const { state, reportState } = await renderHome();
+    await press(/^Last: /);
+    state.isStorageFull = true;
+
+    await press('Email');
+
+    expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+    expect(reportState.composedMails).toEqual([]);
+  });
+});
+
+describe('share', () => {
+  test('the CSV has the figures of the screen', async () => {
+    const { importState } = await renderHome({ deviceLanguages: ['de'] });
+    await press('Ice Wolves');
+    await press('Statistics', 'tab');
+    const screenValues = screen
+      .getAllByLabelText(/^Lindqvist, /)
+      .map((cell) => cell.props.children);
+
+    await press('Share report');
+    await press(/^CSV/);
+
+    expect(screenValues.join(' ')).toMatch(/^1 1 0 1 0 0 2 50,0 0 0 1 – /);
+    expect(importState.sharedFiles[0].text).toContain(
+      `17;Elin Lindqvist;${screenValues.join(';').replace('–', '')}\r\n`,
+    );
+  });
+
+  test('the PDF of the Game tab has the shot map', async () => {
+    const { importState } = await renderHome();
+    await press(/^Last: /);
+    await press('Game', 'tab');
+
+    await press('More');
+    await press(/^Share report/);
+    await press(/^PDF/);
+
+    expect(importState.sharedFiles[0].text).toContain(
+      '<svg role="img" aria-label="Shot map with 1 shot"',
+    );
+  });
+});
+
+describe('sent reports', () => {
+  test('a report opens as it was sent after its game is edited', async () => {
+    const { reportState } = await emailGame();
+    await press('More');
+    await press(/^Game details/);
+    await fillField('Opponent', 'Polar Foxes');
+    await press(/^Save/);
+    await screen.findByText('Polar Foxes');
+
+    await openSentReport();
+
+    const { srcDoc } = (await screen.findByLabelText(SUBJECT)).props;
+    expect(srcDoc).toContain(reportState.composedMails[0].bodyHtml.replace('<!DOCTYPE html>', ''));
+    expect(srcDoc).not.toContain('Polar Foxes');
+  });
+
+  test('sending again gives the same body and PDF', async () => {
+    const { reportState } = await emailGame();
+    await openSentReport();
+
+    await press('Send again');
+
+    expect(reportState.composedMails).toHaveLength(2);
+    expect(reportState.composedMails[1]).toEqual(reportState.composedMails[0]);
+  });
+
+  test('deleting the only report leaves the empty list', async () => {
+    await emailGame();
+    await openSentReport();
+
+    await press('Delete report');
+    await press('Delete report');
+
+    expect(await screen.findByText('No reports yet')).toBeOnTheScreen();
+  });
+});
+
+describe('the adapter for react-native-mail', () => {
+  const draft = {
+    subject: 'Subject',
+    bodyHtml: '<p>Body</p>',
+    bodyText: 'Body',
+    attachment: { path: '/cache/a.pdf', fileName: 'a.pdf', mimeType: 'application/pdf' },
+  };
+  const composeWithError = (error) =>
+    createMailComposer({ mail: (_options, callback) => callback(error) })(draft);
+
+  test('iOS gets the HTML body, and Android the text body without calling back', async () => {
+    const mail = jest.fn((_options, callback) => Platform.OS === 'ios' && callback(null, 'sent'));
+
+    expect(await createMailComposer({ mail })(draft)).toBe('opened');
+    expect(mail.mock.calls[0][0]).toMatchObject(
+      Platform.select({
+        ios: { body: '<p>Body</p>', isHTML: true },
+        android: { body: 'Body', isHTML: false },
+      }),
+    );
+  });
+
+  test('not_available means that there is no account', async () => {
+    expect(await composeWithError('not_available')).toBe('no_account');
+  });
+
+  test('any other error rejects', async () => {
+    await expect(composeWithError('failed')).rejects.toThrow('Mailer.mail failed: failed');
+  });
+});
