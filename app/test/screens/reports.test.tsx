@@ -34,13 +34,13 @@ async function emailGame(reportState) {
 }
 
 async function openDrawerItem(name) {
-  fireEvent.press(await screen.findByRole('button', { name, includeHiddenElements: true }));
+  fireEvent.press(await screen.findByLabelText(name, { includeHiddenElements: true }));
 }
 
 async function openSentReport() {
   await press('Back');
   await openDrawerItem('Sent reports');
-  await press(/^Single statistics/);
+  await press(/Single statistics/);
 }
 
 describe('email', () => {
@@ -61,7 +61,9 @@ describe('email', () => {
       />1\. Drittel · 1–0<.*>Zeit<.*>Aktion<.*>Tor · 17 Lindqvist</s,
     );
     expect(
-      await screen.findByText('Spielbericht · Ice Wolves 1–0 River Hawks · 9. Jan. 2027'),
+      await screen.findByRole('button', {
+        name: /^Ice Wolves 1–0 River Hawks, Spielbericht · 9\. Jan\. 2027/,
+      }),
     ).toBeOnTheScreen();
   });
 

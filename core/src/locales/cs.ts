@@ -310,6 +310,7 @@ export const cs: Translation<'one' | 'few' | 'other'> = {
     score: 'Stav',
     date: 'Datum',
     opponent: 'Soupeř',
+    powerPlayLegend: 'Využité / celkem',
     attachmentNote: 'Celá zpráva je v přiloženém PDF.',
     shotMapNote: 'Mapa střel je v přiloženém PDF.',
   },

@@ -290,6 +290,7 @@ export const de: Translation<'one' | 'other'> = {
     score: 'Stand',
     date: 'Datum',
     opponent: 'Gegner',
+    powerPlayLegend: 'Tore / Überzahlspiele',
     attachmentNote: 'Der vollständige Bericht steht im angehängten PDF.',
     shotMapNote: 'Die Schusskarte steht im angehängten PDF.',
   },

@@ -286,6 +286,7 @@ export const en = {
     score: 'Score',
     date: 'Date',
     opponent: 'Opponent',
+    powerPlayLegend: 'Goals / opportunities',
     attachmentNote: 'The full report is in the attached PDF.',
     shotMapNote: 'The shot map is in the attached PDF.',
   },

@@ -290,6 +290,7 @@ export const es: Translation<'one' | 'other'> = {
     score: 'Res.',
     date: 'Fecha',
     opponent: 'Rival',
+    powerPlayLegend: 'Goles / oportunidades',
     attachmentNote: 'El informe completo está en el PDF adjunto.',
     shotMapNote: 'El mapa de tiros está en el PDF adjunto.',
   },

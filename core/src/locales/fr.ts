@@ -292,6 +292,7 @@ export const fr: Translation<'one' | 'other'> = {
     score: 'Score',
     date: 'Date',
     opponent: 'Adversaire',
+    powerPlayLegend: 'Buts / occasions',
     attachmentNote: 'Le rapport complet se trouve dans le PDF joint.',
     shotMapNote: 'La carte des tirs se trouve dans le PDF joint.',
   },

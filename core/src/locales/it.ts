@@ -293,6 +293,7 @@ export const it: Translation<'one' | 'other'> = {
     score: 'Ris.',
     date: 'Data',
     opponent: 'Avversario',
+    powerPlayLegend: 'Gol / occasioni',
     attachmentNote: 'Il rapporto completo è nel PDF allegato.',
     shotMapNote: 'La mappa dei tiri è nel PDF allegato.',
   },

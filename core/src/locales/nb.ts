@@ -290,6 +290,7 @@ export const nb: Translation<'one' | 'other'> = {
     score: 'Stilling',
     date: 'Dato',
     opponent: 'Motstander',
+    powerPlayLegend: 'Mål / muligheter',
     attachmentNote: 'Hele rapporten ligger i den vedlagte PDF-filen.',
     shotMapNote: 'Skuddkartet ligger i den vedlagte PDF-filen.',
   },

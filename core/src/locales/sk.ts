@@ -314,6 +314,7 @@ export const sk: Translation<'one' | 'few' | 'other'> = {
     score: 'Stav',
     date: 'Dátum',
     opponent: 'Súper',
+    powerPlayLegend: 'Využité / spolu',
     attachmentNote: 'Celá správa je v priloženom PDF.',
     shotMapNote: 'Mapa striel je v priloženom PDF.',
   },

@@ -288,6 +288,7 @@ export const sv: Translation<'one' | 'other'> = {
     score: 'Res.',
     date: 'Datum',
     opponent: 'Motståndare',
+    powerPlayLegend: 'Mål / tillfällen',
     attachmentNote: 'Hela rapporten finns i den bifogade PDF-filen.',
     shotMapNote: 'Skottkartan finns i den bifogade PDF-filen.',
   },

@@ -126,6 +126,11 @@ function buildGameContent(
 ): ReportContent {
   const { t } = translator;
   const { game, team, events, actions } = detail;
+  const comparison = buildTeamComparison(boxScore, actions, translator);
+  const powerPlayLegend = {
+    heading: t('comparison.powerPlayGoals'),
+    description: t('report.powerPlayLegend'),
+  };
   const periods = boxScore.periods.map(({ period }) => period);
   return {
     sections: [
@@ -136,7 +141,7 @@ function buildGameContent(
       buildSummarySection({
         title: t('game.tabs.game'),
         headings: [team.name, game.opponent],
-        rows: buildTeamComparison(boxScore, actions, translator).map(({ label, us, opponent }) => ({
+        rows: comparison.map(({ label, us, opponent }) => ({
           id: label,
           label,
           values: [us.text, opponent.text],
@@ -157,13 +162,9 @@ function buildGameContent(
         ),
       }),
     ],
-    // `buildGameReport` explains overtime and the shootout.
-    legend: periods
-      .filter((period) => period <= game.periods)
-      .map((period) => ({
-        heading: getPeriodAbbreviation(game, period, translator),
-        description: getPeriodName(game, period, translator),
-      })),
+    legend: comparison.some(({ label }) => label === powerPlayLegend.heading)
+      ? [powerPlayLegend]
+      : [],
   };
 }
 

@@ -9,6 +9,7 @@ import {
   buildSummarySection,
   buildValueColumn,
   listInsightLegend,
+  OUTCOME_COLUMNS,
   removeEmptySections,
 } from './buildSections';
 import type { Report, TableSection } from './report';
@@ -22,7 +23,7 @@ export function buildPlayerReport(
   const { t } = translator;
   const title = t('report.titles.player');
   const name = `${player.number ?? ''} ${getFullName(player)}`.trim();
-  const outcomeLegend = (['wins', 'losses', 'ties'] as const).map((id) => ({
+  const outcomeLegend = OUTCOME_COLUMNS.map((id) => ({
     heading: t(`columns.${id}.heading`),
     description: t(`columns.${id}.description`),
   }));

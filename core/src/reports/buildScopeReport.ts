@@ -13,6 +13,7 @@ import {
   buildPlayerTables,
   buildSummarySection,
   listInsightLegend,
+  OUTCOME_COLUMNS,
   removeEmptySections,
 } from './buildSections';
 import type { Report } from './report';
@@ -30,7 +31,10 @@ export function buildScopeReport(scope: ScopeDetail, translator: Translator): Re
     ...summary.notes,
   ];
   const figureLegend = [
-    { heading: t('team.record'), description: t('team.winLossTie') },
+    {
+      heading: t('team.record'),
+      description: OUTCOME_COLUMNS.map((id) => t(`columns.${id}.description`)).join('–'),
+    },
     { heading: t('team.powerPlayPercentage'), description: t('comparison.powerPlayGoals') },
     { heading: t('team.penaltyKillPercentage'), description: t('team.penaltyKill') },
   ].filter(({ heading }) => figures.some(({ label }) => label === heading));

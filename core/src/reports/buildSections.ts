@@ -1,11 +1,10 @@
 import type { TeamAction } from '../game/teamActions';
-import { joinLabels } from '../locales/gameLabels';
 import type { Translator } from '../locales/translator';
 import { getFullName, getNumberedName, getShortName, type Player } from '../records/player';
 import type { PlayerRow } from '../statistics/boxScore';
 import type { ColumnOptions, PlayerGroup } from '../statistics/columnDefinitions';
 import { NO_VALUE } from '../statistics/formatStatistic';
-import type { Claim, Insights } from '../statistics/insights/buildInsights';
+import type { Insights } from '../statistics/insights/buildInsights';
 import {
   buildPlayerTable,
   DEFAULT_SORTS,
@@ -23,6 +22,8 @@ import type {
 } from './report';
 
 export type PlayerTables = Record<PlayerGroup, PlayerTable>;
+
+export const OUTCOME_COLUMNS = ['wins', 'losses', 'ties'] as const;
 
 const LEADER_COLUMNS = [
   { group: 'skaters', columnId: 'points' },
@@ -113,24 +114,16 @@ export function buildInsightSection(
   { strengths, weaknesses, notice }: Insights,
   { t }: Translator,
 ): CalloutSection {
-  const describeClaim = ({
-    title,
-    detail,
-    comparison,
-  }: Claim): Pick<Callout, 'title' | 'detail'> => ({
-    title,
-    detail: joinLabels([detail, comparison]),
-  });
   const callouts = [
     ...strengths.map((claim): Callout => ({
       badge: '▲',
       tone: 'positive',
-      ...describeClaim(claim),
+      ...claim,
     })),
     ...weaknesses.map((claim): Callout => ({
       badge: '▼',
       tone: 'negative',
-      ...describeClaim(claim),
+      ...claim,
     })),
   ];
   if (notice) callouts.push({ badge: NO_VALUE, tone: 'neutral', title: '', detail: notice });

@@ -25,8 +25,8 @@ function listHeaderLines({ header }: Report): string[] {
   return [`${us.name} ${score} ${opponent.name}`, joinLabels([status, periodScores])];
 }
 
-function formatCallout({ badge, tone, title, detail }: Callout): string {
+function formatCallout({ badge, tone, title, detail, comparison }: Callout): string {
   return tone === 'primary'
     ? `${title}: ${detail} (${badge})`
-    : `${badge} ${joinLabels([title, detail])}`;
+    : `${badge} ${joinLabels([title, detail, comparison])}`;
 }

@@ -39,6 +39,7 @@ export interface Callout {
   tone: 'primary' | 'positive' | 'negative' | 'neutral';
   title: string;
   detail: string;
+  comparison?: string | null;
 }
 
 export interface CalloutSection {

@@ -45,5 +45,7 @@ export function splitReportHtml(bodyHtml: string): { mailHtml: string; printHtml
  * and the web views that write PDFs cannot turn JavaScript off.
  */
 export function applyContentPolicy(html: string): string {
-  return DOCTYPE + CONTENT_POLICY + html.replace(DOCTYPE, '');
+  // The policy does not cover a refresh. The entity disables that attribute, and leaves text as it is.
+  const content = html.replace(DOCTYPE, '').replace(/(http)-(equiv)/gi, '$1&#45;$2');
+  return DOCTYPE + CONTENT_POLICY + content;
 }

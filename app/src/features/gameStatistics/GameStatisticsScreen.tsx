@@ -1,4 +1,3 @@
-import { joinLabels } from '@hockey/core/locales/gameLabels';
 import { buildGameReport } from '@hockey/core/reports/buildGameReport';
 import { analyzeGame } from '@hockey/core/statistics/analyzeGame';
 import { computeBoxScore } from '@hockey/core/statistics/computeBoxScore';
@@ -47,10 +46,7 @@ export function GameStatisticsScreen({
   const header = (
     <Header
       isScoreboard
-      subtitle={joinLabels([
-        detail.tournament.name,
-        translator.formatDate(detail.game.startsAt, 'weekday'),
-      ])}
+      subtitle={detail.tournament.name}
       trailing={
         <>
           {buildReport && <EmailButton buildReport={buildReport} />}
@@ -64,6 +60,14 @@ export function GameStatisticsScreen({
       }
     >
       <Scoreboard detail={detail} analysis={analysis} translator={translator}>
+        <Text
+          variant="caption"
+          color="onScoreboardMuted"
+          align="center"
+          maxFontSizeMultiplier={GRID_FONT_SCALE}
+        >
+          {translator.formatDate(detail.game.startsAt, 'weekday')}
+        </Text>
         <Text
           variant="label"
           color={boxScore.status === 'live' ? 'live' : 'onScoreboard'}

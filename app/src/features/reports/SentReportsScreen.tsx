@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listSentReports, type SentReportSummary } from '../../data/sentReports';
 import { UI_TRANSLATOR } from '../../i18n/i18n';
-import type { ScreenProps } from '../../navigation/routes';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { IconBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
@@ -33,7 +33,7 @@ const SCOPE_ICONS = {
 };
 
 export function SentReportsScreen({ navigation }: ScreenProps<'SentReports'>): ReactNode {
-  const { t } = useTranslation(['reports', 'settings']);
+  const { t } = useTranslation('reports');
   const query = useScreenQuery([], listSentReports);
   if (!query.data) return <QueryFallbackScreen query={query} />;
   return (
@@ -41,17 +41,7 @@ export function SentReportsScreen({ navigation }: ScreenProps<'SentReports'>): R
       <GroupedList
         sections={groupByDay(query.data)}
         getKey={({ teamId, id }) => `${teamId}/${id}`}
-        renderItem={({ teamId, id, scope, subject, sentAt, language }) => (
-          <ListRow
-            title={subject}
-            subtitle={joinLabels([
-              dayjs(sentAt).format('HH:mm'),
-              t(`settings:language.names.${language}`),
-            ])}
-            leading={<IconBadge icon={SCOPE_ICONS[scope]} />}
-            onPress={() => navigation.navigate('SentReport', { teamId, id })}
-          />
-        )}
+        renderItem={(report) => <SentReportRow report={report} />}
         empty={
           <EmptyState icon={Mail} title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
             <Button label={t('list.showTeams')} onPress={() => navigation.popTo('Home')} />
@@ -59,6 +49,26 @@ export function SentReportsScreen({ navigation }: ScreenProps<'SentReports'>): R
         }
       />
     </Screen>
+  );
+}
+
+function SentReportRow({ report }: { report: SentReportSummary }): ReactNode {
+  const { teamId, id, scope, subject, sentAt, language } = report;
+  const { t } = useTranslation('settings');
+  const navigation = useAppNavigation();
+  // A subject joins the report's title, the game, team or player, and then the date or season.
+  const [title, name = subject, ...details] = subject.split(' · ');
+  const lines = [
+    joinLabels([title, ...details]),
+    joinLabels([dayjs(sentAt).format('HH:mm'), t(`language.names.${language}`)]),
+  ];
+  return (
+    <ListRow
+      title={name}
+      subtitle={lines.join('\n')}
+      leading={<IconBadge icon={SCOPE_ICONS[scope]} />}
+      onPress={() => navigation.navigate('SentReport', { teamId, id })}
+    />
   );
 }
 

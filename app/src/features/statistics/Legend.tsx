@@ -36,6 +36,6 @@ export function Legend({
 
 const styles = StyleSheet.create({
   entries: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  entry: { width: '50%', flexDirection: 'row', gap: SPACING.xs, paddingRight: SPACING.xs },
+  entry: { width: '50%', flexDirection: 'row', gap: SPACING.xs, paddingRight: SPACING.sm },
   heading: { minWidth: 36 },
 });

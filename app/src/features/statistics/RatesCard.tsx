@@ -21,7 +21,7 @@ export function RatesCard({ rates }: { rates: RateFigure[] }): ReactNode {
           aria-label={`${label}: ${value}, ${detail}`}
           style={styles.rate}
         >
-          <Text variant="captionStrong" color="textMuted">
+          <Text variant="captionStrong" color="textMuted" style={styles.label}>
             {label}
           </Text>
           <Row style={styles.values}>
@@ -48,7 +48,8 @@ export function RatesCard({ rates }: { rates: RateFigure[] }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.lg },
-  rate: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between' },
+  rate: { flexGrow: 1, flexBasis: '40%' },
+  label: { flexGrow: 1 },
   values: { flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', rowGap: 0 },
   bar: { height: 6, borderRadius: 3, overflow: 'hidden' },
 });

@@ -7,8 +7,10 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 
 const MIN_LABEL_WIDTH = 72;
+const MAX_LABEL_WIDTH = 150;
 const MIN_VALUE_WIDTH = 38;
 const CHARACTER_WIDTH = 9.5;
+const HEADING_CHARACTER_WIDTH = 7.5;
 const VALUE_PADDING = 10;
 
 interface SummaryTableProps extends SummaryTableModel {
@@ -25,16 +27,22 @@ export function SummaryTable({
 }: SummaryTableProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const valueStyles = headings.map((heading, index) => {
-    const characterCount = Math.max(
-      heading.length,
-      ...rows.map((row) => String(row.values[index]).length),
+    const valueLength = Math.max(...rows.map((row) => String(row.values[index]).length));
+    const textWidth = Math.max(
+      heading.length * HEADING_CHARACTER_WIDTH,
+      valueLength * CHARACTER_WIDTH,
     );
-    return {
-      width:
-        Math.max(MIN_VALUE_WIDTH, characterCount * CHARACTER_WIDTH + VALUE_PADDING) * fontScale,
-    };
+    return { width: Math.max(MIN_VALUE_WIDTH, textWidth + VALUE_PADDING) * fontScale };
   });
-  const labelStyle = [styles.label, { width: MIN_LABEL_WIDTH * fontScale }];
+  // The label column fits its longest word, so that lines break only between words.
+  const wordLength = Math.max(
+    ...rows.flatMap(({ label }) => label.split(' ').map((word) => word.length)),
+  );
+  const labelWidth = Math.max(
+    MIN_LABEL_WIDTH,
+    Math.min(MAX_LABEL_WIDTH, wordLength * CHARACTER_WIDTH + SPACING.xs),
+  );
+  const labelStyle = [styles.label, { width: labelWidth * fontScale }];
   return (
     <RowCard>
       <ScrollView horizontal bounces={false} tabIndex={0} contentContainerStyle={styles.content}>

@@ -25,7 +25,7 @@ export const reports = {
     label: 'Delete report',
     title: 'Delete this report?',
     message:
-      'This copy is removed from Sent reports. Your statistics and the emails you sent stay as they are.',
+      'This copy is removed from Sent reports. Your statistics and sent emails are not affected.',
   },
   errors: {
     tooLarge: 'This report is too long to send. You can still share its tables as CSV.',

@@ -17,12 +17,14 @@ export function renderHeader({ title, subtitle, header }: Report): string {
 }
 
 function renderFigures({ figures }: FigureHeader): string {
-  const cells = figures.map(({ label, value }) =>
-    renderCentredCell(
-      renderText(value, `font-size:21px;white-space:nowrap;${STRONG_STYLE}`) +
-        renderText(label, MUTED_STYLE),
-    ),
-  );
+  const width = Math.floor(100 / figures.length);
+  const cells = figures.map(({ label, value }) => {
+    const valueHtml = renderText(
+      value,
+      `padding:0 4px;font-size:20px;white-space:nowrap;${STRONG_STYLE}`,
+    );
+    return `<td align="center" width="${width}%">${valueHtml}${renderText(label, MUTED_STYLE)}</td>`;
+  });
   return renderLayoutTable(`<tr>${cells.join('')}</tr>`, 'table-layout:auto;margin-top:12px');
 }
 

@@ -1,4 +1,3 @@
-import { joinLabels } from '../../locales/gameLabels';
 import type { Translator } from '../../locales/translator';
 import { MAX_MARKER_COUNT } from '../../statistics/shotMap';
 import type { Callout, FigureSection, LegendEntry, ReportSection, ShotMapSection } from '../report';
@@ -45,7 +44,10 @@ export function renderSection(
       // Mail clients drop SVG.
       return layout.isPrint
         ? renderShotMap(section, translator)
-        : renderNote(translator.t('report.shotMapNote'));
+        : renderCard(
+            translator.t('shotMap.title'),
+            renderText(translator.t('report.shotMapNote'), `padding:6px;${CAPTION_STYLE}`),
+          );
   }
 }
 
@@ -68,23 +70,27 @@ function renderNote(note: string): string {
   return renderText(note, `padding-top:8px;${CAPTION_STYLE}`);
 }
 
-function renderCallout({ badge, tone, title, detail }: Callout): string {
+function renderCallout({ badge, tone, title, detail, comparison }: Callout): string {
   const badgeHtml = renderText(
     badge,
     `${TONE_STYLES[tone]};border-radius:10px;font-size:${badge.length > 3 ? 12 : 16}px;font-weight:700;line-height:38px;text-align:center;white-space:nowrap`,
   );
   const textHtml =
-    renderText(title, 'font-size:14px;font-weight:600') + renderText(detail, CAPTION_STYLE);
+    renderText(title, 'font-size:14px;font-weight:600') +
+    renderText(detail, CAPTION_STYLE) +
+    renderText(comparison ?? '', CAPTION_STYLE);
   return renderLayoutTable(
     `<tr><td width="42" style="padding:6px">${badgeHtml}</td><td style="padding:4px">${textHtml}</td></tr>`,
   );
 }
 
-function renderFigure({ label, value, detail }: FigureSection['figures'][number]): string {
-  return (
-    renderText(value, 'padding:4px 6px 0;font-size:17px;font-weight:700') +
-    renderText(joinLabels([label, detail]), `padding:0 6px 4px;${CAPTION_STYLE}`)
-  );
+function renderFigure({ label, value, detail = '' }: FigureSection['figures'][number]): string {
+  const lines = [
+    renderText(value, 'font-size:17px;font-weight:700'),
+    renderText(label, CAPTION_STYLE),
+    renderText(detail, CAPTION_STYLE),
+  ];
+  return `<div style="padding:4px 6px">${lines.join('')}</div>`;
 }
 
 function renderShotMap({ shots }: ShotMapSection, { t }: Translator): string {

@@ -7,7 +7,7 @@ export const SIDE_COLORS = { us: REPORT_COLORS.primary, opponent: REPORT_COLORS.
 
 /** Keeps a game's first few shots from being drawn at full density. */
 const MIN_PEAK_SHOT_COUNT = 3;
-const MAX_DENSITY_OPACITY = 0.7;
+const MAX_DENSITY_OPACITY = 0.4;
 const DENSITY_RADIUS = 5;
 
 /** Draws the whole rink in metres, with our shots on the right. */
@@ -60,7 +60,7 @@ function renderDensity(shots: ShotMarker[], side: Side): string {
   const color = SIDE_COLORS[side];
   const circles = bins.map((bin) => {
     const opacity = ((MAX_DENSITY_OPACITY * bin.shotCount) / peakShotCount).toFixed(2);
-    return renderCircle(bin, DENSITY_RADIUS, `fill="url(#${side})" fill-opacity="${opacity}"`);
+    return renderCircle(bin, DENSITY_RADIUS, `fill="url(#${side})" opacity="${opacity}"`);
   });
   return `<radialGradient id="${side}"><stop stop-color="${color}"/><stop offset="1" stop-color="${color}" stop-opacity="0"/></radialGradient>${circles.join('')}`;
 }

@@ -9,8 +9,8 @@ import {
 } from './markup';
 import { splitTable, type SizedColumn } from './splitTable';
 
-/** A table with more rows may continue on the next page, under a repeated heading row. */
-const MAX_UNBROKEN_ROW_COUNT = 26;
+/** The first part of a longer table may continue on the next page, under a repeated heading row. */
+const MAX_UNBROKEN_ROW_COUNT = 12;
 
 const HIGHLIGHT_STYLES = {
   best: `${TONE_STYLES.positive};font-weight:700`,
@@ -40,7 +40,9 @@ export function renderTable(table: TableSection, layout: PageLayout): string {
       ...table.rows.map((row, rowIndex) => renderRow(row, rowIndex, columns, layout)),
       '</table>',
     ].join('\n');
-    return table.rows.length > MAX_UNBROKEN_ROW_COUNT ? html : preventPageBreak(html);
+    return partIndex === 0 && table.rows.length > MAX_UNBROKEN_ROW_COUNT
+      ? html
+      : preventPageBreak(html);
   });
   return parts.join('');
 }

@@ -3,14 +3,16 @@ import type { ReportColumn, TableSection } from '../report';
 import type { PageLayout } from './markup';
 
 // Widths are in em, and generous enough for the widest of the fallback fonts.
-const DIGIT_WIDTH = 0.6;
+const CHARACTER_WIDTH = 0.6;
 const HEADING_CHARACTER_WIDTH = 0.66;
 const CELL_PADDING = 0.7;
 const MIN_VALUE_WIDTH = 2.1;
-const MIN_TEXT_WIDTHS = { mail: 6.5, print: 11 };
+const MIN_TEXT_WIDTHS = { mail: 6.5, print: 12 };
 
-/** A longer word of a heading is broken across lines. */
-const MAX_HEADING_WORD_LENGTH = 12;
+/** A longer word is broken across lines. */
+const MAX_WORD_LENGTH = 14;
+
+const BALANCING_STEP = 0.02;
 
 /** Value columns grow by at most this factor into spare width. Text columns take the rest. */
 const MAX_VALUE_GROWTH = 1.8;
@@ -57,26 +59,30 @@ export function splitTable(table: TableSection, layout: PageLayout): SizedColumn
   });
 }
 
-/** Fills each group in order, then evens out the last two so that no column is left alone. */
+/** Returns the fewest groups that fit, made as even as possible so that no column is left alone. */
 function groupColumns(columns: SizedColumn[], availableWidth: number): SizedColumn[][] {
+  let groups = fillGroups(columns, availableWidth);
+  for (let width = availableWidth; width > 0; width -= BALANCING_STEP) {
+    const narrowerGroups = fillGroups(columns, width);
+    if (narrowerGroups.length > groups.length) break;
+    groups = narrowerGroups;
+  }
+  return groups;
+}
+
+function fillGroups(columns: SizedColumn[], maxWidth: number): SizedColumn[][] {
   const groups: SizedColumn[][] = [];
   for (const column of columns) {
     const group = groups.at(-1);
-    if (group && sumWidths([...group, column]) <= availableWidth) group.push(column);
+    if (group && sumWidths([...group, column]) <= maxWidth) group.push(column);
     else groups.push([column]);
   }
-  if (groups.length < 2) return groups;
-  const lastColumns = groups.slice(-2).flat();
-  const middleIndex = Math.ceil(lastColumns.length / 2);
-  const secondHalf = lastColumns.slice(middleIndex);
-  const isLastGroupNarrow = sumWidths(groups.at(-1) ?? []) < availableWidth / 2;
-  if (
-    !isLastGroupNarrow ||
-    sumWidths(secondHalf) > availableWidth ||
-    secondHalf.length < (groups.at(-1) ?? []).length
-  )
-    return groups;
-  return [...groups.slice(0, -2), lastColumns.slice(0, middleIndex), secondHalf];
+  return groups;
+}
+
+function getLongestWordLength(texts: string[]): number {
+  const words = texts.flatMap((text) => text.split(' '));
+  return Math.min(MAX_WORD_LENGTH, Math.max(...words.map((word) => word.length)));
 }
 
 function estimateWidth(
@@ -84,16 +90,18 @@ function estimateWidth(
   texts: string[],
   { isPrint }: PageLayout,
 ): number {
-  if (kind === 'text') return MIN_TEXT_WIDTHS[isPrint ? 'print' : 'mail'];
-  const wordLength = Math.min(
-    MAX_HEADING_WORD_LENGTH,
-    Math.max(...heading.split(' ').map((word) => word.length)),
-  );
+  if (kind === 'text') {
+    return Math.max(
+      MIN_TEXT_WIDTHS[isPrint ? 'print' : 'mail'],
+      getLongestWordLength(texts) * CHARACTER_WIDTH + CELL_PADDING,
+    );
+  }
+  const wordLength = getLongestWordLength([heading]);
   const textLength = Math.max(...texts.map((text) => text.length));
   return Math.max(
     MIN_VALUE_WIDTH,
     wordLength * HEADING_CHARACTER_WIDTH + CELL_PADDING,
-    textLength * DIGIT_WIDTH + CELL_PADDING,
+    textLength * CHARACTER_WIDTH + CELL_PADDING,
   );
 }
 
