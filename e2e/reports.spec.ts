@@ -6,8 +6,6 @@ test.use({ locale: 'ru-RU', viewport: { width: 360, height: 640 } });
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
   await press(page, 'Explore a sample team');
-  await page.getByRole('button', { name: /^Ice Wolves/ }).click();
-  await press(page, 'Statistics', 'tab');
 });
 
 test('no cell of the Russian season mail overflows at 360 px', async ({ page }) => {

@@ -76,7 +76,7 @@ function buildGameLogSection(
     ],
     rows: gameLog.map(({ startsAt, opponent, outcomeLetter, score, values }) => ({
       cells: [
-        formatDate(startsAt, 'numeric'),
+        formatDate(startsAt, 'numeric').replace(/\s/g, ''),
         opponent,
         `${outcomeLetter} ${score}`,
         ...values,

@@ -4,6 +4,9 @@ import { escapeHtml, LABEL_STYLE, renderLayoutTable, renderText, REPORT_COLORS }
 const STRONG_STYLE = `font-weight:700;color:${REPORT_COLORS.onScoreboard}`;
 const MUTED_STYLE = `font-size:12px;color:${REPORT_COLORS.onScoreboardMuted}`;
 
+/** Longer figures, as over many seasons, need smaller type to fit one line at 360 px. */
+const MAX_LARGE_CHARACTER_COUNT = 22;
+
 export function renderHeader({ title, subtitle, header }: Report): string {
   const content = [
     `<h1 style="margin:0 0 2px;${LABEL_STYLE};color:${REPORT_COLORS.scoreboardAccent}">${escapeHtml(title)}</h1>`,
@@ -17,11 +20,13 @@ export function renderHeader({ title, subtitle, header }: Report): string {
 }
 
 function renderFigures({ figures }: FigureHeader): string {
+  const characterCount = figures.map(({ value }) => value).join('').length;
+  const fontSize = characterCount > MAX_LARGE_CHARACTER_COUNT ? 16 : 20;
   const width = Math.floor(100 / figures.length);
   const cells = figures.map(({ label, value }) => {
     const valueHtml = renderText(
       value,
-      `padding:0 4px;font-size:20px;white-space:nowrap;${STRONG_STYLE}`,
+      `padding:0 4px;font-size:${fontSize}px;white-space:nowrap;${STRONG_STYLE}`,
     );
     return `<td align="center" width="${width}%">${valueHtml}${renderText(label, MUTED_STYLE)}</td>`;
   });
