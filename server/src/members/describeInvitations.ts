@@ -1,0 +1,17 @@
+import type { Invitation } from '@hockey/core/sync/teams';
+import type { Database } from '../database/schema';
+
+export async function describeInvitations(
+  database: Database,
+  teamIds: string[],
+): Promise<Invitation[]> {
+  if (teamIds.length === 0) return [];
+  return database
+    .selectFrom('team_state')
+    .innerJoin('account', 'account.id', 'team_state.ownerId')
+    .leftJoin('team', 'team.teamId', 'team_state.teamId')
+    .select(['team_state.teamId', 'team.name as teamName', 'username as ownerUsername'])
+    .where('team_state.teamId', 'in', teamIds)
+    .orderBy('team_state.teamId')
+    .execute();
+}

@@ -1,0 +1,31 @@
+import { buildApp } from './buildApp';
+import type { Config } from './config';
+import { openDatabase } from './database/openDatabase';
+import type { Database } from './database/schema';
+
+const CLEANUP_INTERVAL_MS = 3600 * 1000;
+
+/** Applies the migrations and listens. `stop` lets the requests in progress finish. */
+export async function startServer(
+  config: Config,
+): Promise<{ url: string; stop: () => Promise<void> }> {
+  const database = await openDatabase(config.DATABASE_URL);
+  const app = await buildApp(config, database);
+  const cleanupInterval = setInterval(() => {
+    deleteExpiredRows(database).catch((err) => app.log.error({ err }, 'Cleanup failed'));
+  }, CLEANUP_INTERVAL_MS);
+  app.addHook('onClose', async () => {
+    clearInterval(cleanupInterval);
+    await database.destroy();
+  });
+  return {
+    url: await app.listen({ port: config.PORT, host: config.HOST }),
+    stop: () => app.close(),
+  };
+}
+
+async function deleteExpiredRows(database: Database): Promise<void> {
+  for (const tableName of ['session', 'reset_code', 'throttle'] as const) {
+    await database.deleteFrom(tableName).where('expiresAt', '<', new Date()).execute();
+  }
+}

@@ -1,0 +1,235 @@
+import { randomUUID } from 'node:crypto';
+import { requiresAccessToken, ROUTES } from '@hockey/core/sync/routes';
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
+import { buildPlayerRecord, PASSWORD, registerOwner, sendRequest } from './support/httpClient';
+import { startTestServer } from './support/startTestServer';
+import { connectToDatabase } from './support/testDatabase';
+
+let server;
+let owner;
+
+beforeAll(async () => {
+  server = await startTestServer({ TRUSTED_PROXIES: '127.0.0.1' });
+});
+afterAll(() => server?.stop());
+beforeEach(async () => {
+  owner = await registerOwner(server.url);
+});
+
+function getRoute(name) {
+  return `${ROUTES[name].method} ${ROUTES[name].path.replace(/:\w+/g, owner.teamId)}`;
+}
+
+function refreshSession(refreshToken) {
+  return sendRequest(server.url, 'POST /auth/refresh', { body: { refreshToken } });
+}
+
+function logIn(password, { serverUrl = server.url, address = '192.0.2.1' } = {}) {
+  return sendRequest(serverUrl, 'POST /auth/login', {
+    body: { username: owner.username, password },
+    headers: { 'x-forwarded-for': address },
+  });
+}
+
+describe('requests', () => {
+  const bodyRouteNames = Object.keys(ROUTES).filter((name) => ROUTES[name].method !== 'GET');
+
+  test.each([
+    ['malformed', '{"teamId":', 400],
+    ['not an object', '[]', 400],
+    ['nested too deeply', `{"a":${'['.repeat(5000)}${']'.repeat(5000)}}`, 400],
+    ['an attempt to set a prototype', '{"__proto__":{"a":1}}', 400],
+    ['too large', JSON.stringify({ text: 'x'.repeat(2_000_000) }), 413],
+  ])('a body that is %s is refused on every route', async (_description, body, expectedStatus) => {
+    for (const name of bodyRouteNames) {
+      expect((await owner.send(getRoute(name), body)).status, name).toBe(expectedStatus);
+    }
+  });
+
+  test('every route outside /auth needs an access token', async () => {
+    for (const name of Object.keys(ROUTES).filter(requiresAccessToken)) {
+      expect((await sendRequest(server.url, getRoute(name))).status, name).toBe(401);
+    }
+  });
+
+  test('another protocol version gets 426', async () => {
+    const response = await sendRequest(server.url, 'GET /teams', {
+      accessToken: owner.accessToken,
+      headers: { 'x-protocol-version': '0' },
+    });
+
+    expect(response).toMatchObject({ status: 426, body: { code: 'upgrade_required' } });
+  });
+
+  test('a session that exceeds its rate does not affect another at the same address', async () => {
+    const otherOwner = await registerOwner(server.url);
+    for (let batchIndex = 0; batchIndex < 60; batchIndex += 1) {
+      await Promise.all(Array.from({ length: 20 }, () => owner.send('GET /account')));
+    }
+
+    expect(await owner.send('GET /teams')).toMatchObject({
+      status: 429,
+      body: { code: 'rate_limited' },
+    });
+    expect((await otherOwner.send('GET /teams')).status).toBe(200);
+  });
+
+  test('a pulled page stays within 2 MB', async () => {
+    const fields = {
+      scope: 'game',
+      scopeId: randomUUID(),
+      language: 'ru',
+      sentAt: 1,
+      subject: '',
+      bodyText: '',
+      bodyHtml: 'я'.repeat(400_000),
+    };
+    for (let index = 0; index < 3; index += 1) {
+      await owner.pushRecords([
+        { type: 'sent_report', id: randomUUID(), updatedAt: 1, deleted: false, fields },
+      ]);
+    }
+
+    const { body } = await owner.pullRecords(0);
+
+    expect([body.records.length, body.hasMore]).toEqual([2, true]);
+  });
+});
+
+describe('sessions', () => {
+  test('a password is stored as an Argon2id hash', async () => {
+    const [{ passwordHash }] = await server.runSql('SELECT "passwordHash" FROM account LIMIT 1');
+
+    expect(passwordHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
+  });
+
+  test('an access token expires after 15 minutes', async () => {
+    vi.setSystemTime(Date.now() + 16 * 60_000);
+    onTestFinished(() => void vi.useRealTimers());
+
+    expect((await owner.send('GET /teams')).status).toBe(401);
+  });
+
+  test('a repeated refresh returns the same successor', async () => {
+    const first = await refreshSession(owner.refreshToken);
+    const second = await refreshSession(owner.refreshToken);
+
+    expect(second).toMatchObject({ status: 200, body: { refreshToken: first.body.refreshToken } });
+  });
+
+  test('a refresh token two generations old revokes the session', async () => {
+    const first = await refreshSession(owner.refreshToken);
+    const second = await refreshSession(first.body.refreshToken);
+
+    await refreshSession(owner.refreshToken);
+
+    expect((await refreshSession(second.body.refreshToken)).status).toBe(401);
+  });
+
+  test('a refresh token with an edited generation is refused', async () => {
+    expect((await refreshSession(owner.refreshToken.replace('.0.', '.1.'))).status).toBe(401);
+  });
+
+  test('ten wrong passwords block that address on every replica, and no other address', async () => {
+    const replica = await server.startReplica();
+    onTestFinished(replica.stop);
+
+    for (let attempt = 0; attempt < 10; attempt += 1) await logIn('wrong');
+
+    expect((await logIn(PASSWORD, { serverUrl: replica.url })).status).toBe(429);
+    expect((await logIn(PASSWORD, { address: '192.0.2.2' })).status).toBe(200);
+  });
+
+  test('an expired reset code is refused', async () => {
+    const { username } = owner;
+    await owner.send('POST /auth/reset-code', { username });
+    const mail = await vi.waitUntil(
+      () => server.mails.find(({ to }) => to === owner.user.email),
+      10_000,
+    );
+    await server.runSql(`UPDATE reset_code SET "expiresAt" = now() - interval '1 second'`);
+
+    const response = await owner.send('POST /auth/reset-password', {
+      username,
+      code: mail.text.match(/^\d{8}\b/m)[0],
+      newPassword: 'new password',
+    });
+
+    expect(response.body.code).toBe('invalid_reset_code');
+  });
+});
+
+describe('concurrency', () => {
+  /** Holds the locks of `statement` until the returned connection commits. */
+  async function beginTransaction(statement) {
+    const connection = await connectToDatabase(server.getEnvironment().DATABASE_URL);
+    onTestFinished(() => connection.end());
+    await connection.query(`BEGIN; ${statement}`);
+    return connection;
+  }
+
+  async function waitForBlockedQueries(expectedCount) {
+    const statement = `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+    await vi.waitUntil(
+      async () => (await server.runSql(statement)).length === expectedCount,
+      10_000,
+    );
+  }
+
+  test('a slow push is pulled even though a fast one and a pull were started during it', async () => {
+    const connection = await beginTransaction('LOCK TABLE player IN EXCLUSIVE MODE');
+    const slowPush = owner.pushRecords([buildPlayerRecord()]);
+    await waitForBlockedQueries(1);
+    const fields = { name: '2026/27', startDate: null, endDate: null };
+    const fastPush = owner.pushRecords([
+      { type: 'season', id: randomUUID(), updatedAt: 1, deleted: false, fields },
+    ]);
+    await waitForBlockedQueries(2);
+    const firstPage = (await owner.pullRecords(0)).body;
+
+    await connection.query('COMMIT');
+    await Promise.all([slowPush, fastPush]);
+    const secondPage = (await owner.pullRecords(firstPage.cursor)).body;
+
+    expect([...firstPage.records, ...secondPage.records].map(({ type }) => type)).toEqual([
+      'player',
+      'season',
+    ]);
+  });
+
+  test('a member who is removed while their push waits for the lock writes nothing', async () => {
+    const connection = await beginTransaction('SELECT FROM team_state FOR UPDATE');
+    const push = owner.pushRecords([buildPlayerRecord()]);
+    await waitForBlockedQueries(1);
+
+    await connection.query('DELETE FROM membership WHERE "teamId" = $1', [owner.teamId]);
+    await connection.query('COMMIT');
+
+    expect((await push).body.code).toBe('not_a_member');
+  });
+
+  test('the server keeps serving after its connections are cut during a push', async () => {
+    const connection = await beginTransaction('LOCK TABLE player IN EXCLUSIVE MODE');
+    const push = owner.pushRecords([buildPlayerRecord()]);
+    await waitForBlockedQueries(1);
+
+    await connection.query(`SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+      WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid(); COMMIT`);
+
+    expect((await push).status).toBe(500);
+    expect((await owner.pushRecords([buildPlayerRecord()])).body).toEqual({
+      rejected: [],
+      previousVersion: 0,
+      version: 1,
+    });
+  });
+});
