@@ -14,6 +14,7 @@ import {
   type EventUpdate,
   type GameEvent,
 } from '@hockey/core/records/gameEvent';
+import { createEventId } from '@hockey/core/sync/duplicateEvents';
 import { runWriteTransaction, type Database, type Transaction } from './database/database';
 import { getGame, listGameEvents } from './gameLogs';
 import { saveRecord } from './records/saveRecord';
@@ -23,6 +24,11 @@ import { addUndoEntry } from './undoEntries';
 export interface EventInput extends GameTime, Partial<EventDetails> {
   id?: string;
   actionTypeId: string;
+}
+
+/** The id names this device, so that two phones' entries of one goal can be recognized. */
+export function generateEventId(database: Database): string {
+  return createEventId(database.generateId(), database.deviceId);
 }
 
 /** Returns an event that is not stored yet. */
@@ -37,7 +43,7 @@ export function createGameEvent(
     ...input,
     teamId,
     gameId,
-    id: input.id ?? database.generateId(),
+    id: input.id ?? generateEventId(database),
     createdAt: now,
     updatedAt: now,
     deleted: false,

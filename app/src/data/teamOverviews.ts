@@ -7,6 +7,7 @@ import { findGameClock } from './gameLogs';
 import { listGameSummaries, type GameSummary } from './gameSummaries';
 import { listPlayers } from './players';
 import { listSeasons } from './seasons';
+import { isTeamReadOnly } from './sync/teamLinks';
 import { listTeams } from './teams';
 import { listTournaments } from './tournaments';
 
@@ -18,11 +19,12 @@ export interface LiveGameOverview {
 
 export interface TeamOverview {
   team: Team;
+  isReadOnly: boolean;
   playerCount: number;
   activeSeason: Season | null;
   /** The games of the active season, oldest first. */
   seasonGames: GameSummary[];
-  /** The live games of every season. */
+  /** The live games of every season. A read-only team has none to resume. */
   liveGames: LiveGameOverview[];
 }
 
@@ -35,14 +37,16 @@ export function listTeamOverviews(database: Database): Promise<TeamOverview[]> {
         await listSeasons(transaction, teamId),
         transaction.getNow(),
       );
+      const isReadOnly = await isTeamReadOnly(transaction, teamId);
       overviews.push({
         team,
+        isReadOnly,
         playerCount: (await listPlayers(transaction, teamId)).length,
         activeSeason,
         seasonGames: activeSeason
           ? await listGameSummaries(transaction, { teamId, seasonId: activeSeason.id })
           : [],
-        liveGames: await listLiveGames(transaction, teamId),
+        liveGames: isReadOnly ? [] : await listLiveGames(transaction, teamId),
       });
     }
     return overviews;

@@ -1,5 +1,6 @@
 import { createTranslator } from '@hockey/core/locales/translator';
 import { createInstance } from 'i18next';
+import { account } from './en/account';
 import { common } from './en/common';
 import { events } from './en/events';
 import { games } from './en/games';
@@ -10,10 +11,12 @@ import { seasonStatistics } from './en/seasonStatistics';
 import { rosterImport } from './en/rosterImport';
 import { settings } from './en/settings';
 import { reports } from './en/reports';
+import { sync } from './en/sync';
 import { teams } from './en/teams';
 
 /** The app's own text, with one namespace for each feature. */
 export const UI_STRINGS = {
+  account,
   common,
   events,
   games,
@@ -24,6 +27,7 @@ export const UI_STRINGS = {
   rosterImport,
   settings,
   reports,
+  sync,
   teams,
 };
 

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { listTeams } from '../data/teams';
+import { AccountRow } from '../features/account/AccountRow';
 import { TeamAvatar } from '../features/teams/TeamAvatar';
 import { useDatabase } from '../state/DatabaseProvider';
 import { IconBadge } from '../ui/Badge';
@@ -81,6 +82,7 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps): Reac
           leading={<IconBadge icon={Mail} tone="neutral" />}
           onPress={() => openScreen({ screen: 'SentReports' })}
         />
+        <AccountRow onPress={() => openScreen({ screen: 'Account' })} />
         <ListRow
           title={t('drawer.settings')}
           leading={<IconBadge icon={Settings} tone="neutral" />}

@@ -11,6 +11,7 @@ import { TournamentEditScreen } from '../features/schedule/TournamentEditScreen'
 import { TournamentsScreen } from '../features/schedule/TournamentsScreen';
 import { TeamDetailScreen } from '../features/teams/TeamDetailScreen';
 import { TeamEditScreen } from '../features/teams/TeamEditScreen';
+import { accountScreens } from './accountScreens';
 import { reportScreens } from './reportScreens';
 import { setupScreens } from './setupScreens';
 import { Stack } from './Stack';
@@ -35,6 +36,7 @@ export function StackNavigator(): ReactNode {
       />
       <Stack.Screen name="EventEdit" component={EventEditScreen} />
       <Stack.Screen name="GameStatistics" component={GameStatisticsScreen} />
+      {accountScreens}
       {statisticsScreens}
       {setupScreens}
       {reportScreens}

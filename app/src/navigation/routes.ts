@@ -5,6 +5,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { AccountRoutes } from './accountRoutes';
 import type { ReportRoutes } from './reportRoutes';
 import type { SetupRoutes } from './setupRoutes';
 import type { StatisticsRoutes } from './statisticsRoutes';
@@ -14,7 +15,8 @@ export type GameTab = 'single' | 'game' | 'sheet';
 export type ScoreSheetFilter = 'all' | 'goals' | 'penalties' | 'incomplete';
 
 /** An edit screen without the record's id creates a new record. */
-export type Routes = StatisticsRoutes &
+export type Routes = AccountRoutes &
+  StatisticsRoutes &
   SetupRoutes &
   ReportRoutes & {
     Home: undefined;

@@ -1,6 +1,7 @@
 import type { use as registerChartExtension } from 'echarts/core';
 import type { ComponentType, Ref } from 'react';
 import type { Metrics } from 'react-native-safe-area-context';
+import type { CreateServerApi, TokenStore } from '../api/ServerApi';
 import type { ImportServices } from './ImportServices';
 import type { ReportServices } from './ReportServices';
 import type { SqlConnection } from './SqlConnection';
@@ -32,6 +33,11 @@ export type HapticEffect = 'selection' | 'success' | 'error';
 /** Everything outside the app's own code. Each entry point builds one and passes it to `App`. */
 export interface Services extends ImportServices, ReportServices {
   openSqlConnection: () => Promise<SqlConnection>;
+  /** Null in a build without a server address. */
+  createServerApi: CreateServerApi | null;
+  tokenStore: TokenStore;
+  /** Calls `listener` when the phone joins a network. Returns the function that unsubscribes. */
+  subscribeToReconnect: (listener: () => void) => () => void;
   /** Milliseconds since the Unix epoch. */
   getNow: () => number;
   /** Returns a UUIDv7. */

@@ -1,9 +1,17 @@
-import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  QueryCache,
+  QueryClient,
+  QueryClientProvider,
+  type QueryFilters,
+} from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { subscribeToCommits, type Database } from '../data/database/database';
 import { useServices } from '../services/ServicesContext';
 
 const DatabaseContext = createContext<Database | null>(null);
+
+/** A query with `meta.isRemote` reads from the server, and shows its own failure. */
+const DATABASE_QUERIES: QueryFilters = { predicate: (query) => !query.meta?.isRemote };
 
 /** Provides the database, and refreshes the queries after each of its commits. */
 export function DatabaseProvider({
@@ -17,7 +25,11 @@ export function DatabaseProvider({
   const [queryClient] = useState(
     () =>
       new QueryClient({
-        queryCache: new QueryCache({ onError: (error) => reportError(error) }),
+        queryCache: new QueryCache({
+          onError(error, query) {
+            if (!query.meta?.isRemote) reportError(error);
+          },
+        }),
         defaultOptions: {
           queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
         },
@@ -28,7 +40,9 @@ export function DatabaseProvider({
     () =>
       subscribeToCommits(database, () => {
         // Without cancelling, a first read that began before the commit would be marked as fresh.
-        void queryClient.cancelQueries().then(() => queryClient.invalidateQueries());
+        void queryClient
+          .cancelQueries(DATABASE_QUERIES)
+          .then(() => queryClient.invalidateQueries(DATABASE_QUERIES));
       }),
     [database, queryClient],
   );

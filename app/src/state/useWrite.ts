@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { runWriteTransaction, type Database } from '../data/database/database';
+import { NotTeamOwnerError, ReadOnlyTeamError } from '../data/sync/teamLinks';
 import { useServices } from '../services/ServicesContext';
 import { useShowToast } from '../ui/overlayStore';
 import { useDatabase } from './DatabaseProvider';
@@ -9,28 +10,36 @@ type RunWrite = (work: (database: Database) => Promise<unknown>) => Promise<bool
 
 /** Returns the function through which screens write. Each call is one transaction. */
 export function useWrite(): RunWrite {
-  const { t } = useTranslation('common');
-  const { reportError, playHaptic } = useServices();
   const database = useDatabase();
-  const showToast = useShowToast();
+  const showWriteError = useShowWriteError();
 
   return async (work) => {
     try {
       await runWriteTransaction(database, work);
       return true;
     } catch (error) {
-      reportError(error);
-      playHaptic('error');
-      showToast(
-        'error',
-        t(isStorageFullError(error) ? 'writeError.storageFull' : 'writeError.other'),
-      );
+      showWriteError(error);
       return false;
     }
   };
 }
 
-/** Matches SQLite's own text for SQLITE_FULL, which every driver passes on. */
-function isStorageFullError(error: unknown): boolean {
-  return String(error).includes('database or disk is full');
+export function useShowWriteError(): (error: unknown) => void {
+  const { t } = useTranslation('common');
+  const { reportError, playHaptic } = useServices();
+  const showToast = useShowToast();
+
+  return (error) => {
+    const kind = getWriteErrorKind(error);
+    if (kind === 'storageFull' || kind === 'other') reportError(error);
+    playHaptic('error');
+    showToast('error', t(`writeError.${kind}`));
+  };
+}
+
+function getWriteErrorKind(error: unknown): 'readOnly' | 'notOwner' | 'storageFull' | 'other' {
+  if (error instanceof ReadOnlyTeamError) return 'readOnly';
+  if (error instanceof NotTeamOwnerError) return 'notOwner';
+  // This is SQLite's own text for SQLITE_FULL, which every driver passes on.
+  return String(error).includes('database or disk is full') ? 'storageFull' : 'other';
 }

@@ -1,9 +1,10 @@
 import { sql, type Kysely } from 'kysely';
 import { CREATE_GAME_TABLES } from './migrations/createGameTables';
+import { CREATE_SYNC_TABLES } from './migrations/createSyncTables';
 import type { Schema } from './schema';
 
 /** Each entry is the statements of one schema version. A released entry never changes. */
-const MIGRATIONS: string[][] = [CREATE_GAME_TABLES];
+const MIGRATIONS: string[][] = [CREATE_GAME_TABLES, CREATE_SYNC_TABLES];
 
 export class NewerDatabaseError extends Error {}
 

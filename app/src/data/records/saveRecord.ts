@@ -5,8 +5,9 @@ import {
   type RecordType,
 } from '@hockey/core/records/recordSchemas';
 import { runWriteTransaction, type Database, type Transaction } from '../database/database';
+import { isTeamReadOnly, ReadOnlyTeamError } from '../sync/teamLinks';
 import { splitIntoBatches } from './splitIntoBatches';
-import { writeRows } from './writeRows';
+import { readStoredTimestamps, writeRows } from './writeRows';
 
 /** A record before `saveRecord` stamps it. `deleted` defaults to false. */
 export type RecordInput<Type extends RecordType> = RecordKey &
@@ -28,6 +29,9 @@ export function saveRecords<Type extends RecordType>(
 ): Promise<void> {
   return runWriteTransaction(database, async (transaction) => {
     for (const teamId of new Set(inputs.map((input) => input.teamId))) {
+      if (await isTeamReadOnly(transaction, teamId)) {
+        throw new ReadOnlyTeamError(`Team ${teamId} is read-only`);
+      }
       const teamInputs = inputs.filter((input) => input.teamId === teamId);
       for (const batch of splitIntoBatches(teamInputs)) {
         await saveBatch(transaction, teamId, type, batch);
@@ -60,13 +64,7 @@ async function saveBatch(
   inputs: RecordKey[],
 ): Promise<void> {
   const ids = inputs.map((input) => input.id);
-  const storedRows = await transaction.sql
-    .selectFrom(type)
-    .select(['id', 'updatedAt'])
-    .where('teamId', '=', teamId)
-    .where('id', 'in', ids)
-    .execute();
-  const storedTimestamps = new Map(storedRows.map((row) => [row.id, row.updatedAt]));
+  const storedTimestamps = await readStoredTimestamps(transaction, teamId, type, ids);
   const now = transaction.getNow();
 
   const records = inputs.map((input) => {

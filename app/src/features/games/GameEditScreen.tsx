@@ -15,6 +15,7 @@ import { deleteRecord } from '../../data/records/saveRecord';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { useScreenQuery } from '../../state/useScreenQuery';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useWrite } from '../../state/useWrite';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -26,6 +27,7 @@ import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { SPACING } from '../../ui/theme';
+import { ReadOnlyTeamScreen } from '../account/sharing/ReadOnlyTeamScreen';
 import { FinalScorePage } from './FinalScorePage';
 import { GameFields } from './form/GameFields';
 import { gameFormSchema, type GameFormValues } from './form/gameFormSchema';
@@ -33,6 +35,8 @@ import { gameFormSchema, type GameFormValues } from './form/gameFormSchema';
 export function GameEditScreen({ route, navigation }: ScreenProps<'GameEdit'>): ReactNode {
   const { t } = useTranslation('games');
   const query = useScreenQuery([route.params], (database) => findGameSetup(database, route.params));
+  const isReadOnly = useIsTeamReadOnly(route.params.teamId);
+  if (isReadOnly) return <ReadOnlyTeamScreen teamId={route.params.teamId} />;
   if (!query.data) return <QueryFallbackScreen query={query} />;
   if (query.data.tournaments.length > 0) return <GameForm setup={query.data} />;
   return (

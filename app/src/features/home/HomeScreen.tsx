@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { listTeamOverviews } from '../../data/teamOverviews';
 import type { ScreenProps } from '../../navigation/routes';
+import { useLiveSync } from '../../state/SyncProvider';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
@@ -11,6 +12,9 @@ import { QueryFallback } from '../../ui/QueryFallback';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { InvitationCards } from '../account/sharing/InvitationCards';
+import { SyncChip } from '../account/SyncChip';
+import { SyncProgressCard } from '../account/SyncProgressCard';
 import { LiveGameCard } from './LiveGameCard';
 import { TeamCard } from './TeamCard';
 import { WelcomeScreen } from './WelcomeScreen';
@@ -19,6 +23,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation('teams');
   const query = useScreenQuery(['teams'], listTeamOverviews);
   const overviews = query.data;
+  useLiveSync(overviews?.some(({ liveGames }) => liveGames.length > 0) ?? false);
   if (!overviews) {
     return (
       <Screen header={<Header leading="menu" />}>
@@ -34,11 +39,14 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <Header
           leading="menu"
           trailing={
-            <IconButton
-              label={t('newTeam')}
-              icon={Plus}
-              onPress={() => navigation.navigate('TeamEdit', {})}
-            />
+            <>
+              <SyncChip />
+              <IconButton
+                label={t('newTeam')}
+                icon={Plus}
+                onPress={() => navigation.navigate('TeamEdit', {})}
+              />
+            </>
           }
         />
       }
@@ -47,6 +55,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <Text role="heading" variant="display" style={styles.title}>
           {t('title')}
         </Text>
+        <SyncProgressCard />
+        <InvitationCards />
         {overviews.flatMap(({ team, liveGames }) =>
           liveGames.map((liveGame) => (
             <LiveGameCard key={liveGame.game.id} teamName={team.name} {...liveGame} />

@@ -21,6 +21,7 @@ import { layout, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { TeamNotice } from '../account/sharing/TeamNotice';
 import { formatGameStart, getOpponentLabel } from '../games/gameText';
 import { OutcomeBadge } from '../games/OutcomeBadge';
 import { useOpenGame } from '../games/useOpenGame';
@@ -35,7 +36,7 @@ export function TeamCard({
   overview: TeamOverview;
   index: number;
 }): ReactNode {
-  const { team, playerCount, activeSeason, seasonGames } = overview;
+  const { team, isReadOnly, playerCount, activeSeason, seasonGames } = overview;
   const { t } = useTranslation(['teams', 'games']);
   const { colors } = useTheme();
   const navigation = useAppNavigation();
@@ -73,7 +74,7 @@ export function TeamCard({
           ))}
         </Row>
       </Row>
-      {nextGame && (
+      {nextGame && !isReadOnly && (
         <Chip
           icon={CalendarDays}
           label={joinLabels([
@@ -84,18 +85,20 @@ export function TeamCard({
           style={styles.nextGame}
         />
       )}
+      <TeamNotice teamId={team.id} />
       <Divider />
       <Row>
         {lastGame ? (
           <LastGameLink game={lastGame} />
         ) : (
           <Text variant="caption" color="textMuted" style={layout.fill}>
-            {t(playerCount === 0 ? 'card.noPlayers' : 'card.noGames')}
+            {t(playerCount === 0 && !isReadOnly ? 'card.noPlayers' : 'card.noGames')}
           </Text>
         )}
-        {playerCount === 0 ? (
+        {!isReadOnly && playerCount === 0 && (
           <Chip label={t('card.addPlayers')} icon={Plus} tone="primary" onPress={openTeam} />
-        ) : (
+        )}
+        {!isReadOnly && playerCount > 0 && (
           <Chip
             label={t('games:new')}
             accessibilityLabel={t('card.newGameFor', { team: team.name })}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
+import { useOptionalSyncClient, useSyncState } from '../../state/SyncProvider';
 import { Button } from '../../ui/Button';
 import type { MappedShot } from '../../ui/charts/buildShotMapOption';
 import { ShotMap } from '../../ui/charts/ShotMap';
@@ -10,6 +11,9 @@ import { Column } from '../../ui/layout';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { InvitationCards } from '../account/sharing/InvitationCards';
+import { SyncChip } from '../account/SyncChip';
+import { SyncProgressCard } from '../account/SyncProgressCard';
 import { SampleTeamButton } from './SampleTeamButton';
 
 /** Decoration: shots that fan out from the net. */
@@ -28,26 +32,37 @@ const ILLUSTRATION_SHOTS = Array.from({ length: 24 }, (_, index): MappedShot => 
 
 /** Home while there is no team. */
 export function WelcomeScreen(): ReactNode {
-  const { t } = useTranslation('teams');
+  const { t } = useTranslation(['teams', 'account']);
+  const hasServer = useOptionalSyncClient() !== null;
+  const username = useSyncState((state) => state.account?.username);
   const navigation = useAppNavigation();
   return (
     <Screen
-      header={<Header leading="menu" />}
+      header={<Header leading="menu" trailing={<SyncChip />} />}
       footer={
         <>
           <Button label={t('welcome.create')} onPress={() => navigation.navigate('TeamEdit', {})} />
           <SampleTeamButton />
+          {hasServer && !username && (
+            <Button
+              label={t('account:signInToTeam')}
+              tone="link"
+              onPress={() => navigation.navigate('SignIn')}
+            />
+          )}
         </>
       }
     >
       <ScrollContent>
+        <SyncProgressCard />
+        <InvitationCards />
         <Column gap="md" style={styles.content}>
           <ShotMap shots={ILLUSTRATION_SHOTS} label={t('welcome.illustration')} />
           <Text role="heading" variant="display" align="center" style={styles.title}>
             {t('welcome.title')}
           </Text>
           <Text color="textMuted" align="center">
-            {t('welcome.message')}
+            {username ? t('welcome.signedIn', { username }) : t('welcome.message')}
           </Text>
         </Column>
       </ScrollContent>

@@ -8,9 +8,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { findGameDetail } from '../../data/gameDetails';
+import { isTeamReadOnly } from '../../data/sync/teamLinks';
 import { findUndoEntry } from '../../data/undoEntries';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
+import { useLiveSync } from '../../state/SyncProvider';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -19,6 +21,8 @@ import { layout, Row } from '../../ui/layout';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
 import { CONTENT_COLUMN, SPACING } from '../../ui/theme';
+import { TeamNotice } from '../account/sharing/TeamNotice';
+import { DuplicateEventNotice } from '../events/DuplicateEventNotice';
 import { ActionGrid } from './ActionGrid';
 import { EntrySheet } from './EntrySheet';
 import { createEntryStore, EntryStoreContext, useSetStep } from './entryStore';
@@ -31,12 +35,15 @@ export function LiveEntryScreen({ route, navigation }: ScreenProps<'LiveEntry'>)
   const [entryStore] = useState(createEntryStore);
   const query = useScreenQuery([gameKey], async (database) => {
     const detail = await findGameDetail(database, gameKey);
-    return detail && { detail, undoEntry: await findUndoEntry(database, gameKey) };
+    const isReadOnly = await isTeamReadOnly(database, gameKey.teamId);
+    const undoEntry = isReadOnly ? null : await findUndoEntry(database, gameKey);
+    return detail && { detail, isReadOnly, undoEntry };
   });
   useFocusEffect(useServices().keepScreenAwake);
+  useLiveSync(!query.data?.detail.result);
 
   if (!query.data || query.isError) return <QueryFallbackScreen query={query} isScoreboard />;
-  const { detail, undoEntry } = query.data;
+  const { detail, isReadOnly, undoEntry } = query.data;
   if (detail.result) {
     return (
       <Screen header={<Header isScoreboard />}>
@@ -55,14 +62,19 @@ export function LiveEntryScreen({ route, navigation }: ScreenProps<'LiveEntry'>)
     <EntryStoreContext value={entryStore}>
       <Screen
         header={<LiveHeader detail={detail} analysis={analysis} />}
-        footer={<EndButtons detail={detail} />}
+        footer={
+          isReadOnly ? <TeamNotice teamId={gameKey.teamId} /> : <EndButtons detail={detail} />
+        }
       >
         <View style={styles.body}>
-          <RecentEvents detail={detail} analysis={analysis} undoEntry={undoEntry} />
-          <ActionGrid detail={detail} />
+          <View style={styles.events}>
+            <DuplicateEventNotice detail={detail} />
+            <RecentEvents detail={detail} analysis={analysis} undoEntry={undoEntry} />
+          </View>
+          {!isReadOnly && <ActionGrid detail={detail} />}
         </View>
       </Screen>
-      <EntrySheet detail={detail} />
+      {!isReadOnly && <EntrySheet detail={detail} />}
     </EntryStoreContext>
   );
 }
@@ -107,4 +119,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
   },
+  // A notice takes its height from the event list, so the action buttons never move.
+  events: { flex: 1, minHeight: 56, gap: SPACING.sm, overflow: 'hidden' },
 });

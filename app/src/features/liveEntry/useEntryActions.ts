@@ -11,10 +11,11 @@ import { joinPlayerNames } from '@hockey/core/statistics/describeEvent';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Database } from '../../data/database/database';
-import { recordAssist, recordGameEvent } from '../../data/gameEvents';
+import { generateEventId, recordAssist, recordGameEvent } from '../../data/gameEvents';
 import { updateGameClock } from '../../data/games';
 import { undoLastEntry } from '../../data/undoEntries';
 import { useServices } from '../../services/ServicesContext';
+import { useDatabase } from '../../state/DatabaseProvider';
 import { useWrite } from '../../state/useWrite';
 import { useOverlayStore, useShowToast } from '../../ui/overlayStore';
 import { useSetStep, type PendingEntry } from './entryStore';
@@ -32,7 +33,8 @@ export function useEntryActions(detail: GameDetail): EntryActions {
   const { game, clock } = detail;
   const gameKey = getGameKey(game);
   const { t } = useTranslation('liveEntry');
-  const { getNow, generateId, playHaptic } = useServices();
+  const { getNow, playHaptic } = useServices();
+  const database = useDatabase();
   const runWrite = useWrite();
   const setStep = useSetStep();
   const showToast = useShowToast();
@@ -54,7 +56,7 @@ export function useEntryActions(detail: GameDetail): EntryActions {
     const time = clock.isShootout
       ? { period: SHOOTOUT_PERIOD, clockSeconds: 0 }
       : getClockTime(game, clock, getNow());
-    const entry = { ...time, id: generateId(), actionTypeId };
+    const entry = { ...time, id: generateEventId(database), actionTypeId };
     const { goalieId } = getNetState(detail, time);
     if (actionTypeId === 'assist' && countGoals(detail.events).scoreFor === 0) {
       showToast('error', t('assistRejections.noGoal'));
@@ -72,10 +74,10 @@ export function useEntryActions(detail: GameDetail): EntryActions {
   async function completeEntry(entry: PendingEntry, details: Partial<EventDetails>): Promise<void> {
     const { actionTypeId } = entry;
     const isGoal = getScoringSide(actionTypeId) !== null;
-    const isSaved = await writeOnce(async (database) => {
-      await recordGameEvent(database, gameKey, { ...entry, ...details });
+    const isSaved = await writeOnce(async (transaction) => {
+      await recordGameEvent(transaction, gameKey, { ...entry, ...details });
       if (isGoal && isOvertime(game, entry.period)) {
-        await updateGameClock(database, gameKey, () => createStoppedClock(entry));
+        await updateGameClock(transaction, gameKey, () => createStoppedClock(entry));
       }
     });
     if (!isSaved) return;
@@ -87,8 +89,8 @@ export function useEntryActions(detail: GameDetail): EntryActions {
 
   async function addAssist(playerId: string): Promise<void> {
     const name = joinPlayerNames([playerId], detail.players);
-    const isSaved = await writeOnce(async (database) => {
-      const rejection = await recordAssist(database, gameKey, playerId);
+    const isSaved = await writeOnce(async (transaction) => {
+      const rejection = await recordAssist(transaction, gameKey, playerId);
       if (rejection) showToast('error', t(`assistRejections.${rejection}`, { name }));
     });
     if (isSaved) setStep(null);
@@ -96,7 +98,7 @@ export function useEntryActions(detail: GameDetail): EntryActions {
 
   async function undoEntry(): Promise<void> {
     setStep(null);
-    await writeOnce((database) => undoLastEntry(database, gameKey));
+    await writeOnce((transaction) => undoLastEntry(transaction, gameKey));
   }
 
   return { chooseAction, completeEntry, addAssist, undoEntry };

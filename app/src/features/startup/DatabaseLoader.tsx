@@ -6,9 +6,13 @@ import { useServices } from '../../services/ServicesContext';
 import type { SqlConnection } from '../../services/SqlConnection';
 import { DatabaseProvider } from '../../state/DatabaseProvider';
 import { SettingsProvider } from '../../state/SettingsProvider';
+import { SyncProvider } from '../../state/SyncProvider';
+import { openSyncClient, type SyncClient } from '../../sync/openSyncClient';
 import { FailureScreen, type FailureKind } from './FailureScreen';
 
-type LoadResult = { database: Database; settings: Settings } | { failure: FailureKind };
+type LoadResult =
+  | { database: Database; settings: Settings; syncClient: SyncClient | null }
+  | { failure: FailureKind };
 
 /** Opens the database and renders `children` with it. A file that fails to open is left as it is. */
 export function DatabaseLoader({ children }: { children: ReactNode }): ReactNode {
@@ -21,7 +25,11 @@ export function DatabaseLoader({ children }: { children: ReactNode }): ReactNode
     try {
       connectionRef.current ??= await services.openSqlConnection();
       const database = await openDatabase(connectionRef.current, services);
-      return { database, settings: await getSettings(database) };
+      const { createServerApi, tokenStore, reportError } = services;
+      const syncClient =
+        createServerApi &&
+        (await openSyncClient({ database, createServerApi, tokenStore, reportError }));
+      return { database, syncClient, settings: await getSettings(database) };
     } catch (error) {
       if (error instanceof NewerDatabaseError) return { failure: 'newerDatabase' };
       services.reportError(error);
@@ -39,7 +47,9 @@ export function DatabaseLoader({ children }: { children: ReactNode }): ReactNode
   }
   return (
     <DatabaseProvider database={result.database}>
-      <SettingsProvider initialSettings={result.settings}>{children}</SettingsProvider>
+      <SettingsProvider initialSettings={result.settings}>
+        <SyncProvider client={result.syncClient}>{children}</SyncProvider>
+      </SettingsProvider>
     </DatabaseProvider>
   );
 }

@@ -4,9 +4,11 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import type { TeamLink } from '../../data/database/schema';
 import { listGameSummaries } from '../../data/gameSummaries';
 import { listPlayers } from '../../data/players';
 import { saveRecord } from '../../data/records/saveRecord';
+import { findTeamLink, isReadOnlyLink } from '../../data/sync/teamLinks';
 import { createTeam, deleteTeam, findTeam } from '../../data/teams';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useScreenQuery } from '../../state/useScreenQuery';
@@ -17,6 +19,7 @@ import { FormTextField } from '../../ui/forms/TextField';
 import { useLeaveGuard } from '../../ui/forms/useLeaveGuard';
 import { Notice } from '../../ui/Notice';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
+import { ReadOnlyTeamScreen } from '../account/sharing/ReadOnlyTeamScreen';
 
 const teamFormSchema = z.object({
   name: teamSchema.shape.name,
@@ -25,6 +28,7 @@ const teamFormSchema = z.object({
 
 interface TeamFormProps {
   team: Team | null;
+  link: TeamLink | null;
   playerCount: number;
   gameCount: number;
 }
@@ -32,16 +36,19 @@ interface TeamFormProps {
 export function TeamEditScreen({ route }: ScreenProps<'TeamEdit'>): ReactNode {
   const { teamId } = route.params;
   const query = useScreenQuery([teamId], async (database): Promise<TeamFormProps | null> => {
-    if (!teamId) return { team: null, playerCount: 0, gameCount: 0 };
+    if (!teamId) return { team: null, link: null, playerCount: 0, gameCount: 0 };
     const team = await findTeam(database, teamId);
     const players = await listPlayers(database, teamId);
     const games = await listGameSummaries(database, { teamId });
-    return team && { team, playerCount: players.length, gameCount: games.length };
+    const link = await findTeamLink(database, teamId);
+    return team && { team, link, playerCount: players.length, gameCount: games.length };
   });
-  return query.data ? <TeamForm {...query.data} /> : <QueryFallbackScreen query={query} />;
+  if (!query.data) return <QueryFallbackScreen query={query} />;
+  if (teamId && isReadOnlyLink(query.data.link)) return <ReadOnlyTeamScreen teamId={teamId} />;
+  return <TeamForm {...query.data} />;
 }
 
-function TeamForm({ team, playerCount, gameCount }: TeamFormProps): ReactNode {
+function TeamForm({ team, link, playerCount, gameCount }: TeamFormProps): ReactNode {
   const { t } = useTranslation(['teams', 'common', 'schedule']);
   const navigation = useAppNavigation();
   const runWrite = useWrite();
@@ -62,7 +69,7 @@ function TeamForm({ team, playerCount, gameCount }: TeamFormProps): ReactNode {
 
   const deletion = team && {
     title: t('deletion.title', { name: team.name }),
-    message: t('deletion.message', {
+    message: t(link?.state === 'active' ? 'deletion.sharedMessage' : 'deletion.message', {
       players: t('common:players', { count: playerCount }),
       games: t('common:games', { count: gameCount }),
     }),
@@ -77,7 +84,7 @@ function TeamForm({ team, playerCount, gameCount }: TeamFormProps): ReactNode {
     <FormScreen
       title={t(team ? 'editTeam' : 'newTeam')}
       guard={guard}
-      deletion={deletion}
+      deletion={link?.role === 'member' ? null : deletion}
       footer={<Button label={t('common:save')} onPress={submitForm} />}
     >
       <FormTextField

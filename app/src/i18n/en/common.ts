@@ -40,6 +40,8 @@ export const common = {
   readError: { title: 'This could not be loaded', message: 'Your data has not been changed.' },
   writeError: {
     storageFull: 'Not saved: your phone’s storage is full. Free some space and try again.',
+    readOnly: 'Not saved. You no longer have access to this team.',
+    notOwner: 'Only the team’s owner can delete it.',
     other: 'Not saved. Please try again.',
   },
   failure: {

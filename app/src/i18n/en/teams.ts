@@ -12,6 +12,8 @@ export const teams = {
     title: 'Every play in two taps',
     message:
       'Record games from the bench and see where your team is strong. Works offline, with no account.',
+    signedIn:
+      'Create a team, or ask a team’s owner to invite you as {{username}}. Invitations appear here.',
     illustration: 'A rink with a map of shots',
     create: 'Create your first team',
   },
@@ -38,6 +40,8 @@ export const teams = {
     title: 'Delete {{name}}?',
     message:
       'This deletes the team with its {{players}}, {{games}} and all statistics. It cannot be undone.',
+    sharedMessage:
+      'This deletes the team with its {{players}}, {{games}} and all statistics, also from the server and from every member’s phone. It cannot be undone.',
     confirm: 'Delete team',
   },
   noStatistics: {

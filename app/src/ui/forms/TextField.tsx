@@ -1,37 +1,54 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { FONTS, useTheme } from '../theme';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { FONTS, MIN_TOUCH_SIZE, SPACING, useTheme } from '../theme';
 import { Field, useInputBoxStyle, type FieldProps } from './Field';
 
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   ref?: Ref<TextInput>;
+  /** An icon button inside the box, at its end. */
+  trailing?: ReactNode;
 }
 
-export function TextField({ label, hint, error, style, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  hint,
+  error,
+  style,
+  trailing,
+  ...inputProps
+}: TextFieldProps): ReactNode {
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle({ isActive: isFocused, hasError: Boolean(error) });
   return (
     <Field label={label} hint={hint} error={error} style={style}>
-      <TextInput
-        aria-label={label}
-        accessibilityHint={error ?? hint}
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        placeholderTextColor={colors.textMuted}
-        {...inputProps}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        style={[boxStyle, styles.input, { color: colors.text }]}
-      />
+      <View>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          placeholderTextColor={colors.textMuted}
+          {...inputProps}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[
+            boxStyle,
+            styles.input,
+            Boolean(trailing) && styles.inputWithTrailing,
+            { color: colors.text },
+          ]}
+        />
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </View>
     </Field>
   );
 }
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+export interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
   /** Shown when the schema rejects the value. An error set with type `conflict` has its own text. */
@@ -61,4 +78,14 @@ export function FormTextField<Values extends FieldValues, Output>({
   );
 }
 
-const styles = StyleSheet.create({ input: { fontFamily: FONTS.regular, fontSize: 16 } });
+const styles = StyleSheet.create({
+  input: { fontFamily: FONTS.regular, fontSize: 16 },
+  inputWithTrailing: { paddingRight: MIN_TOUCH_SIZE + SPACING.xs },
+  trailing: {
+    position: 'absolute',
+    top: 0,
+    right: SPACING.xs,
+    bottom: 0,
+    justifyContent: 'center',
+  },
+});

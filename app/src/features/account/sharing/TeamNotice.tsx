@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Column } from '../../../ui/layout';
+import { Notice } from '../../../ui/Notice';
+import { LostAccessCard } from './LostAccessCard';
+import { RejectedRecordsNotice } from './RejectedRecordsNotice';
+import { useTeamSharing } from './useTeamSharing';
+
+/** Shows lost access, rejected records and duplicate numbers. Without any, it renders nothing. */
+export function TeamNotice({
+  teamId,
+  style,
+}: {
+  teamId: string;
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
+  const { t } = useTranslation('sync');
+  const { data: sharing } = useTeamSharing(teamId);
+  if (!sharing) return null;
+  const { team, link, rejectedCount, duplicateNumbers } = sharing;
+  if (link?.state === 'revoked' || link?.state === 'deleted') {
+    return (
+      <Column style={style}>
+        <LostAccessCard team={team} reason={link.state} />
+      </Column>
+    );
+  }
+  if (rejectedCount === 0 && duplicateNumbers.length === 0) return null;
+  return (
+    <Column style={style}>
+      {rejectedCount > 0 && <RejectedRecordsNotice teamId={teamId} rejectedCount={rejectedCount} />}
+      {duplicateNumbers.length > 0 && (
+        <Notice
+          tone="warningTint"
+          message={t('duplicateNumbers', {
+            count: duplicateNumbers.length,
+            numbers: duplicateNumbers.join(', '),
+          })}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,133 @@
+import { getScoringSide } from '@hockey/core/game/builtInActions';
+import { formatClock } from '@hockey/core/game/clockText';
+import { listAssistIds } from '@hockey/core/game/eventPlayers';
+import type { GameDetail } from '@hockey/core/game/gameDetail';
+import { getActionName, getPeriodName, joinLabels } from '@hockey/core/locales/gameLabels';
+import type { GameEvent } from '@hockey/core/records/gameEvent';
+import { describeEventPlayer, joinPlayerNames } from '@hockey/core/statistics/describeEvent';
+import {
+  findDuplicatePairs,
+  getPairId,
+  type DuplicatePair,
+} from '@hockey/core/sync/duplicateEvents';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  keepBothEvents,
+  keepOneEvent,
+  listEventTombstoneIds,
+} from '../../data/sync/duplicateEvents';
+import { UI_TRANSLATOR } from '../../i18n/i18n';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
+import { useScreenQuery } from '../../state/useScreenQuery';
+import { useWrite } from '../../state/useWrite';
+import { IconBadge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { RowCard } from '../../ui/Card';
+import { CheckboxRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
+import { Sheet, SheetPage } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { getActionAppearance } from './getActionAppearance';
+
+interface DuplicateEventNoticeProps {
+  detail: GameDetail;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Asks about a goal or penalty that two phones entered. Without one it renders and queries nothing. */
+export function DuplicateEventNotice(props: DuplicateEventNoticeProps): ReactNode {
+  return (
+    findDuplicatePairs(props.detail.events, new Set()).length > 0 && (
+      <UndecidedPairNotice {...props} />
+    )
+  );
+}
+
+function UndecidedPairNotice({ detail, style }: DuplicateEventNoticeProps): ReactNode {
+  const { teamId, id: gameId } = detail.game;
+  const isReadOnly = useIsTeamReadOnly(teamId);
+  const { data: tombstoneIds } = useScreenQuery(['eventTombstones', teamId, gameId], (database) =>
+    listEventTombstoneIds(database, { teamId, gameId }),
+  );
+  if (!tombstoneIds || isReadOnly) return null;
+  const [pair] = findDuplicatePairs(detail.events, new Set(tombstoneIds));
+  return pair && <PairNotice key={getPairId(pair)} detail={detail} pair={pair} style={style} />;
+}
+
+function PairNotice({
+  detail,
+  pair,
+  style,
+}: DuplicateEventNoticeProps & { pair: DuplicatePair }): ReactNode {
+  const [{ id: firstId, actionTypeId }] = pair;
+  const { t } = useTranslation('sync');
+  const runWrite = useWrite();
+  const [isOpen, setIsOpen] = useState(false);
+  const [chosenId, setChosenId] = useState(firstId);
+  const kind = getScoringSide(actionTypeId) ? 'goal' : 'penalty';
+
+  return (
+    <View style={style}>
+      <Notice
+        tone="warningTint"
+        message={t(`duplicateEvent.notices.${kind}`)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet onClose={() => setIsOpen(false)}>
+          <SheetPage
+            title={t(`duplicateEvent.titles.${kind}`)}
+            leading={<IconBadge {...getActionAppearance(actionTypeId)} size={42} />}
+            footer={
+              <>
+                <Button
+                  label={t('duplicateEvent.keepOne')}
+                  onPress={() => runWrite((database) => keepOneEvent(database, pair, chosenId))}
+                />
+                <Button
+                  label={t('duplicateEvent.keepBoth')}
+                  tone="neutral"
+                  onPress={() => runWrite((database) => keepBothEvents(database, pair))}
+                />
+              </>
+            }
+          >
+            <RowCard>
+              {pair.map((event) => (
+                <CheckboxRow
+                  key={event.id}
+                  {...describeEntry(event, detail)}
+                  value={event.id === chosenId}
+                  onChange={() => setChosenId(event.id)}
+                />
+              ))}
+            </RowCard>
+            <Text variant="caption" color="textMuted">
+              {t('duplicateEvent.message')}
+            </Text>
+          </SheetPage>
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+function describeEntry(
+  event: GameEvent,
+  { game, players, actions }: GameDetail,
+): { title: string; subtitle: string } {
+  const minutes = event.penaltyMinutes;
+  return {
+    title: joinLabels([
+      getActionName(event.actionTypeId, actions, UI_TRANSLATOR),
+      describeEventPlayer(event, players, UI_TRANSLATOR),
+    ]),
+    subtitle: joinLabels([
+      `${getPeriodName(game, event.period, UI_TRANSLATOR)} ${formatClock(event.clockSeconds)}`,
+      minutes && UI_TRANSLATOR.t('events.minutes', { minutes }),
+      joinPlayerNames(listAssistIds(event), players),
+    ]),
+  };
+}
