@@ -40,6 +40,12 @@ module.exports = {
       { path: '^app/src/data' },
       { path: '^app/src', pathNot: '^app/src/(data/|services/SqlConnection)' },
     ),
+    forbidImport('server-imports-only-core', { path: '^server/src' }, { path: '^app/(src|dev)' }),
+    forbidImport(
+      'sync-imports-no-react',
+      { path: '^app/src/(api|sync)/' },
+      { path: ['^app/src/(?!api/|data/|sync/)', '^node_modules/react(-native)?/'] },
+    ),
     forbidImport(
       'ui-imports-no-feature-or-data',
       { path: '^app/src/ui' },

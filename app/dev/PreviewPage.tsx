@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { isSwitchOn, PREVIEW_SWITCHES, setSwitch } from './previewSwitches';
+import { SyncPanel } from './SyncPanel';
 
 /** Shows the app at phone size, beside the switches for its stand-ins. */
 export function PreviewPage(): ReactNode {
@@ -11,6 +12,7 @@ export function PreviewPage(): ReactNode {
       <aside>
         <h1>Hockey Stats</h1>
         <p>The phone app in a browser. Its SQLite database stays in this browser.</p>
+        <SyncPanel />
         <h2>Simulate</h2>
         {PREVIEW_SWITCHES.map(({ name, label }) => (
           <label key={name}>

@@ -85,6 +85,10 @@ div:has(+ input[role='switch']) {
   margin: 4px 0;
   color: #44536a;
 }
+.preview a {
+  color: #1047ad;
+  font-family: Inter-SemiBold, sans-serif;
+}
 .preview label {
   display: flex;
   align-items: center;

@@ -14,12 +14,22 @@ const extensions = [
   '.json',
 ];
 
+/** The real server, which the preview reaches under /api. Without it the preview uses the fake. */
+const serverUrl = process.env.PREVIEW_SERVER_URL;
+const proxy = serverUrl
+  ? { '/api/': { target: serverUrl, rewrite: (path: string) => path.slice('/api'.length) } }
+  : undefined;
+
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   plugins: [react()],
-  define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
+  define: {
+    __DEV__: JSON.stringify(mode !== 'production'),
+    global: 'globalThis',
+    'import.meta.env.VITE_SERVER_URL': JSON.stringify(serverUrl ? '/api' : ''),
+  },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-  server: { host: '127.0.0.1' },
+  server: { host: '127.0.0.1', proxy },
   build: { chunkSizeWarningLimit: 4000 },
 }));

@@ -217,6 +217,23 @@ describe('concurrency', () => {
     expect((await push).body.code).toBe('not_a_member');
   });
 
+  test(
+    'a shutdown answers the request in progress and then ends',
+    { timeout: 20_000 },
+    async () => {
+      const replica = await server.startReplica();
+      const connection = await beginTransaction('LOCK TABLE membership');
+      const request = sendRequest(replica.url, 'GET /teams', owner);
+      await waitForBlockedQueries(1);
+
+      const shutdown = replica.stop();
+      await connection.query('COMMIT');
+      await shutdown;
+
+      expect((await request).status).toBe(200);
+    },
+  );
+
   test('the server keeps serving after its connections are cut during a push', async () => {
     const connection = await beginTransaction('LOCK TABLE player IN EXCLUSIVE MODE');
     const push = owner.pushRecords([buildPlayerRecord()]);

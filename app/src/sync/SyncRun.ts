@@ -19,8 +19,8 @@ export interface SyncRun {
   database: Database;
   syncApi: SyncApi;
   account: Account;
-  /** The most records in one request, and so in memory and in one transaction. */
-  pageSize: number;
+  /** The most records in the next request, and so in its transaction. */
+  getPageSize: () => number;
   /** After it aborts, the run commits nothing. */
   signal: AbortSignal;
   onInvitations: (invitations: Invitation[]) => void;

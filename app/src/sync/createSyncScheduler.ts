@@ -1,11 +1,10 @@
 import { subscribeToCommits, type Database } from '../data/database/database';
-import type { SyncClient } from './openSyncClient';
+import { SMALL_PAGE_RECORDS, type SyncClient } from './openSyncClient';
 
 const WRITE_DELAY_MS = 500;
 const FIRST_BACKOFF_MS = 2000;
-const IDLE_POLICY = { pollIntervalMs: 30_000, maxBackoffMs: 300_000, pageSize: 1000 };
-/** A tap waits for the page that is being stored, so pages are small during a game. */
-const LIVE_POLICY = { pollIntervalMs: 2000, maxBackoffMs: 30_000, pageSize: 100 };
+const IDLE_POLICY = { pollIntervalMs: 30_000, maxBackoffMs: 300_000 };
+const LIVE_POLICY = { pollIntervalMs: 2000, maxBackoffMs: 30_000 };
 
 export interface SyncScheduler {
   /** Syncs at once and then on schedule. Returns the function that stops it. */
@@ -51,7 +50,8 @@ export function createSyncScheduler(client: SyncClient, database: Database): Syn
 
   async function runSync(): Promise<void> {
     cancelTimer();
-    await client.sync(getPolicy().pageSize);
+    // On a slow connection, a full page could time out on every retry.
+    await client.sync(failureCount > 1 ? SMALL_PAGE_RECORDS : undefined);
     if (store.getState().outcome === 'failed') failureCount += 1;
     // A write during the run may have scheduled an earlier one.
     const delayMs = getNextDelayMs();

@@ -23,7 +23,7 @@ export interface SyncSession {
   account: Account;
   api: ServerApi;
   /** Resolves after a run that began after the call. The outcome is in the store. */
-  sync: (pageSize: number) => Promise<void>;
+  sync: (getPageSize: () => number) => Promise<void>;
   refreshCounts: () => Promise<void>;
   close: () => void;
 }
@@ -69,12 +69,12 @@ export function createSyncSession(
     await countOutboxEntries(database, account.id).then(publishState, reportError);
   }
 
-  async function runSync(pageSize: number): Promise<void> {
+  async function runSync(getPageSize: () => number): Promise<void> {
     const run: SyncRun = {
       database,
       syncApi: api.syncApi,
       account,
-      pageSize,
+      getPageSize,
       signal,
       onInvitations: (invitations) => publishState({ invitations }),
       onProgress: (progress) => publishState({ progress }),
@@ -94,12 +94,12 @@ export function createSyncSession(
     publishState({ outcome: getOutcome(errors), progress: null });
   }
 
-  function sync(pageSize: number): Promise<void> {
+  function sync(getPageSize: () => number): Promise<void> {
     if (isRunQueued) return latestRun;
     isRunQueued = true;
     latestRun = latestRun.then(() => {
       isRunQueued = false;
-      return runSync(pageSize);
+      return runSync(getPageSize);
     });
     return latestRun;
   }

@@ -13,6 +13,8 @@ import { removeTeamCopy } from '../data/teams';
 import { createSyncSession, type SyncDependencies, type SyncSession } from './createSyncSession';
 import { getInitialSyncState, type SyncStore } from './syncStore';
 
+export const SMALL_PAGE_RECORDS = 100;
+
 const EMPTY_TOKEN_STORE: TokenStore = {
   readTokens: async () => null,
   writeTokens: async () => undefined,
@@ -27,6 +29,8 @@ export interface SyncClient {
   sync: (pageSize?: number) => Promise<void>;
   /** Like `sync`, and also sends the rejected records again. */
   syncNow: () => Promise<void>;
+  /** Keeps pages small, even in a run in progress, until the returned function is called. */
+  limitPageSize: () => () => void;
   refreshCounts: () => Promise<void>;
   /** Takes the response of `register`, `login` or `resetPassword`. */
   signIn: (session: Session) => Promise<void>;
@@ -42,6 +46,7 @@ export async function openSyncClient(dependencies: SyncDependencies): Promise<Sy
   const anonymousApi = createServerApi(EMPTY_TOKEN_STORE);
   const store = createStore(() => getInitialSyncState(null));
   let session: SyncSession | null = null;
+  let pageLimitCount = 0;
 
   async function loadSession(): Promise<Account | null> {
     const account = await findAccount(database);
@@ -68,7 +73,14 @@ export async function openSyncClient(dependencies: SyncDependencies): Promise<Sy
   }
 
   async function sync(pageSize: number = MAX_PAGE_RECORDS): Promise<void> {
-    await session?.sync(pageSize);
+    await session?.sync(() => (pageLimitCount > 0 ? SMALL_PAGE_RECORDS : pageSize));
+  }
+
+  function limitPageSize(): () => void {
+    pageLimitCount += 1;
+    return () => {
+      pageLimitCount -= 1;
+    };
   }
 
   async function syncNow(): Promise<void> {
@@ -140,6 +152,7 @@ export async function openSyncClient(dependencies: SyncDependencies): Promise<Sy
     refreshCounts: async () => session?.refreshCounts(),
     sync,
     syncNow,
+    limitPageSize,
     signIn,
     signOut,
     leaveTeam,

@@ -1,8 +1,11 @@
 import { ApiError } from '@hockey/core/sync/ApiError';
+import type { RouteOutput } from '@hockey/core/sync/routes';
 import { parseSyncRecord, type TypedRecord } from '@hockey/core/sync/syncRecords';
 import { applyPulledRecords } from '../data/sync/applyPulledRecords';
 import { findTeamLink, hasTeamTombstone, updateTeamLink } from '../data/sync/teamLinks';
 import { commitChange, type SyncRun } from './SyncRun';
+
+type Page = RouteOutput<'pullRecords'>;
 
 export interface TeamPosition {
   teamId: string;
@@ -13,33 +16,45 @@ export interface TeamPosition {
   version: number;
 }
 
-/** Commits each page with its cursor, so that an interrupted download resumes. */
-export async function pullTeam(run: SyncRun, position: TeamPosition): Promise<void> {
-  const { teamId, epoch, version } = position;
-  const hasSeveralPages = version - position.cursor > run.pageSize;
-  let { cursor } = position;
-  let hasMore = cursor < version;
+/** Downloads the next page while it stores the current one, so at most two are in memory. */
+export async function pullTeam(
+  run: SyncRun,
+  { teamId, epoch, cursor, version }: TeamPosition,
+): Promise<void> {
+  const hasSeveralPages = version - cursor > run.getPageSize();
 
-  while (hasMore) {
+  function requestPage(since: number): Promise<Page> {
     if (hasSeveralPages)
-      run.onProgress({ direction: 'download', fraction: Math.min(1, cursor / version) });
-    const page = await run.syncApi.pullRecords({
-      teamId,
-      epoch,
-      since: cursor,
-      limit: run.pageSize,
-    });
-    const records = page.records.map((value) => parsePulledRecord(teamId, value));
-    hasMore = await commitChange(run, async (transaction) => {
-      const isRemoved =
-        !(await findTeamLink(transaction, teamId)) || (await hasTeamTombstone(transaction, teamId));
-      if (isRemoved) return false;
-      await applyPulledRecords(transaction, teamId, records);
-      await updateTeamLink(transaction, teamId, { cursor: page.cursor });
-      return page.hasMore;
-    });
-    cursor = page.cursor;
+      run.onProgress({ direction: 'download', fraction: Math.min(1, since / version) });
+    const request = run.syncApi.pullRecords({ teamId, epoch, since, limit: run.getPageSize() });
+    // The request can fail before it is awaited, which must not count as an unhandled rejection.
+    request.catch(() => undefined);
+    return request;
   }
+
+  let nextPage = cursor < version ? requestPage(cursor) : null;
+  while (nextPage) {
+    const page: Page = await nextPage;
+    nextPage = page.hasMore ? requestPage(page.cursor) : null;
+    // Lets the request leave, and a waiting tap run, before this page occupies the thread.
+    if (nextPage) await new Promise<void>((resolve) => setTimeout(resolve, 0));
+    if (!(await storePage(run, teamId, page))) return;
+  }
+}
+
+/**
+ * Commits a page with its cursor, so that an interrupted download resumes. Returns false when the
+ * user has removed the team meanwhile.
+ */
+function storePage(run: SyncRun, teamId: string, page: Page): Promise<boolean> {
+  const records = page.records.map((value) => parsePulledRecord(teamId, value));
+  return commitChange(run, async (transaction) => {
+    const link = await findTeamLink(transaction, teamId);
+    if (!link || (await hasTeamTombstone(transaction, teamId))) return false;
+    await applyPulledRecords(transaction, teamId, records);
+    await updateTeamLink(transaction, teamId, { cursor: page.cursor });
+    return true;
+  });
 }
 
 function parsePulledRecord(teamId: string, value: unknown): TypedRecord {

@@ -15,10 +15,11 @@ export async function pushTeam(run: SyncRun, initialPosition: TeamPosition): Pro
   const { teamId } = initialPosition;
   const queuedCount = await countQueuedRecords(run.database, teamId);
   let position = initialPosition;
-  let { pageSize } = run;
+  let maxAcceptedPageSize = Infinity;
   let sentCount = 0;
 
   while (sentCount < queuedCount) {
+    const pageSize = Math.min(run.getPageSize(), maxAcceptedPageSize);
     if (queuedCount > pageSize)
       run.onProgress({ direction: 'upload', fraction: sentCount / queuedCount });
     const page = await runReadTransaction(run.database, (transaction) =>
@@ -31,7 +32,7 @@ export async function pushTeam(run: SyncRun, initialPosition: TeamPosition): Pro
     } catch (error) {
       if (getErrorCode(error) !== 'request_too_large') throw error;
       if (recordCount > 1) {
-        pageSize = Math.ceil(recordCount / 2);
+        maxAcceptedPageSize = Math.ceil(recordCount / 2);
         continue;
       }
       await commitChange(run, (transaction) =>

@@ -1,4 +1,8 @@
+import { ApiError } from '@hockey/core/sync/ApiError';
 import { v7 as createUuidV7 } from 'uuid';
+import { createMemoryTokenStore } from '../../dev/standIns/createStorageTokenStore';
+import { createFakeApi } from '../../dev/standIns/fakeServer/createFakeApi';
+import { createFakeServerState } from '../../dev/standIns/fakeServer/FakeServerState';
 import { openMemoryConnection } from '../../dev/standIns/openMemoryDatabase';
 import { simulateFullStorage } from '../../dev/standIns/simulateFullStorage';
 import { TextDatePicker } from '../../dev/standIns/TextDatePicker';
@@ -9,12 +13,15 @@ import { createTestReportServices } from './createTestReportServices';
 
 /**
  * One phone with an empty SQLite database. Tests change `state` to control its stand-ins. `database`
- * shares the app's connection, so write through it only before the app is rendered.
+ * shares the app's connection, so write through it only before the app is rendered. Devices with
+ * the same `serverState` sync through one fake server.
  */
-export async function createTestDevice() {
+export async function createTestDevice({ serverState = createFakeServerState() } = {}) {
   const state = {
     now: new Date(2027, 0, 9, 18, 0).getTime(),
     isStorageFull: false,
+    isOffline: false,
+    reconnectListeners: new Set(),
     isScreenAwake: false,
     reportedErrors: [],
   };
@@ -25,6 +32,16 @@ export async function createTestDevice() {
     ...imports.services,
     ...reports.services,
     openSqlConnection: async () => connection,
+    createServerApi: (tokenStore) =>
+      createFakeApi((work) => {
+        if (state.isOffline) throw new ApiError('unreachable');
+        return work(serverState);
+      }, tokenStore),
+    tokenStore: createMemoryTokenStore(),
+    subscribeToReconnect(listener) {
+      state.reconnectListeners.add(listener);
+      return () => state.reconnectListeners.delete(listener);
+    },
     getNow: () => state.now,
     generateId: () => createUuidV7(),
     reportError: (error) => state.reportedErrors.push(error),
@@ -44,6 +61,7 @@ export async function createTestDevice() {
   };
   return {
     state,
+    serverState,
     importState: imports.state,
     reportState: reports.state,
     services,

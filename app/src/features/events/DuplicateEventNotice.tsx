@@ -10,6 +10,7 @@ import {
   getPairId,
   type DuplicatePair,
 } from '@hockey/core/sync/duplicateEvents';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
@@ -25,14 +26,18 @@ import { useWrite } from '../../state/useWrite';
 import { IconBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { RowCard } from '../../ui/Card';
+import { Chip } from '../../ui/Chip';
 import { CheckboxRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Sheet, SheetPage } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { GRID_FONT_SCALE } from '../../ui/theme';
 import { getActionAppearance } from './getActionAppearance';
 
 interface DuplicateEventNoticeProps {
   detail: GameDetail;
+  /** For Live entry's title bar, where it appears without moving any button. */
+  isChip?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -45,7 +50,7 @@ export function DuplicateEventNotice(props: DuplicateEventNoticeProps): ReactNod
   );
 }
 
-function UndecidedPairNotice({ detail, style }: DuplicateEventNoticeProps): ReactNode {
+function UndecidedPairNotice({ detail, ...props }: DuplicateEventNoticeProps): ReactNode {
   const { teamId, id: gameId } = detail.game;
   const isReadOnly = useIsTeamReadOnly(teamId);
   const { data: tombstoneIds } = useScreenQuery(['eventTombstones', teamId, gameId], (database) =>
@@ -53,12 +58,13 @@ function UndecidedPairNotice({ detail, style }: DuplicateEventNoticeProps): Reac
   );
   if (!tombstoneIds || isReadOnly) return null;
   const [pair] = findDuplicatePairs(detail.events, new Set(tombstoneIds));
-  return pair && <PairNotice key={getPairId(pair)} detail={detail} pair={pair} style={style} />;
+  return pair && <PairNotice key={getPairId(pair)} detail={detail} pair={pair} {...props} />;
 }
 
 function PairNotice({
   detail,
   pair,
+  isChip,
   style,
 }: DuplicateEventNoticeProps & { pair: DuplicatePair }): ReactNode {
   const [{ id: firstId, actionTypeId }] = pair;
@@ -67,18 +73,26 @@ function PairNotice({
   const [isOpen, setIsOpen] = useState(false);
   const [chosenId, setChosenId] = useState(firstId);
   const kind = getScoringSide(actionTypeId) ? 'goal' : 'penalty';
+  const message = t(`duplicateEvent.notices.${kind}`);
 
   return (
     <View style={style}>
-      <Notice
-        tone="warningTint"
-        message={t(`duplicateEvent.notices.${kind}`)}
-        onPress={() => setIsOpen(true)}
-      />
+      {isChip ? (
+        <Chip
+          label={t(`duplicateEvent.titles.${kind}`)}
+          icon={CircleAlert}
+          tone="gold"
+          maxFontSizeMultiplier={GRID_FONT_SCALE}
+          onPress={() => setIsOpen(true)}
+        />
+      ) : (
+        <Notice tone="warningTint" message={message} onPress={() => setIsOpen(true)} />
+      )}
       {isOpen && (
         <Sheet onClose={() => setIsOpen(false)}>
           <SheetPage
             title={t(`duplicateEvent.titles.${kind}`)}
+            subtitle={message}
             leading={<IconBadge {...getActionAppearance(actionTypeId)} size={42} />}
             footer={
               <>

@@ -4,7 +4,7 @@ import { getPeriodEnd } from '@hockey/core/game/gameTime';
 import { analyzeGame } from '@hockey/core/statistics/analyzeGame';
 import { useFocusEffect } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { findGameDetail } from '../../data/gameDetails';
@@ -12,7 +12,7 @@ import { isTeamReadOnly } from '../../data/sync/teamLinks';
 import { findUndoEntry } from '../../data/undoEntries';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
-import { useLiveSync } from '../../state/SyncProvider';
+import { useLiveSync, useOptionalSyncClient } from '../../state/SyncProvider';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -22,7 +22,6 @@ import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
 import { CONTENT_COLUMN, SPACING } from '../../ui/theme';
 import { TeamNotice } from '../account/sharing/TeamNotice';
-import { DuplicateEventNotice } from '../events/DuplicateEventNotice';
 import { ActionGrid } from './ActionGrid';
 import { EntrySheet } from './EntrySheet';
 import { createEntryStore, EntryStoreContext, useSetStep } from './entryStore';
@@ -41,6 +40,9 @@ export function LiveEntryScreen({ route, navigation }: ScreenProps<'LiveEntry'>)
   });
   useFocusEffect(useServices().keepScreenAwake);
   useLiveSync(!query.data?.detail.result);
+  // A tap waits for the sync page that is being stored.
+  const syncClient = useOptionalSyncClient();
+  useFocusEffect(useCallback(() => syncClient?.limitPageSize(), [syncClient]));
 
   if (!query.data || query.isError) return <QueryFallbackScreen query={query} isScoreboard />;
   const { detail, isReadOnly, undoEntry } = query.data;
@@ -67,10 +69,7 @@ export function LiveEntryScreen({ route, navigation }: ScreenProps<'LiveEntry'>)
         }
       >
         <View style={styles.body}>
-          <View style={styles.events}>
-            <DuplicateEventNotice detail={detail} />
-            <RecentEvents detail={detail} analysis={analysis} undoEntry={undoEntry} />
-          </View>
+          <RecentEvents detail={detail} analysis={analysis} undoEntry={undoEntry} />
           {!isReadOnly && <ActionGrid detail={detail} />}
         </View>
       </Screen>
@@ -119,6 +118,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
   },
-  // A notice takes its height from the event list, so the action buttons never move.
-  events: { flex: 1, minHeight: 56, gap: SPACING.sm, overflow: 'hidden' },
 });

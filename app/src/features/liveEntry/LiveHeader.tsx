@@ -16,12 +16,14 @@ import { updateGameClock } from '../../data/games';
 import { UI_TRANSLATOR } from '../../i18n/i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
+import { useSyncState } from '../../state/SyncProvider';
 import { useWrite } from '../../state/useWrite';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { GRID_FONT_SCALE, RADII, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { DuplicateEventNotice } from '../events/DuplicateEventNotice';
 import { Scoreboard } from '../games/Scoreboard';
 import { useGameClock } from '../games/useGameClock';
 import { useSetStep } from './entryStore';
@@ -35,9 +37,10 @@ export function LiveHeader({
   analysis: GameAnalysis;
 }): ReactNode {
   const { team, game, tournament, clock } = detail;
-  const { t } = useTranslation(['liveEntry', 'common']);
+  const { t } = useTranslation(['liveEntry', 'common', 'sync']);
   const navigation = useAppNavigation();
   const setStep = useSetStep();
+  const hasSyncFailed = useSyncState(({ outcome }) => outcome !== null && outcome !== 'synced');
   useChangeAnnouncement(
     t('scoreAnnouncement', { team: team.name, opponent: game.opponent, ...analysis.score }),
   );
@@ -46,11 +49,13 @@ export function LiveHeader({
     <Header
       isScoreboard
       subtitle={joinLabels([
+        hasSyncFailed ? t('sync:status.failed') : null,
         tournament.name,
         UI_TRANSLATOR.t(game.home ? 'game.home' : 'game.away'),
       ])}
       trailing={
         <>
+          <DuplicateEventNotice detail={detail} isChip />
           <IconButton
             label={t('statistics')}
             icon={ChartColumn}

@@ -91,6 +91,6 @@ export function RecentEvents({ detail, analysis, undoEntry }: RecentEventsProps)
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, padding: 0, gap: 0, overflow: 'hidden' },
+  card: { flex: 1, minHeight: 56, padding: 0, gap: 0, overflow: 'hidden' },
   lastEntry: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
 });

@@ -12,7 +12,7 @@ export const account = {
     title: 'Share the bench',
     message:
       'An account keeps your teams on all your phones, and lets two people record the same game. Recording still works offline.',
-    hint: 'Sync your teams and share them',
+    hint: 'Sync and share teams',
   },
   fields: {
     username: 'Username',
@@ -71,14 +71,14 @@ export const account = {
   },
   remoteData: {
     title: 'Delete remote data',
-    hint: 'Removes the teams you own from the server',
+    hint: 'Erases your teams from the server',
     message:
       'This erases every team that you own from the server, and its members lose access. The teams stay on this phone, and are uploaded again only if you ask.',
     done: 'Remote data deleted',
   },
   account: {
     title: 'Delete account',
-    hint: 'Removes your account and its teams from the server',
+    hint: 'Also erases its remote data',
     message:
       'This erases your account and every team that you own from the server, and their members lose access. It cannot be undone. The teams on this phone stay as your own copies.',
     done: 'Account deleted',

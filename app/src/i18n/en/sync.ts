@@ -119,7 +119,7 @@ export const sync = {
       goal: 'Two phones may have entered the same goal.',
       penalty: 'Two phones may have entered the same penalty.',
     },
-    titles: { goal: 'The same goal twice?', penalty: 'The same penalty twice?' },
+    titles: { goal: 'Same goal twice?', penalty: 'Same penalty twice?' },
     message: 'Keep one keeps the selected entry, and adds any details that only the other has.',
     keepOne: 'Keep one',
     keepBoth: 'Keep both',

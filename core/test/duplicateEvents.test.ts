@@ -1,0 +1,83 @@
+import { expect, test } from 'vitest';
+import { createEventId, findDuplicatePairs, mergeEvents } from '../src/sync/duplicateEvents';
+import { buildEvent } from './builders';
+
+/** An event that was entered as its game time passed. */
+function buildEntry(deviceId, actionTypeId, elapsedTime, fields = {}) {
+  const event = buildEvent(actionTypeId, elapsedTime);
+  const id = createEventId(event.id.padEnd(36, '-'), deviceId.padStart(36, '0'));
+  return { ...event, id, createdAt: event.clockSeconds * 2000, ...fields };
+}
+
+test.each([
+  [
+    'a goal with different scorers',
+    ['a', 'goal', '5:00', { playerId: 'centre' }],
+    ['b', 'goal', '5:20', { playerId: 'winger' }],
+    1,
+  ],
+  [
+    'a goal on clocks that differ, entered at one moment',
+    ['a', 'goal', '5:00', { createdAt: 0 }],
+    ['b', 'goal', '7:00', { createdAt: 9000 }],
+    1,
+  ],
+  [
+    'a penalty with and without its player',
+    ['a', 'penalty', '5:00', { playerId: 'centre' }],
+    ['b', 'penalty', '5:02'],
+    1,
+  ],
+  ['two quick goals from one phone', ['a', 'goal', '5:00'], ['a', 'goal', '5:08'], 0],
+  ['two goals a minute apart', ['a', 'goal', '5:00'], ['b', 'goal', '6:00'], 0],
+  ['a goal and a goal against', ['a', 'goal', '5:00'], ['b', 'goal_against', '5:00'], 0],
+  [
+    'penalties of two players',
+    ['a', 'penalty', '5:00', { playerId: 'centre' }],
+    ['b', 'penalty', '5:00', { playerId: 'winger' }],
+    0,
+  ],
+  [
+    'two goals without a clock, minutes apart',
+    ['a', 'goal', '0:00'],
+    ['b', 'goal', '0:00', { createdAt: 300_000 }],
+    0,
+  ],
+])('%s: the expected number of pairs is found', (_description, first, second, expectedCount) => {
+  expect(findDuplicatePairs([buildEntry(...first), buildEntry(...second)], new Set())).toHaveLength(
+    expectedCount,
+  );
+});
+
+test('an event is paired with its nearest match only', () => {
+  const events = [
+    buildEntry('a', 'goal', '5:00'),
+    buildEntry('a', 'goal', '5:20'),
+    buildEntry('b', 'goal', '5:21'),
+  ];
+
+  expect(
+    findDuplicatePairs(events, new Set())
+      .flat()
+      .map((event) => event.clockSeconds)
+      .sort(),
+  ).toEqual([320, 321]);
+});
+
+test('merging adds the other entry’s location, and no assist by the chosen scorer', () => {
+  const chosen = buildEvent('goal', '5:00', { playerId: 'centre' });
+  const other = buildEvent('goal', '5:02', {
+    playerId: 'winger',
+    assist1Id: 'centre',
+    x: 0.9,
+    y: 0.5,
+  });
+
+  expect(mergeEvents(chosen, other)).toMatchObject({
+    playerId: 'centre',
+    assist1Id: null,
+    x: 0.9,
+    y: 0.5,
+    clockSeconds: 300,
+  });
+});

@@ -1,0 +1,333 @@
+import { findDuplicatePairs } from '@hockey/core/sync/duplicateEvents';
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { listTeamActions, saveTeamActions } from '../app/src/data/actionTypes';
+import { subscribeToCommits } from '../app/src/data/database/database';
+import { listGameEvents } from '../app/src/data/gameLogs';
+import { finishGame } from '../app/src/data/games';
+import { listPlayers, savePlayer } from '../app/src/data/players';
+import { saveRecord } from '../app/src/data/records/saveRecord';
+import {
+  keepBothEvents,
+  keepOneEvent,
+  listEventTombstoneIds,
+} from '../app/src/data/sync/duplicateEvents';
+import { listRejectedRecords } from '../app/src/data/sync/outbox';
+import { findTeamSharing } from '../app/src/data/sync/teamSharing';
+import { undoLastEntry } from '../app/src/data/undoEntries';
+import { seedGame } from '../app/test/support/seed';
+import { startTestServer } from '../server/test/support/startTestServer';
+import {
+  createPhone,
+  createSharedGame,
+  describeGame,
+  editRecord,
+  failRequest,
+  interceptResponse,
+  readAllRecords,
+  recordEvent,
+  recordShots,
+  shareTeam,
+  signIn,
+  syncPhones,
+} from './support/phones';
+
+let server, owner, member, team, gameKey;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server?.stop());
+beforeEach(async () => {
+  ({ owner, member, team, gameKey } = await createSharedGame(server.url));
+});
+
+function saveReport({ database }, bodyHtml) {
+  return saveRecord(database, 'sent_report', {
+    teamId: team.teamId,
+    id: database.generateId(),
+    scope: 'game',
+    scopeId: gameKey.gameId,
+    language: 'ru',
+    sentAt: 1,
+    subject: 'Отчёт 🏒',
+    bodyText: 'a\n"b"\\',
+    bodyHtml,
+  });
+}
+
+async function getLastName({ database }, playerId) {
+  return (await listPlayers(database, team.teamId)).find(({ id }) => id === playerId).lastName;
+}
+
+describe('transfer', () => {
+  test('acceptance 12: a game recorded offline reaches a phone that synced in the meantime', async () => {
+    const { handleRequest } = owner;
+    owner.handleRequest = failRequest;
+    const offlineGameKey = await seedGame(owner.database, team, {
+      status: 'finished',
+      events: [{ actionTypeId: 'goal' }],
+    });
+    await recordEvent(member, gameKey, 'save');
+    await syncPhones(owner, member);
+
+    owner.handleRequest = handleRequest;
+    await syncPhones(owner, member);
+
+    expect(await describeGame(member, offlineGameKey)).toBe('finished 1–0 River Hawks');
+  });
+
+  test('a new member gets the whole history, with every record type', async () => {
+    const goal = {
+      actionTypeId: 'goal',
+      x: 0.1 + 0.2,
+      y: 1 / 3,
+      onIceIds: Object.values(team.playerIds),
+    };
+    await seedGame(owner.database, team, { status: 'finished', events: [goal] });
+    await recordShots(owner, gameKey, 1500);
+    await saveTeamActions(
+      owner.database,
+      team.teamId,
+      await listTeamActions(owner.database, team.teamId),
+    );
+    await saveReport(owner, '<p>1–0</p>');
+    const newMember = await signIn(await createPhone(server.url));
+
+    await shareTeam(owner, newMember, team);
+
+    const records = await readAllRecords(newMember);
+    expect(records).toEqual(await readAllRecords(owner));
+    expect(Object.values(records)).not.toContainEqual([]);
+  });
+
+  test('an interrupted download resumes after a restart, and shows its progress', async () => {
+    await recordShots(owner, gameKey, 2500);
+    await syncPhones(owner);
+    interceptResponse(member, 'GET /sync', () =>
+      interceptResponse(member, 'GET /sync', failRequest),
+    );
+    await syncPhones(member);
+    await member.restart();
+    const percentages = new Set();
+    member.client.store.subscribe(
+      ({ progress }) => progress && percentages.add(Math.round(progress.fraction * 100)),
+    );
+
+    await syncPhones(member);
+
+    expect([...percentages]).toEqual([40, 80]);
+    expect(await listGameEvents(member.database, gameKey)).toHaveLength(2500);
+  });
+
+  test('a phone does not download the records that it has just sent', async () => {
+    await recordEvent(owner, gameKey, 'goal');
+    owner.requests = [];
+
+    await syncPhones(owner, owner);
+
+    expect(owner.requests).toEqual(['GET /teams', 'POST /sync/records', 'GET /teams']);
+  });
+
+  test('neither a push nor an idle poll notifies the commit listeners', async () => {
+    await recordEvent(owner, gameKey, 'goal');
+    const listener = vi.fn();
+    subscribeToCommits(owner.database, listener);
+
+    await syncPhones(owner, owner);
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('reports that together exceed 2 MB all arrive', async () => {
+    for (let index = 0; index < 3; index += 1) await saveReport(owner, 'я'.repeat(500_000));
+
+    await syncPhones(owner, member);
+
+    expect((await readAllRecords(member)).sent_report).toHaveLength(3);
+  });
+
+  test('pages shrink for a proxy with a lower body limit', async () => {
+    await recordShots(owner, gameKey, 300);
+    owner.handleRequest = (_route, send, { body = '' }) =>
+      body.length > 50_000 ? new Response('<html>', { status: 413 }) : send();
+
+    await syncPhones(owner, member);
+
+    expect(await listGameEvents(member.database, gameKey)).toHaveLength(300);
+  });
+});
+
+describe('conflicts', () => {
+  test('a goal and a goal against from two offline phones make 1–1 on both', async () => {
+    await recordEvent(owner, gameKey, 'goal');
+    await recordEvent(member, gameKey, 'goal_against');
+    expect(await describeGame(owner, gameKey)).toBe('live 1–0 River Hawks');
+
+    await syncPhones(owner, member, owner);
+
+    expect(await describeGame(owner, gameKey)).toBe('live 1–1 River Hawks');
+    expect(await describeGame(member, gameKey)).toBe('live 1–1 River Hawks');
+  });
+
+  test('a goal that is undone during its push stays deleted', async () => {
+    await recordEvent(member, gameKey, 'save');
+    await recordEvent(owner, gameKey, 'goal');
+    interceptResponse(owner, 'POST /sync/records', () => undoLastEntry(owner.database, gameKey));
+
+    await syncPhones(member, owner, member, owner, member);
+
+    expect(await describeGame(owner, gameKey)).toBe('live 0–0 River Hawks');
+    expect(await describeGame(member, gameKey)).toBe('live 0–0 River Hawks');
+  });
+
+  test('an edit made during a pull of the same record survives', async () => {
+    const playerId = team.playerIds[9];
+    await editRecord(member, 'player', playerId, { lastName: 'Pulled' });
+    interceptResponse(owner, 'GET /sync', () =>
+      editRecord(owner, 'player', playerId, { lastName: 'Edited' }),
+    );
+
+    await syncPhones(member, owner, owner, member);
+
+    expect(await getLastName(member, playerId)).toBe('Edited');
+  });
+
+  test('an offline edit of the opponent leaves a finished game finished', async () => {
+    await finishGame(owner.database, gameKey, {
+      endPeriod: 3,
+      endClockSeconds: null,
+      shootoutWinner: null,
+    });
+    await editRecord(member, 'game', gameKey.gameId, { opponent: 'North Stars' });
+
+    await syncPhones(owner, member, owner);
+
+    expect(await describeGame(owner, gameKey)).toBe('finished 0–0 North Stars');
+  });
+
+  test('two players who were both given number 9 sync, with a warning', async () => {
+    await editRecord(owner, 'player', team.playerIds[9], { active: false });
+    for (const { database } of [owner, member]) {
+      await savePlayer(database, {
+        teamId: team.teamId,
+        id: database.generateId(),
+        firstName: '',
+        lastName: 'Rossi',
+        number: 9,
+        position: 'F',
+        active: true,
+      });
+    }
+
+    await syncPhones(owner, member, owner);
+
+    expect(await listPlayers(owner.database, team.teamId)).toHaveLength(7);
+    expect((await findTeamSharing(member.database, team.teamId)).duplicateNumbers).toEqual([9]);
+  });
+
+  test('an edit from a phone whose clock is a year ahead can be corrected', async () => {
+    const playerId = team.playerIds[9];
+    member.clockOffsetMs = 365 * 24 * 3600 * 1000;
+    await editRecord(member, 'player', playerId, { lastName: 'Future' });
+    await syncPhones(member, owner);
+
+    await editRecord(owner, 'player', playerId, { lastName: 'Corrected' });
+    await syncPhones(owner, member);
+
+    expect(await getLastName(member, playerId)).toBe('Corrected');
+  });
+});
+
+describe('rejected records', () => {
+  /** Bypasses the phone's validation, as a fault in one version of the app might. */
+  async function queueInvalidPlayer() {
+    await editRecord(owner, 'player', team.playerIds[9], {});
+    await owner.database.sql
+      .updateTable('player')
+      .set({ number: 120 })
+      .where('number', '=', 9)
+      .execute();
+  }
+
+  test('one invalid record does not block the 300 behind it', async () => {
+    await queueInvalidPlayer();
+    await recordShots(owner, gameKey, 300);
+
+    await syncPhones(owner, member);
+
+    expect(await listGameEvents(member.database, gameKey)).toHaveLength(300);
+    expect(owner.getState()).toMatchObject({ unsentCount: 1, rejectedCount: 1 });
+  });
+
+  test('a rejected record is skipped until Sync now', async () => {
+    await queueInvalidPlayer();
+    await syncPhones(owner);
+    owner.requests = [];
+
+    await owner.client.sync();
+    await owner.client.syncNow();
+
+    expect(owner.requests).toEqual(['GET /teams', 'GET /teams', 'POST /sync/records']);
+  });
+
+  test('an edit sends a rejected record again', async () => {
+    await queueInvalidPlayer();
+    await syncPhones(owner);
+
+    await editRecord(owner, 'player', team.playerIds[9], { number: 12 });
+    await syncPhones(owner);
+
+    expect(owner.getState().unsentCount).toBe(0);
+  });
+
+  test('a report that exceeds a request is rejected alone', async () => {
+    await saveReport(owner, '\u0001'.repeat(400_000));
+    await recordEvent(owner, gameKey, 'goal');
+
+    await syncPhones(owner, member);
+
+    expect(await listRejectedRecords(owner.database, team.teamId, 10)).toMatchObject([
+      { code: 'too_large' },
+    ]);
+    expect(await describeGame(member, gameKey)).toBe('live 1–0 River Hawks');
+  });
+});
+
+describe('a goal that both phones entered', () => {
+  async function listPairs({ database }) {
+    return findDuplicatePairs(
+      await listGameEvents(database, gameKey),
+      new Set(await listEventTombstoneIds(database, gameKey)),
+    );
+  }
+
+  beforeEach(async () => {
+    for (const phone of [owner, member]) {
+      await recordEvent(phone, gameKey, 'shot_on_goal', { playerId: team.playerIds[17] });
+      await recordEvent(phone, gameKey, 'goal', { playerId: team.playerIds[17] });
+    }
+    await syncPhones(owner, member, owner);
+  });
+
+  test('Keep both ends the question on the other phone too', async () => {
+    await keepBothEvents(owner.database, (await listPairs(owner))[0]);
+    await syncPhones(owner, member);
+
+    expect(await listPairs(member)).toEqual([]);
+    expect(await describeGame(member, gameKey)).toBe('live 2–0 River Hawks');
+  });
+
+  test('Keep one leaves one goal and one shot even when the phones choose differently', async () => {
+    const [pair] = await listPairs(owner);
+    await keepOneEvent(owner.database, pair, pair[0].id);
+    await keepOneEvent(member.database, pair, pair[1].id);
+
+    await syncPhones(owner, member, owner);
+
+    const events = await listGameEvents(owner.database, gameKey);
+    expect(events).toMatchObject([
+      { actionTypeId: 'shot_on_goal' },
+      { actionTypeId: 'goal', shotEventId: events[0].id },
+    ]);
+  });
+});
