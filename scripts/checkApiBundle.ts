@@ -17,12 +17,13 @@ async function checkApiBundle(filePath: string): Promise<void> {
     requestedUrls.push(url);
     return Response.json({ teams: [], invitations: [] });
   }
-  // React Native defines each of these globals.
+  // React Native defines these globals, and Hermes has no FinalizationRegistry.
   const context = vm.createContext({
     console,
     setTimeout,
     clearTimeout,
     AbortController,
+    FinalizationRegistry: undefined,
     fetch: recordRequest,
   });
   vm.runInContext(readFileSync(filePath, 'utf8'), context, { filename: filePath });

@@ -31,16 +31,27 @@ async function syncListedTeams(run: SyncRun): Promise<SyncResult> {
     const link = links.find((candidate) => candidate.teamId === teamId);
     const remoteTeam = teams.find((candidate) => candidate.teamId === teamId);
     try {
-      if (link?.userId === run.account.id) await syncTeam(run, link, remoteTeam);
-      else if (remoteTeam?.teamState !== 'active') continue;
-      else if (link && (await hasUnsentChanges(run.database, teamId)))
-        result.blockingUsernames.push(link.username);
-      else await syncTeam(run, await linkRemoteTeam(run, remoteTeam, link), remoteTeam);
+      if (link?.userId === run.account.id) {
+        await syncTeam(run, link, remoteTeam);
+      } else if (remoteTeam?.teamState === 'active') {
+        const isBlocked = link && (await hasRecordsToSend(run, link, remoteTeam));
+        if (isBlocked) result.blockingUsernames.push(link.username);
+        else await syncTeam(run, await linkRemoteTeam(run, remoteTeam, link), remoteTeam);
+      }
     } catch (error) {
       result.errors.push(error);
     }
   }
   return result;
+}
+
+/** After a restore of the server, a copy with an empty outbox can have records that the server lacks. */
+async function hasRecordsToSend(
+  run: SyncRun,
+  link: TeamLink,
+  remoteTeam: RemoteTeam,
+): Promise<boolean> {
+  return link.epoch !== remoteTeam.epoch || hasUnsentChanges(run.database, link.teamId);
 }
 
 /** Another account's copy is downloaded again, so that none of its rows is shown or uploaded. */
