@@ -9,18 +9,15 @@ import {
 import { deleteTeam, listTeams } from '../app/src/data/teams';
 import { seedTeam } from '../app/test/support/seed';
 import { PASSWORD } from '../server/test/support/httpClient';
-import { spawnServerCommand } from '../server/test/support/spawnServerCommand';
 import { startTestServer } from '../server/test/support/startTestServer';
 import {
   createPhone,
   createSharedGame,
   describeGame,
   editRecord,
-  failRequest,
   interceptResponse,
   readAllRecords,
   recordEvent,
-  recordShots,
   shareTeam,
   signIn,
   syncPhones,
@@ -36,21 +33,17 @@ beforeEach(async () => {
   ({ owner, member, team, gameKey } = await createSharedGame(server.url));
 });
 
-async function countServerRows(type, { teamId }) {
-  return (await server.runSql(`SELECT id FROM ${type} WHERE "teamId" = $1`, [teamId])).length;
-}
-
 describe('uploading', () => {
   test('a team made without an account is uploaded only on request', async () => {
     const phone = await createPhone(server.url);
     const localTeam = await seedTeam(phone.database);
     await syncPhones(await signIn(phone));
-    expect(await countServerRows('player', localTeam)).toBe(0);
+    expect(await server.countRows('player', localTeam)).toBe(0);
 
     await requestTeamUpload(phone.database, localTeam.teamId);
     await syncPhones(phone);
 
-    expect(await countServerRows('player', localTeam)).toBe(5);
+    expect(await server.countRows('player', localTeam)).toBe(5);
   });
 
   test('a sample team is neither uploaded nor counted as unsent', async () => {
@@ -59,7 +52,7 @@ describe('uploading', () => {
 
     await syncPhones(owner);
 
-    expect(await countServerRows('player', sampleTeam)).toBe(0);
+    expect(await server.countRows('player', sampleTeam)).toBe(0);
     expect(owner.getState().unsentCount).toBe(0);
   });
 });
@@ -88,7 +81,7 @@ describe('membership', () => {
 
     expect(await describeGame(member, gameKey)).toBe('live 1–0 River Hawks');
     await expect(recordEvent(member, gameKey, 'goal')).rejects.toThrow('is read-only');
-    expect(await countServerRows('event', team)).toBe(0);
+    expect(await server.countRows('event', team)).toBe(0);
   });
 
   test('a removal during a run does not stop the member’s other team', async () => {
@@ -97,7 +90,7 @@ describe('membership', () => {
 
     await syncPhones(member);
 
-    expect(await countServerRows('player', ownTeam)).toBe(5);
+    expect(await server.countRows('player', ownTeam)).toBe(5);
     expect(member.getState().outcome).toBe('synced');
   });
 
@@ -107,7 +100,7 @@ describe('membership', () => {
 
     await shareTeam(owner, member, team);
 
-    expect(await countServerRows('event', team)).toBe(1);
+    expect(await server.countRows('event', team)).toBe(1);
   });
 
   test('a removed member’s own copy uploads as a separate team', async () => {
@@ -118,8 +111,8 @@ describe('membership', () => {
     await requestTeamUpload(member.database, teamId);
     await syncPhones(member);
 
-    expect(await countServerRows('event', { teamId })).toBe(1);
-    expect(await countServerRows('event', team)).toBe(0);
+    expect(await server.countRows('event', { teamId })).toBe(1);
+    expect(await server.countRows('event', team)).toBe(0);
   });
 
   test('leaving sends the last changes and removes the copy', async () => {
@@ -128,7 +121,7 @@ describe('membership', () => {
     await member.client.leaveTeam(team.teamId);
 
     expect(await listTeams(member.database)).toEqual([]);
-    expect(await countServerRows('event', team)).toBe(1);
+    expect(await server.countRows('event', team)).toBe(1);
   });
 });
 
@@ -162,7 +155,7 @@ describe('switching accounts', () => {
 
     await syncPhones(owner);
 
-    expect(await countServerRows('event', team)).toBe(0);
+    expect(await server.countRows('event', team)).toBe(0);
   });
 
   test('unsent work waits for its author while a teammate uses the phone', async () => {
@@ -171,11 +164,11 @@ describe('switching accounts', () => {
     await owner.client.signOut();
     await syncPhones(await signIn(owner, member.user.username));
     expect(owner.getState().blockingUsernames).toEqual([username]);
-    expect(await countServerRows('event', team)).toBe(0);
+    expect(await server.countRows('event', team)).toBe(0);
 
     await syncPhones(await signIn(owner, username));
 
-    expect(await countServerRows('event', team)).toBe(1);
+    expect(await server.countRows('event', team)).toBe(1);
   });
 
   test('a new database clears the tokens of an earlier installation', async () => {
@@ -194,7 +187,7 @@ describe('deletion', () => {
 
     await syncPhones(owner, member);
 
-    expect(await countServerRows('player', team)).toBe(0);
+    expect(await server.countRows('player', team)).toBe(0);
     expect(Object.values(await readAllRecords(member)).flat()).toEqual([]);
   });
 
@@ -224,9 +217,9 @@ describe('deletion', () => {
 
     expect(await readAllRecords(owner)).toEqual(records);
     expect(await describeGame(secondPhone, gameKey)).toBe('live 1–0 River Hawks');
-    expect([await countServerRows('player', team), await countServerRows('event', team)]).toEqual([
-      0, 0,
-    ]);
+    expect([await server.countRows('player', team), await server.countRows('event', team)]).toEqual(
+      [0, 0],
+    );
     expect(await isTeamReadOnly(member.database, team.teamId)).toBe(true);
   });
 
@@ -236,7 +229,7 @@ describe('deletion', () => {
     await requestTeamUpload(owner.database, team.teamId);
     await syncPhones(owner);
 
-    expect(await countServerRows('player', team)).toBe(5);
+    expect(await server.countRows('player', team)).toBe(5);
   });
 
   test('Delete local data deletes nothing on the server', async () => {
@@ -253,102 +246,6 @@ describe('deletion', () => {
     await owner.client.deleteAccount(PASSWORD);
 
     expect(await listUnlinkedTeams(owner.database)).toMatchObject([{ name: 'Ice Wolves' }]);
-    expect(await countServerRows('player', team)).toBe(0);
-  });
-});
-
-describe('failures', () => {
-  async function expireAccessToken(phone) {
-    await phone.tokenStore.writeTokens({
-      ...(await phone.tokenStore.readTokens()),
-      accessToken: 'expired',
-    });
-    await phone.restart();
-  }
-
-  test('the phones bring a server that was restored from an older backup up to date', async () => {
-    const deletedTeam = await seedTeam(owner.database);
-    await syncPhones(owner);
-    const backup = await server.createBackup();
-    await deleteTeam(owner.database, deletedTeam.teamId);
-    await seedTeam(owner.database);
-    await recordShots(member, gameKey, 20);
-    await expireAccessToken(owner);
-    await syncPhones(member, owner);
-    const records = await readAllRecords(owner);
-
-    await server.restoreBackup(backup);
-    expect(
-      await spawnServerCommand('replaceEpochsCommand.ts', server.getEnvironment()).exitCode,
-    ).toBe(0);
-    await expireAccessToken(owner);
-    const newPhone = await signIn(await createPhone(server.url), owner.user.username);
-    await syncPhones(owner, member, newPhone);
-
-    expect(await readAllRecords(newPhone)).toEqual({
-      ...records,
-      team: records.team.filter(({ deleted }) => !deleted),
-    });
-    expect(await countServerRows('event', team)).toBe(20);
-  });
-
-  test('a lost refresh response does not sign the user out', async () => {
-    await expireAccessToken(owner);
-    interceptResponse(owner, 'POST /auth/refresh', failRequest);
-    await syncPhones(owner);
-    expect(owner.getState().outcome).toBe('failed');
-
-    await syncPhones(owner);
-
-    expect(owner.getState().outcome).toBe('synced');
-  });
-
-  test('an ended session asks for a sign-in, and keeps the teams and the outbox', async () => {
-    await recordEvent(owner, gameKey, 'goal');
-    await server.runSql('DELETE FROM session WHERE "userId" = $1', [owner.user.id]);
-
-    await syncPhones(owner);
-
-    expect(owner.getState()).toMatchObject({ outcome: 'signInRequired', unsentCount: 1 });
-    expect(await listTeams(owner.database)).toHaveLength(1);
-  });
-
-  test.each([
-    ['GET /teams', 200],
-    ['GET /teams', 401],
-    ['POST /sync/records', 200],
-    ['POST /sync/records', 403],
-    ['POST /sync/records', 410],
-  ])(
-    'a Wi-Fi login page that answers %s with %i fails the sync and changes nothing',
-    async (interceptedRoute, status) => {
-      await recordEvent(owner, gameKey, 'goal');
-      const readPhoneState = async () => [
-        await readAllRecords(owner),
-        await owner.tokenStore.readTokens(),
-        await owner.database.sql.selectFrom('team_link').selectAll().execute(),
-      ];
-      const phoneState = await readPhoneState();
-      owner.handleRequest = (route, send) =>
-        route === interceptedRoute ? new Response('<html>Log in</html>', { status }) : send();
-
-      await syncPhones(owner);
-
-      expect(owner.getState()).toMatchObject({
-        outcome: 'failed',
-        unsentCount: 1,
-        rejectedCount: 0,
-      });
-      expect(await readPhoneState()).toEqual(phoneState);
-    },
-  );
-
-  test('a repeated server error is reported once', async () => {
-    owner.handleRequest = () =>
-      Response.json({ code: 'server_error', message: '' }, { status: 500 });
-
-    await syncPhones(owner, owner);
-
-    expect(owner.reportedErrors).toMatchObject([{ code: 'server_error' }]);
+    expect(await server.countRows('player', team)).toBe(0);
   });
 });

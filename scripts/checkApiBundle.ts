@@ -14,7 +14,7 @@ async function checkApiBundle(filePath: string): Promise<void> {
 
   const requestedUrls: string[] = [];
   async function recordRequest(url: string): Promise<Response> {
-    requestedUrls.push(url);
+    requestedUrls.push(new URL(url).href);
     return Response.json({ teams: [], invitations: [] });
   }
   // React Native defines these globals, and Hermes has no FinalizationRegistry.
@@ -22,6 +22,7 @@ async function checkApiBundle(filePath: string): Promise<void> {
     console,
     setTimeout,
     clearTimeout,
+    queueMicrotask,
     AbortController,
     FinalizationRegistry: undefined,
     fetch: recordRequest,

@@ -47,6 +47,8 @@ export async function startTestServer(environment = {}) {
     getEnvironment,
     startReplica,
     runSql: (statement, values = []) => runSql(database.url, statement, values),
+    countRows: async (type, { teamId }) =>
+      (await runSql(database.url, `SELECT id FROM ${type} WHERE "teamId" = $1`, [teamId])).length,
     createBackup: () => runWhileStopped(() => createTestDatabase(database)),
     restoreBackup: (backup) =>
       runWhileStopped(async () => {
