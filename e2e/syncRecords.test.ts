@@ -6,11 +6,7 @@ import { listGameEvents } from '../app/src/data/gameLogs';
 import { finishGame } from '../app/src/data/games';
 import { listPlayers, savePlayer } from '../app/src/data/players';
 import { saveRecord } from '../app/src/data/records/saveRecord';
-import {
-  keepBothEvents,
-  keepOneEvent,
-  listEventTombstoneIds,
-} from '../app/src/data/sync/duplicateEvents';
+import { keepBothEvents, keepOneEvent } from '../app/src/data/sync/duplicateEvents';
 import { listRejectedRecords } from '../app/src/data/sync/outbox';
 import { findTeamSharing } from '../app/src/data/sync/teamSharing';
 import { undoLastEntry } from '../app/src/data/undoEntries';
@@ -295,10 +291,7 @@ describe('rejected records', () => {
 
 describe('a goal that both phones entered', () => {
   async function listPairs({ database }) {
-    return findDuplicatePairs(
-      await listGameEvents(database, gameKey),
-      new Set(await listEventTombstoneIds(database, gameKey)),
-    );
+    return findDuplicatePairs(await listGameEvents(database, gameKey));
   }
 
   beforeEach(async () => {

@@ -1,12 +1,11 @@
 import { expect, test } from 'vitest';
-import { createEventId, findDuplicatePairs, mergeEvents } from '../src/sync/duplicateEvents';
+import { findDuplicatePairs, mergeEvents } from '../src/sync/duplicateEvents';
 import { buildEvent } from './builders';
 
 /** An event that was entered as its game time passed. */
 function buildEntry(deviceId, actionTypeId, elapsedTime, fields = {}) {
   const event = buildEvent(actionTypeId, elapsedTime);
-  const id = createEventId(event.id.padEnd(36, '-'), deviceId.padStart(36, '0'));
-  return { ...event, id, createdAt: event.clockSeconds * 2000, ...fields };
+  return { ...event, deviceId, createdAt: event.clockSeconds * 2000, ...fields };
 }
 
 test.each([
@@ -44,7 +43,7 @@ test.each([
     0,
   ],
 ])('%s: the expected number of pairs is found', (_description, first, second, expectedCount) => {
-  expect(findDuplicatePairs([buildEntry(...first), buildEntry(...second)], new Set())).toHaveLength(
+  expect(findDuplicatePairs([buildEntry(...first), buildEntry(...second)])).toHaveLength(
     expectedCount,
   );
 });
@@ -57,7 +56,7 @@ test('an event is paired with its nearest match only', () => {
   ];
 
   expect(
-    findDuplicatePairs(events, new Set())
+    findDuplicatePairs(events)
       .flat()
       .map((event) => event.clockSeconds)
       .sort(),

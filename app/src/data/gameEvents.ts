@@ -14,7 +14,7 @@ import {
   type EventUpdate,
   type GameEvent,
 } from '@hockey/core/records/gameEvent';
-import { createEventId } from '@hockey/core/sync/duplicateEvents';
+
 import { runWriteTransaction, type Database, type Transaction } from './database/database';
 import { getGame, listGameEvents } from './gameLogs';
 import { saveRecord } from './records/saveRecord';
@@ -24,11 +24,6 @@ import { addUndoEntry } from './undoEntries';
 export interface EventInput extends GameTime, Partial<EventDetails> {
   id?: string;
   actionTypeId: string;
-}
-
-/** The id names this device, so that two phones' entries of one goal can be recognized. */
-export function generateEventId(database: Database): string {
-  return createEventId(database.generateId(), database.deviceId);
 }
 
 /** Returns an event that is not stored yet. */
@@ -43,7 +38,8 @@ export function createGameEvent(
     ...input,
     teamId,
     gameId,
-    id: input.id ?? generateEventId(database),
+    id: input.id ?? database.generateId(),
+    deviceId: database.deviceId,
     createdAt: now,
     updatedAt: now,
     deleted: false,

@@ -27,6 +27,8 @@ const eventDetailsSchema = z.object({
   isPenaltyShot: z.boolean(),
   isEmptyNet: z.boolean(),
   isBenchPenalty: z.boolean(),
+  /** The user has decided that another device's similar event records a different play. */
+  isConfirmedDistinct: z.boolean(),
 });
 
 export type EventDetails = z.infer<typeof eventDetailsSchema>;
@@ -44,6 +46,7 @@ export const EMPTY_EVENT_DETAILS: EventDetails = {
   isPenaltyShot: false,
   isEmptyNet: false,
   isBenchPenalty: false,
+  isConfirmedDistinct: false,
 };
 
 export const gameEventSchema = baseRecordSchema
@@ -54,6 +57,8 @@ export const gameEventSchema = baseRecordSchema
     /** Time elapsed in the period. */
     clockSeconds: z.int().min(0).max(MAX_CLOCK_SECONDS),
     createdAt: timestampSchema,
+    /** The device on which the event was entered. Null for a generated event. */
+    deviceId: idSchema.nullable(),
     ...eventDetailsSchema.shape,
   })
   .refine(

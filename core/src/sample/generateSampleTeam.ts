@@ -246,6 +246,7 @@ function generateGame(
     events: plays.map((play, index) => ({
       ...createRecord(),
       ...EMPTY_EVENT_DETAILS,
+      deviceId: null,
       ...play,
       gameId,
       createdAt: game.startsAt + index,

@@ -1,28 +1,15 @@
 import { findLinkedShot } from '@hockey/core/game/linkedShots';
-import type { GameKey } from '@hockey/core/records/game';
-import { getPairId, mergeEvents, type DuplicatePair } from '@hockey/core/sync/duplicateEvents';
+import { mergeEvents, type DuplicatePair } from '@hockey/core/sync/duplicateEvents';
 import { runWriteTransaction, type Database } from '../database/database';
 import { listGameEvents } from '../gameLogs';
-import { deleteRecord, saveRecord } from '../records/saveRecord';
+import { deleteRecord, saveRecord, saveRecords } from '../records/saveRecord';
 
-/** The result includes the id of each pair that `keepBothEvents` has dismissed. */
-export async function listEventTombstoneIds(
-  database: Database,
-  { teamId, gameId }: GameKey,
-): Promise<string[]> {
-  const tombstones = await database.sql
-    .selectFrom('event')
-    .select('id')
-    .where('teamId', '=', teamId)
-    .where('gameId', '=', gameId)
-    .where('deleted', '=', true)
-    .execute();
-  return tombstones.map((tombstone) => tombstone.id);
-}
-
-/** Writes an event tombstone with the pair's id. It reaches every phone and counts in no statistic. */
 export function keepBothEvents(database: Database, pair: DuplicatePair): Promise<void> {
-  return saveRecord(database, 'event', { ...pair[0], id: getPairId(pair), deleted: true });
+  return saveRecords(
+    database,
+    'event',
+    pair.map((event) => ({ ...event, isConfirmedDistinct: true })),
+  );
 }
 
 /**

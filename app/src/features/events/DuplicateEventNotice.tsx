@@ -5,23 +5,14 @@ import type { GameDetail } from '@hockey/core/game/gameDetail';
 import { getActionName, getPeriodName, joinLabels } from '@hockey/core/locales/gameLabels';
 import type { GameEvent } from '@hockey/core/records/gameEvent';
 import { describeEventPlayer, joinPlayerNames } from '@hockey/core/statistics/describeEvent';
-import {
-  findDuplicatePairs,
-  getPairId,
-  type DuplicatePair,
-} from '@hockey/core/sync/duplicateEvents';
+import { findDuplicatePairs, type DuplicatePair } from '@hockey/core/sync/duplicateEvents';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import {
-  keepBothEvents,
-  keepOneEvent,
-  listEventTombstoneIds,
-} from '../../data/sync/duplicateEvents';
+import { keepBothEvents, keepOneEvent } from '../../data/sync/duplicateEvents';
 import { UI_TRANSLATOR } from '../../i18n/i18n';
 import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
-import { useScreenQuery } from '../../state/useScreenQuery';
 import { useWrite } from '../../state/useWrite';
 import { IconBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
@@ -41,24 +32,10 @@ interface DuplicateEventNoticeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Asks about a goal or penalty that two phones entered. Without one it renders and queries nothing. */
+/** Asks about a goal or penalty that two phones entered. Without one it renders nothing. */
 export function DuplicateEventNotice(props: DuplicateEventNoticeProps): ReactNode {
-  return (
-    findDuplicatePairs(props.detail.events, new Set()).length > 0 && (
-      <UndecidedPairNotice {...props} />
-    )
-  );
-}
-
-function UndecidedPairNotice({ detail, ...props }: DuplicateEventNoticeProps): ReactNode {
-  const { teamId, id: gameId } = detail.game;
-  const isReadOnly = useIsTeamReadOnly(teamId);
-  const { data: tombstoneIds } = useScreenQuery(['eventTombstones', teamId, gameId], (database) =>
-    listEventTombstoneIds(database, { teamId, gameId }),
-  );
-  if (!tombstoneIds || isReadOnly) return null;
-  const [pair] = findDuplicatePairs(detail.events, new Set(tombstoneIds));
-  return pair && <PairNotice key={getPairId(pair)} detail={detail} pair={pair} {...props} />;
+  const [pair] = findDuplicatePairs(props.detail.events);
+  return pair && <PairNotice key={pair[0].id + pair[1].id} pair={pair} {...props} />;
 }
 
 function PairNotice({
@@ -72,6 +49,8 @@ function PairNotice({
   const runWrite = useWrite();
   const [isOpen, setIsOpen] = useState(false);
   const [chosenId, setChosenId] = useState(firstId);
+  const isReadOnly = useIsTeamReadOnly(detail.team.id);
+  if (isReadOnly) return null;
   const kind = getScoringSide(actionTypeId) ? 'goal' : 'penalty';
   const message = t(`duplicateEvent.notices.${kind}`);
 

@@ -11,11 +11,10 @@ import { joinPlayerNames } from '@hockey/core/statistics/describeEvent';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Database } from '../../data/database/database';
-import { generateEventId, recordAssist, recordGameEvent } from '../../data/gameEvents';
+import { recordAssist, recordGameEvent } from '../../data/gameEvents';
 import { updateGameClock } from '../../data/games';
 import { undoLastEntry } from '../../data/undoEntries';
 import { useServices } from '../../services/ServicesContext';
-import { useDatabase } from '../../state/DatabaseProvider';
 import { useWrite } from '../../state/useWrite';
 import { useOverlayStore, useShowToast } from '../../ui/overlayStore';
 import { useSetStep, type PendingEntry } from './entryStore';
@@ -33,8 +32,7 @@ export function useEntryActions(detail: GameDetail): EntryActions {
   const { game, clock } = detail;
   const gameKey = getGameKey(game);
   const { t } = useTranslation('liveEntry');
-  const { getNow, playHaptic } = useServices();
-  const database = useDatabase();
+  const { getNow, generateId, playHaptic } = useServices();
   const runWrite = useWrite();
   const setStep = useSetStep();
   const showToast = useShowToast();
@@ -56,7 +54,7 @@ export function useEntryActions(detail: GameDetail): EntryActions {
     const time = clock.isShootout
       ? { period: SHOOTOUT_PERIOD, clockSeconds: 0 }
       : getClockTime(game, clock, getNow());
-    const entry = { ...time, id: generateEventId(database), actionTypeId };
+    const entry = { ...time, id: generateId(), actionTypeId };
     const { goalieId } = getNetState(detail, time);
     if (actionTypeId === 'assist' && countGoals(detail.events).scoreFor === 0) {
       showToast('error', t('assistRejections.noGoal'));

@@ -86,7 +86,7 @@ const STATEMENTS = [
      x double precision, y double precision, "penaltyMinutes" integer, "assist1Id" uuid,
      "assist2Id" uuid, "onIceIds" uuid[] NOT NULL, "shotEventId" uuid, "strengthOverride" text,
      "isPenaltyShot" boolean NOT NULL, "isEmptyNet" boolean NOT NULL,
-     "isBenchPenalty" boolean NOT NULL`,
+     "isBenchPenalty" boolean NOT NULL, "isConfirmedDistinct" boolean NOT NULL, "deviceId" uuid`,
   ),
   defineRecordTable(
     'sent_report',

@@ -52,7 +52,8 @@ export const CREATE_GAME_TABLES = [
      clockSeconds INTEGER NOT NULL, createdAt INTEGER NOT NULL, playerId TEXT, x REAL, y REAL,
      penaltyMinutes INTEGER, assist1Id TEXT, assist2Id TEXT, onIceIds TEXT NOT NULL,
      shotEventId TEXT, strengthOverride TEXT, isPenaltyShot INTEGER NOT NULL,
-     isEmptyNet INTEGER NOT NULL, isBenchPenalty INTEGER NOT NULL`,
+     isEmptyNet INTEGER NOT NULL, isBenchPenalty INTEGER NOT NULL,
+     isConfirmedDistinct INTEGER NOT NULL, deviceId TEXT`,
   ),
   defineRecordTable(
     'sent_report',
