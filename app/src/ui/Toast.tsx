@@ -1,29 +1,18 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, Row } from './layout';
 import { useOverlayStore } from './overlayStore';
 import { Text } from './Text';
 import { RADII, SPACING, TONES, useTheme } from './theme';
 
-const DURATIONS_MS = { success: 2500, error: 6000 };
-
 /** Draws the current toast. An open `Sheet` draws it too, because a Modal covers the whole app. */
 export function Toast(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const toast = useOverlayStore((state) => state.toast);
-  const hideToast = useOverlayStore((state) => state.hideToast);
-
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeout = setTimeout(hideToast, DURATIONS_MS[toast.kind]);
-    return () => clearTimeout(timeout);
-  }, [toast, hideToast]);
-
   if (!toast) return null;
   const Icon = toast.kind === 'error' ? CircleAlert : CircleCheck;
   const { background, foreground } = TONES[toast.kind === 'error' ? 'negative' : 'positiveTint'];

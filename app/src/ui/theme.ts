@@ -150,3 +150,10 @@ export const CONTENT_COLUMN = {
   maxWidth: 720,
   alignSelf: 'center',
 } satisfies ViewStyle;
+
+/** Positions a notice between a screen's header and its scrolling content. */
+export const BANNER_STYLE = {
+  ...CONTENT_COLUMN,
+  paddingHorizontal: SPACING.lg,
+  paddingTop: SPACING.md,
+} satisfies ViewStyle;

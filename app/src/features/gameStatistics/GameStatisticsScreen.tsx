@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GameTab, ScreenProps } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
+import { useLiveSync } from '../../state/SyncProvider';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
@@ -16,7 +17,8 @@ import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { TabBar } from '../../ui/TabBar';
 import { Text } from '../../ui/Text';
-import { GRID_FONT_SCALE } from '../../ui/theme';
+import { BANNER_STYLE, GRID_FONT_SCALE } from '../../ui/theme';
+import { DuplicateEventNotice } from '../events/DuplicateEventNotice';
 import { Scoreboard } from '../games/Scoreboard';
 import { useGameDetail } from '../games/useGameDetail';
 import { EmailButton } from '../reports/EmailButton';
@@ -36,6 +38,7 @@ export function GameStatisticsScreen({
   const translator = useReportTranslator();
   const [sheetPage, setSheetPage] = useState<GameSheetPage | null>(null);
   const query = useGameDetail(route.params);
+  useLiveSync(query.data?.result === null);
   if (!query.data) return <QueryFallbackScreen query={query} isScoreboard />;
   const detail = query.data;
   const analysis = analyzeGame(detail);
@@ -116,6 +119,7 @@ export function GameStatisticsScreen({
 
   return (
     <Screen header={header}>
+      <DuplicateEventNotice detail={detail} style={BANNER_STYLE} />
       {hasOnlyScore ? (
         <ScrollContent>
           <EmptyState icon={Flag} title={t('scoreOnly.title')} message={t('scoreOnly.message')}>

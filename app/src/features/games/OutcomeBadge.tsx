@@ -8,7 +8,14 @@ import { GRID_FONT_SCALE, TONES, useTheme } from '../../ui/theme';
 
 const OUTCOME_TONES = { win: TONES.positiveTint, loss: TONES.negativeTint, tie: TONES.neutral };
 
-export function OutcomeBadge({ outcome, size }: { outcome: Outcome; size: number }): ReactNode {
+interface OutcomeBadgeProps {
+  outcome: Outcome;
+  size: number;
+  /** Replaces the English letter on screens in the report language. */
+  letter?: string;
+}
+
+export function OutcomeBadge({ outcome, size, letter }: OutcomeBadgeProps): ReactNode {
   const { t } = useTranslation('games');
   const { colors } = useTheme();
   const { background, foreground } = OUTCOME_TONES[outcome];
@@ -28,7 +35,7 @@ export function OutcomeBadge({ outcome, size }: { outcome: Outcome; size: number
       ]}
     >
       <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={GRID_FONT_SCALE}>
-        {t(`outcomeLetters.${outcome}`)}
+        {letter ?? t(`outcomeLetters.${outcome}`)}
       </Text>
     </View>
   );

@@ -1,5 +1,6 @@
 import { SHOOTOUT_ACTION_IDS } from '@hockey/core/game/builtInActions';
 import type { GameDetail } from '@hockey/core/game/gameDetail';
+import { isLargeAction } from '@hockey/core/game/teamActions';
 import { getActionName } from '@hockey/core/locales/gameLabels';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +13,6 @@ import { Touchable } from '../../ui/Touchable';
 import { getActionAppearance } from '../events/getActionAppearance';
 import { useEntryActions } from './useEntryActions';
 
-/** The most frequent actions are large and nearest to the thumb. */
-const LARGE_ACTION_IDS = ['goal', 'goal_against', 'shot_on_goal', 'save'];
 const TALL_WINDOW_HEIGHT = 760;
 const GAP = 7;
 
@@ -25,10 +24,10 @@ export function ActionGrid({ detail }: { detail: GameDetail }): ReactNode {
     .filter((action) => action.enabled)
     .map(({ id }) => ({ id, label: getActionName(id, detail.actions, UI_TRANSLATOR) }));
   const { isShootout } = detail.clock;
-  const smallActions = isShootout ? [] : actions.filter(({ id }) => !LARGE_ACTION_IDS.includes(id));
+  const smallActions = isShootout ? [] : actions.filter(({ id }) => !isLargeAction(id));
   const largeActions = isShootout
     ? SHOOTOUT_ACTION_IDS.map((id) => ({ id, label: t(`shootout.${id}`) }))
-    : actions.filter(({ id }) => LARGE_ACTION_IDS.includes(id));
+    : actions.filter(({ id }) => isLargeAction(id));
 
   return (
     <View style={styles.container}>

@@ -64,7 +64,9 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): Reac
             title={entry.opponent}
             subtitle={`${entry.date}\n${entry.detail}`}
             accessibilityLabel={joinLabels([entry.opponent, entry.score, entry.date, entry.detail])}
-            leading={<OutcomeBadge outcome={entry.outcome} size={36} />}
+            leading={
+              <OutcomeBadge outcome={entry.outcome} letter={entry.outcomeLetter} size={36} />
+            }
             trailing={<Text variant="digitsSmall">{entry.score}</Text>}
             onPress={() => navigation.navigate('GameStatistics', { teamId, gameId: entry.gameId })}
           />

@@ -14,6 +14,7 @@ import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
+import { AccountSection } from '../account/AccountSection';
 import { RestoreBackupButton } from '../backup/RestoreBackupButton';
 import { TeamAvatar } from '../teams/TeamAvatar';
 import { DeleteLocalDataButton } from './DeleteLocalDataButton';
@@ -49,6 +50,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         <LanguageSection />
         <GameDefaultsSection />
         <DisplaySection />
+        <AccountSection />
         <SectionHeading title={t('data')} />
         <Card>
           <Text color="textMuted">{t('backup.restoreHint')}</Text>

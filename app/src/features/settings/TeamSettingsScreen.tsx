@@ -13,6 +13,7 @@ import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
+import { TeamSharingSection } from '../account/sharing/TeamSharingSection';
 import { ExportBackupButton } from '../backup/ExportBackupButton';
 
 export function TeamSettingsScreen({ route, navigation }: ScreenProps<'TeamSettings'>): ReactNode {
@@ -39,6 +40,7 @@ export function TeamSettingsScreen({ route, navigation }: ScreenProps<'TeamSetti
             onPress={() => navigation.navigate('Actions', { teamId })}
           />
         </RowCard>
+        <TeamSharingSection teamId={teamId} />
         <SectionHeading title={t('backup.title')} />
         <Card>
           <Text color="textMuted">{t('backup.exportHint')}</Text>

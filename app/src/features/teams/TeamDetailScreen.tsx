@@ -13,6 +13,8 @@ import { IconButton } from '../../ui/IconButton';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
 import { TabBar } from '../../ui/TabBar';
+import { BANNER_STYLE } from '../../ui/theme';
+import { TeamNotice } from '../account/sharing/TeamNotice';
 import { PlayersTab } from '../players/PlayersTab';
 import { ReportButtons } from '../reports/ReportButtons';
 import { SeasonsTab } from '../schedule/SeasonsTab';
@@ -66,6 +68,7 @@ export function TeamDetailScreen({ route, navigation }: ScreenProps<'TeamDetail'
         </Header>
       }
     >
+      <TeamNotice teamId={teamId} style={BANNER_STYLE} />
       {tab === 'players' && <PlayersTab teamId={teamId} />}
       {tab === 'seasons' && <SeasonsTab teamId={teamId} />}
       {tab === 'statistics' && <StatisticsTab scope={scope} onFilterChange={setFilter} />}

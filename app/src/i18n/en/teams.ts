@@ -44,8 +44,4 @@ export const teams = {
       'This deletes the team with its {{players}}, {{games}} and all statistics, also from the server and from every member’s phone. It cannot be undone.',
     confirm: 'Delete team',
   },
-  noStatistics: {
-    title: 'No finished games yet',
-    message: 'Season statistics appear here after your first game.',
-  },
 };

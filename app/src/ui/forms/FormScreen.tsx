@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
 import { Button } from '../Button';
 import { ConfirmationPage, type Confirmation } from '../ConfirmationPage';
@@ -8,6 +7,7 @@ import { Header } from '../Header';
 import { Screen, ScrollContent } from '../Screen';
 import { Sheet } from '../Sheet';
 import { SPACING } from '../theme';
+import { DiscardSheet } from './DiscardSheet';
 import type { LeaveGuard } from './useLeaveGuard';
 
 interface FormScreenProps {
@@ -30,7 +30,6 @@ export function FormScreen({
   scrollRef,
   children,
 }: FormScreenProps): ReactNode {
-  const { t } = useTranslation('common');
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   function confirmDeletion(): unknown {
@@ -57,18 +56,7 @@ export function FormScreen({
           <ConfirmationPage isDestructive icon={Trash} {...deletion} onConfirm={confirmDeletion} />
         </Sheet>
       )}
-      {guard.isAsking && (
-        <Sheet onClose={guard.cancelLeaving}>
-          <ConfirmationPage
-            isDestructive
-            title={t('discard.title')}
-            message={t('discard.message')}
-            confirmLabel={t('discard.confirm')}
-            cancelLabel={t('discard.cancel')}
-            onConfirm={guard.confirmLeaving}
-          />
-        </Sheet>
-      )}
+      <DiscardSheet guard={guard} />
     </Screen>
   );
 }

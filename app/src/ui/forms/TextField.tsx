@@ -1,8 +1,9 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { FONTS, MIN_TOUCH_SIZE, SPACING, useTheme } from '../theme';
-import { Field, useInputBoxStyle, type FieldProps } from './Field';
+import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme';
+import { Field, type FieldProps } from './Field';
+import { TextBox } from './TextBox';
 
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   ref?: Ref<TextInput>;
@@ -18,29 +19,16 @@ export function TextField({
   trailing,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const { colors, isDark } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
-  const boxStyle = useInputBoxStyle({ isActive: isFocused, hasError: Boolean(error) });
   return (
     <Field label={label} hint={hint} error={error} style={style}>
       <View>
-        <TextInput
+        <TextBox
           aria-label={label}
           accessibilityHint={error ?? hint}
-          autoComplete="off"
-          autoCorrect={false}
           returnKeyType="done"
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          placeholderTextColor={colors.textMuted}
           {...inputProps}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          style={[
-            boxStyle,
-            styles.input,
-            Boolean(trailing) && styles.inputWithTrailing,
-            { color: colors.text },
-          ]}
+          hasError={Boolean(error)}
+          style={Boolean(trailing) && styles.inputWithTrailing}
         />
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
@@ -79,7 +67,6 @@ export function FormTextField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  input: { fontFamily: FONTS.regular, fontSize: 16 },
   inputWithTrailing: { paddingRight: MIN_TOUCH_SIZE + SPACING.xs },
   trailing: {
     position: 'absolute',
