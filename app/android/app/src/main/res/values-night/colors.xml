@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#6AA5FF</color>
+</resources>
