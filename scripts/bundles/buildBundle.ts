@@ -1,8 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
-export const APP_DIRECTORY = path.resolve(__dirname, '../../app');
+import { runReactNativeCli, type Platform } from './runReactNativeCli';
 
 export interface Bundle {
   filePath: string;
@@ -11,23 +8,17 @@ export interface Bundle {
 }
 
 /** Builds a release bundle with the command that Xcode and Gradle run. */
-export function buildBundle(platform: string, entryFile: string, filePath: string): Bundle {
+export function buildBundle(platform: Platform, entryFile: string, filePath: string): Bundle {
   const sourceMapPath = `${filePath}.map`;
-  const cliPath = path.join(path.dirname(require.resolve('react-native/package.json')), 'cli.js');
-  execFileSync(
-    process.execPath,
-    [
-      cliPath,
-      'bundle',
-      `--platform=${platform}`,
-      `--entry-file=${entryFile}`,
-      '--dev=false',
-      '--minify=false',
-      `--bundle-output=${filePath}`,
-      `--sourcemap-output=${sourceMapPath}`,
-    ],
-    { cwd: APP_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] },
-  );
+  runReactNativeCli([
+    'bundle',
+    `--platform=${platform}`,
+    `--entry-file=${entryFile}`,
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${filePath}`,
+    `--sourcemap-output=${sourceMapPath}`,
+  ]);
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
   return { filePath, sourcePaths: sources };
 }

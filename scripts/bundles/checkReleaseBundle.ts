@@ -1,7 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { statSync } from 'node:fs';
 import path from 'node:path';
-import { APP_DIRECTORY, buildBundle } from './buildBundle';
+import { buildBundle } from './buildBundle';
+import { APP_DIRECTORY, type Platform } from './runReactNativeCli';
 
 const FORBIDDEN_SOURCE_PATTERN =
   /^(app|core)\/(dev|test)\/|node_modules\/(msw|sql\.js|react-native-web)\//;
@@ -12,7 +13,7 @@ const HERMESC_PATHS: Record<string, string> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-export function checkReleaseBundle(platform: string, outputDirectory: string): void {
+export function checkReleaseBundle(platform: Platform, outputDirectory: string): void {
   const { filePath, sourcePaths } = buildBundle(
     platform,
     'index.js',

@@ -1,15 +1,12 @@
-// Checks the release's build settings, and that Apollo and Rollbar work when Metro bundles them.
 import assert from 'node:assert/strict';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import vm from 'node:vm';
-import buildSettings from '../app/buildSettings.json';
-import { parseBuildSettings } from '../app/src/api/parseBuildSettings';
-import { buildBundle } from './bundles/buildBundle';
+import { buildBundle } from './buildBundle';
 
-async function checkApiBundle(filePath: string): Promise<void> {
-  parseBuildSettings(buildSettings, { isRelease: true });
+/** Executes a Metro bundle of Apollo and Rollbar, with a stub for `fetch`. */
+export async function checkApiBundle(outputDirectory: string): Promise<void> {
+  const filePath = path.join(outputDirectory, 'apiProbe.js');
   buildBundle('android', 'test/native/apiBundleProbe.ts', filePath);
 
   const requestedUrls: string[] = [];
@@ -33,8 +30,3 @@ async function checkApiBundle(filePath: string): Promise<void> {
   assert.deepEqual(requestedUrls, ['https://sync.invalid/teams', 'https://rollbar.invalid/item']);
   console.log('A Metro bundle of Apollo and Rollbar executes');
 }
-
-const outputDirectory = mkdtempSync(path.join(tmpdir(), 'hockey-api-bundle-'));
-void checkApiBundle(path.join(outputDirectory, 'probe.js')).finally(() =>
-  rmSync(outputDirectory, { recursive: true }),
-);
