@@ -1,3 +1,4 @@
+import { builtinModules } from 'node:module';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -5,6 +6,29 @@ import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/test/**', 'e2e/**'];
 const HERMES_MESSAGE = 'Hermes does not implement this.';
+// @types/papaparse references Node's types, so the type checker accepts these globals and modules.
+const NODE_GLOBALS = [
+  'Buffer',
+  'process',
+  'global',
+  'require',
+  'module',
+  'exports',
+  '__dirname',
+  '__filename',
+  'setImmediate',
+  'clearImmediate',
+  'BroadcastChannel',
+  'MessageChannel',
+  'ReadableStream',
+  'WritableStream',
+  'TransformStream',
+  'CompressionStream',
+  'DecompressionStream',
+];
+// `buffer` is also an npm package, which the app depends on.
+const NODE_MODULES = builtinModules.filter((name) => name !== 'buffer');
+const NODE_MESSAGE = 'This code runs on a phone, without Node.';
 
 export default defineConfig(
   globalIgnores(['app/android', 'app/ios', '**/dist', 'test-results']),
@@ -29,13 +53,19 @@ export default defineConfig(
           name,
           message: HERMES_MESSAGE,
         })),
+        ...NODE_GLOBALS.map((name) => ({ name, message: NODE_MESSAGE })),
       ],
       'no-restricted-properties': [
         'error',
-        { object: 'AbortSignal', property: 'timeout', message: HERMES_MESSAGE },
-        { object: 'Intl', property: 'RelativeTimeFormat', message: HERMES_MESSAGE },
-        { object: 'Intl', property: 'ListFormat', message: HERMES_MESSAGE },
-        { object: 'Intl', property: 'DisplayNames', message: HERMES_MESSAGE },
+        ...['abort', 'any', 'timeout'].map((property) => ({
+          object: 'AbortSignal',
+          property,
+          message: HERMES_MESSAGE,
+        })),
+        ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(
+          (property) => ({ object: 'Intl', property, message: HERMES_MESSAGE }),
+        ),
+        { property: 'throwIfAborted', message: HERMES_MESSAGE },
       ],
       'no-restricted-syntax': [
         'error',
@@ -44,6 +74,13 @@ export default defineConfig(
           selector:
             ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXText[value=/\\S/]',
           message: 'A string outside <Text> crashes on a phone.',
+        },
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: NODE_MODULES.map((name) => ({ name, message: NODE_MESSAGE })),
+          patterns: [{ regex: '^node:', message: NODE_MESSAGE }],
         },
       ],
       '@typescript-eslint/no-restricted-imports': [
