@@ -11,12 +11,15 @@ export interface SharedText extends SharedFile {
 export function createFileSharingStandIn(
   textsByPath: Map<string, string>,
   onShare: (file: SharedText) => void,
-): Pick<ImportServices, 'writeCacheFile' | 'shareFile'> {
+): Pick<ImportServices, 'writeCacheFile' | 'deleteCacheFiles' | 'shareFile'> {
   return {
     async writeCacheFile(fileName, text) {
       const path = CACHE_DIRECTORY + fileName;
       textsByPath.set(path, text);
       return path;
+    },
+    async deleteCacheFiles() {
+      textsByPath.clear();
     },
     async shareFile(file) {
       const text = textsByPath.get(file.path);

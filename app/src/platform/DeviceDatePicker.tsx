@@ -23,6 +23,7 @@ function AndroidDatePicker({ mode, value, onChange, onClose }: DatePickerProps):
       mode,
       value,
       onDismiss: onClose,
+      onError: onClose,
       onValueChange: (_, date) => {
         onChange(date);
         onClose();

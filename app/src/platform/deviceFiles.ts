@@ -1,21 +1,27 @@
-import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  type DocumentPickerResponse,
+} from '@react-native-documents/picker';
 import { Buffer } from 'buffer';
-import { Dirs, FileSystem } from 'react-native-file-access';
+import { FileSystem } from 'react-native-file-access';
 import Share from 'react-native-share';
 import type { PickedFile, SharedFile } from '../services/ImportServices';
 
 export async function pickDeviceFile(): Promise<PickedFile | null> {
   try {
     // Every type is allowed, because Android providers disagree on the MIME types of CSV and JSON.
-    const [{ uri, name, size }] = await pick();
+    const [file] = await pick();
     return {
-      name: name ?? '',
+      name: file.name ?? '',
       // Some Android providers report no size. The parser then applies the limit to the text.
-      byteCount: size ?? 0,
-      readText: () => readPickedFile(uri, 'utf8'),
+      byteCount: file.size ?? 0,
+      readText: () => readPickedFile(file, 'utf8'),
       // iOS does not decode invalid UTF-8 as Android does, so the bytes are decoded here.
       readTextLossy: async () =>
-        Buffer.from(await readPickedFile(uri, 'base64'), 'base64').toString('utf8'),
+        Buffer.from(await readPickedFile(file, 'base64'), 'base64').toString('utf8'),
     };
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
@@ -23,23 +29,24 @@ export async function pickDeviceFile(): Promise<PickedFile | null> {
   }
 }
 
-export async function writeDeviceCacheFile(fileName: string, text: string): Promise<string> {
-  const path = `${Dirs.CacheDir}/${fileName}`;
-  await FileSystem.writeFile(path, text);
-  return path;
-}
-
 export async function shareDeviceFile({ path, mimeType, subject }: SharedFile): Promise<void> {
   const url = `file://${path.split('/').map(encodeURIComponent).join('/')}`;
   await Share.open({ url, type: mimeType, subject, failOnCancel: false });
 }
 
-async function readPickedFile(uri: string, encoding: 'utf8' | 'base64'): Promise<string> {
+async function readPickedFile(
+  { uri, size }: DocumentPickerResponse,
+  encoding: 'utf8' | 'base64',
+): Promise<string> {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'picked-file' }],
     destination: 'cachesDirectory',
   });
-  if (copy.status === 'error') throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+  if (copy.status === 'error') {
+    // Android reports the copy of an empty file as an error.
+    if (size === 0) return '';
+    throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+  }
   try {
     return await FileSystem.readFile(copy.localUri, encoding);
   } finally {

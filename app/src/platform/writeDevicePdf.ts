@@ -1,7 +1,8 @@
 import { PAGE_MARGIN_POINTS } from '@hockey/core/reports/renderReportHtml';
-import { Dirs, FileSystem } from 'react-native-file-access';
+import { FileSystem } from 'react-native-file-access';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { getCountry } from 'react-native-localize';
+import { prepareCachePath } from './deviceCacheFiles';
 
 /** In points. */
 const PAGE_SIZES = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
@@ -17,7 +18,7 @@ export async function writeDevicePdf(fileName: string, html: string): Promise<st
     shouldPrintBackgrounds: true,
   });
   // Android appends random digits to a requested name, and iOS writes outside the cache directory.
-  const path = `${Dirs.CacheDir}/${fileName}`;
+  const path = await prepareCachePath(fileName);
   await FileSystem.mv(filePath, path);
   return path;
 }

@@ -1,5 +1,6 @@
 import type { Contact } from '@hockey/core/roster/contacts';
 
+/** Can be read only once, because iOS moves its temporary copy. */
 export interface PickedFile {
   name: string;
   byteCount: number;
@@ -25,6 +26,8 @@ export interface ImportServices {
   pickFile: () => Promise<PickedFile | null>;
   /** Writes `text` as UTF-8, replacing any file of that name, and resolves to its path. */
   writeCacheFile: (fileName: string, text: string) => Promise<string>;
+  /** Deletes every file that `writeCacheFile` and `writePdf` have written. */
+  deleteCacheFiles: () => Promise<void>;
   /** Opens the share sheet. Also resolves when the user cancels. */
   shareFile: (file: SharedFile) => Promise<void>;
   /** Shows the system prompt, unless the user has already decided. */
