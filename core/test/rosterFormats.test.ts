@@ -117,3 +117,53 @@ test('two capitals are a last name in a file that writes last names in capitals'
     lastName: 'EK',
   });
 });
+
+describe('a player row with cells that are also headings', () => {
+  test.each([
+    ['a centre who shoots left', '#,Player,Pos,Shoots\n7,Lena Åberg,C,L\n8,Mia Holm,D,R'],
+    ['a centre without a number', '#,Player,Pos,Shoots\n,Lena Åberg,C,Left\n8,Mia Holm,D,Right'],
+    [
+      '"No" before the position',
+      'Name,Number,Captain,Position\nLena Åberg,7,No,Defence\nMia Holm,8,Yes,D',
+    ],
+    [
+      '"Player" and "No"',
+      'Name,Type,Paid,Number,Position\nLena Åberg,Player,No,,D\nMia Holm,Player,No,8,F',
+    ],
+    ['no header', '7;Lena;Åberg;C;L\n8;Mia;Holm;D;R'],
+  ])('is imported: %s', (_, text) => {
+    expect(parsePlayers(text).map((player) => player.lastName)).toEqual(['Åberg', 'Holm']);
+  });
+});
+
+test.each([
+  'Lena Åberg C',
+  'Lena Åberg, A',
+  'Lena Åberg (Alternate Captain)',
+  'Lena Åberg - Captain',
+])('the mark in "%s" is not part of the name', (name) => {
+  expect(parsePlayers(`No;Name;Pos\n7;${name};D`)).toMatchObject([
+    { firstName: 'Lena', lastName: 'Åberg' },
+  ]);
+});
+
+test('a column named N holds the numbers when its cells are numbers', () => {
+  expect(parsePlayers('N;Cognome;Nome;Ruolo\n7;Åberg;Lena;D')).toMatchObject([{ number: 7 }]);
+});
+
+test('a header with numbered attendance columns is a header', () => {
+  expect(parsePlayers('No;Name;Pos;1;2;3\n7;Lena Åberg;D;x;;x')).toMatchObject([{ number: 7 }]);
+});
+
+test.each(['7;Åberg Lena;D', '7;Åberg;Lena;D'])(
+  'isLastNameFirst reverses the names of "%s"',
+  (text) => {
+    const { validLines } = parseRoster(text, {
+      reportLanguage: 'en',
+      teamPlayers: [],
+      isLastNameFirst: true,
+    });
+
+    expect(validLines).toMatchObject([{ player: { firstName: 'Lena', lastName: 'Åberg' } }]);
+  },
+);

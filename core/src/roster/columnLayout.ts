@@ -1,4 +1,5 @@
 import { LANGUAGES, type Language } from '../locales/languages';
+import { jerseyNumberSchema } from '../records/player';
 import { foldText } from './foldText';
 import { HEADER_KINDS, HEADER_TERMS, type HeaderKind } from './headerTerms';
 import { hasLetter } from './parseName';
@@ -52,6 +53,9 @@ const NAME_LAST_COLUMNS: Columns[] = [
   { fullName: 0, number: 1 },
 ];
 
+const MIN_NUMBERED_HEADER_TERMS = 3;
+const MAX_POSITION_CODE_LENGTH = 3;
+
 const JERSEY_KEY_PATTERN = /(jersey|sweater|shirt|uniform)(number|num|nbr|no|nr)$/;
 const TERMS_BY_KEY = indexHeaderTerms();
 
@@ -62,14 +66,36 @@ export function findHeaderTerm(cell: string): HeaderTerm | undefined {
   return TERMS_BY_KEY.get(key) ?? TERMS_BY_KEY.get(getHeadingKey(cell.replace(/(\(| \/ ).*/, '')));
 }
 
+/**
+ * Returns an entry for each of `rows`: null unless that row is a header. Cells such as "Player",
+ * "No" and "C" are also values, so a row that fits the current header is a player's.
+ */
+export function parseHeaders(rows: string[][]): (Header | null)[] {
+  let currentColumns: Columns = {};
+  return rows.map((cells, index) => {
+    if (currentColumns.position !== undefined && matchesColumns(cells, currentColumns)) return null;
+    const header = parseHeader(cells, rows[index + 1] ?? []);
+    currentColumns = header?.columns ?? currentColumns;
+    return header;
+  });
+}
+
 /** Returns null unless `cells` hold a name heading and at least one other known heading. */
-export function parseHeader(cells: string[]): Header | null {
+function parseHeader(cells: string[], nextRowCells: string[]): Header | null {
   const terms = cells.map(findHeaderTerm);
   const kinds = terms.map((term) => term?.kind);
   const findColumn = (...preferredKinds: HeaderKind[]): number | undefined =>
     preferredKinds.map((kind) => kinds.indexOf(kind)).find((index) => index >= 0);
 
-  const number = findColumn('jersey', 'number', 'numberSign');
+  // A header can number its columns, as an attendance sheet does, but then needs more headings.
+  if (cells.some(isJerseyNumber) && kinds.filter(Boolean).length < MIN_NUMBERED_HEADER_TERMS) {
+    return null;
+  }
+
+  const possibleIndex = findColumn('possibleNumber');
+  const hasNumberBelow = isJerseyNumber(nextRowCells[possibleIndex ?? -1] ?? '');
+  const number =
+    findColumn('jersey', 'number', 'numberSign') ?? (hasNumberBelow ? possibleIndex : undefined);
   const position = findColumn('position', 'role');
   const firstName = findColumn('firstName', 'name');
   const lastName = findColumn('lastName', 'name');
@@ -82,7 +108,14 @@ export function parseHeader(cells: string[]): Header | null {
     if (number === undefined) return null;
     fullName = number + 1;
     sectionHeading = cells[fullName] ?? '';
-    if (!isPositionText(sectionHeading)) return null;
+    const hasOtherText = cells.slice(0, number).some(hasLetter);
+    if (
+      hasOtherText ||
+      sectionHeading.length <= MAX_POSITION_CODE_LENGTH ||
+      !isPositionText(sectionHeading)
+    ) {
+      return null;
+    }
   }
   return {
     columns: {
@@ -117,6 +150,11 @@ export function matchesColumns(cells: string[], columns: Columns): boolean {
     if (field === 'number') return !Number.isNaN(parseNumber(cell));
     return field === 'position' ? isPositionText(cell) : hasLetter(cell);
   });
+}
+
+function isJerseyNumber(cell: string): boolean {
+  const number = parseNumber(cell);
+  return number !== null && jerseyNumberSchema.safeParse(number).success;
 }
 
 function findHeaderLanguages(terms: (HeaderTerm | undefined)[]): Language[] {

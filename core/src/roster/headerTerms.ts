@@ -4,13 +4,13 @@ import type { Language } from '../locales/languages';
  * `name` is the full name, unless a `firstName` or `lastName` column makes it the other half.
  * `reversedName` is a full name that starts with the last name. Of the number columns, `jersey`
  * takes precedence over `number`, and `number` over `numberSign`, which often labels a row index.
- * `numberLetter` comes last, because "N" also stands for nationality.
+ * `possibleNumber` counts only above a jersey number, because "N" also stands for nationality.
  */
 export const HEADER_KINDS = [
   'jersey',
   'number',
   'numberSign',
-  'numberLetter',
+  'possibleNumber',
   'firstName',
   'lastName',
   'name',
@@ -27,13 +27,15 @@ export const HEADER_TERMS: Record<Language, Partial<Record<HeaderKind, string>>>
     jersey: 'jersey, sweater, shirt, uniform, squad number, player number, player no, player #',
     number: 'number, num',
     numberSign: '#, no, nbr',
+    possibleNumber: 'home #',
     firstName:
-      'first name, first, given name, given names, forename, fname, player first, player first name',
-    lastName: 'last name, last, surname, family name, lname, player last, player last name',
+      'first name, first, given name, given names, forename, fname, player first, player first name, legal first name, participant first name, athlete first name',
+    lastName:
+      'last name, last, surname, family name, lname, player last, player last name, legal last name, participant last name, athlete last name',
     name: 'name',
     fullName:
       'player, players, player name, players name, full name, athlete, athlete name, skater, skaters, first and last name',
-    reversedName: 'last first, last name first name',
+    reversedName: 'last first, last name first name, name last first, player last first',
     position: 'position, positions, player position, primary position, position code',
     role: 'pos, role',
   },
@@ -41,7 +43,7 @@ export const HEADER_TERMS: Record<Language, Partial<Record<HeaderKind, string>>>
     jersey: 'trikot, trikotnummer, trikotnr, rückennummer, rueckennummer, rückennr, spielernummer',
     number: 'nummer',
     numberSign: '#, nr',
-    firstName: 'vorname',
+    firstName: 'vorname, vornamen',
     lastName: 'nachname, familienname, zuname',
     name: 'name',
     fullName: 'spieler, spielerin, spielername, vor- und nachname, vorname name, vorname nachname',
@@ -53,7 +55,7 @@ export const HEADER_TERMS: Record<Language, Partial<Record<HeaderKind, string>>>
     jersey: 'maglia, numero maglia, numero di maglia, n° maglia',
     number: 'numero, num',
     numberSign: '#, n°, nr',
-    numberLetter: 'n',
+    possibleNumber: 'n',
     lastName: 'cognome',
     name: 'nome',
     fullName:
@@ -80,7 +82,7 @@ export const HEADER_TERMS: Record<Language, Partial<Record<HeaderKind, string>>>
     number: 'número, núm',
     numberSign: '#, n°, nro',
     firstName: 'nombre de pila, nombres',
-    lastName: 'apellido, apellidos, primer apellido',
+    lastName: 'apellido, apellidos, primer apellido, apellido 1',
     name: 'nombre',
     fullName: 'jugador, jugadora, nombre completo, nombre y apellido, nombre y apellidos',
     reversedName: 'apellidos y nombre, apellido y nombre, apellidos nombre',
@@ -88,7 +90,7 @@ export const HEADER_TERMS: Record<Language, Partial<Record<HeaderKind, string>>>
     role: 'pos, rol',
   },
   nb: {
-    jersey: 'drakt, draktnummer, draktnr',
+    jersey: 'drakt, draktnummer, draktnr, spillernummer, spillernr',
     number: 'nummer',
     numberSign: '#, nr',
     firstName: 'fornavn',
@@ -100,7 +102,7 @@ export const HEADER_TERMS: Record<Language, Partial<Record<HeaderKind, string>>>
     role: 'pos, plass, rolle',
   },
   da: {
-    jersey: 'trøje, trøjenummer, trøjenr, rygnummer, rygnr',
+    jersey: 'trøje, trøjenummer, trøjenr, rygnummer, rygnr, spillernummer, spillernr',
     number: 'nummer',
     numberSign: '#, nr',
     firstName: 'fornavn',
@@ -136,7 +138,7 @@ export const HEADER_TERMS: Record<Language, Partial<Record<HeaderKind, string>>>
     role: 'poz, rola',
   },
   sv: {
-    jersey: 'tröja, tröjnummer, tröjnr',
+    jersey: 'tröja, tröjnummer, tröjnr, spelarnummer, spelarnr',
     number: 'nummer',
     numberSign: '#, nr',
     firstName: 'förnamn',

@@ -2,9 +2,11 @@ import { optionalNameSchema } from '../records/fields';
 import { hasName } from '../records/player';
 import type { LineCause, PlayerName } from './roster';
 
-/** Captain, rookie and similar marks: "(C)", "[A]", " - C", "*", and a site's "\playerid". */
+/** Marks and notes: "(C)", "[injured]", " - C", "*", and a site's "\playerid". */
 const MARK_PATTERN =
-  /[([][^()[\]]{1,5}[)\]]|\((captain|kapitän|capitaine)\)|["“][CA]["”]| ([-–] |\+)[CA]$| ©|\*|\\\w+$/gi;
+  /[([][^()[\]]{1,30}[)\]]| [-–] (\w+ )?(captain|kapitän|capitaine)$|["“][CA]["”]| ([-–] |\+)[CA]$| ©|\*|\\\w+$/gi;
+/** A captain's letter after a whole name. In "Novak, Anna C" it may be an initial, and stays. */
+const TRAILING_LETTER_PATTERN = /^([^, ]+ [^,]+),? [CA]$/;
 const PARTICLE_PATTERN =
   /^(van|von|vom|zu|de|del|della|der|den|di|da|dal|dos|du|la|le|af|ter|ten|ste?\.?)$/i;
 const SUFFIX_PATTERN = /^([js]r\.?|ml\.|ii|iii|iv)$/i;
@@ -37,6 +39,7 @@ export function removeNameMarks(text: string): string {
 /** Splits "Anna Novak (C)", "Novak, Anna" or "NOVAK Anna". A single word is a last name. */
 export function splitFullName(text: string, format: NameFormat): PlayerName {
   const parts = removeNameMarks(text)
+    .replace(TRAILING_LETTER_PATTERN, '$1')
     .split(',')
     .map((part) => part.trim())
     .filter(Boolean);

@@ -12,6 +12,7 @@ interface RowContext {
   columns: Columns;
   reportLanguage: Language;
   hasUppercaseLastNames: boolean;
+  isLastNameFirst: boolean;
   /** Applies to a row without a position. Empty when there is none. */
   defaultPositionText: string;
 }
@@ -60,16 +61,15 @@ export function parsePlayerRow(row: Row, context: RowContext): ValidLine | Inval
 
 function readName(
   cells: string[],
-  { columns, header, hasUppercaseLastNames }: RowContext,
+  { columns, header, hasUppercaseLastNames, isLastNameFirst }: RowContext,
 ): PlayerName {
   if (columns.fullName === undefined) {
-    return {
-      firstName: removeNameMarks(getCell(cells, columns.firstName)),
-      lastName: removeNameMarks(getCell(cells, columns.lastName)),
-    };
+    const firstName = removeNameMarks(getCell(cells, columns.firstName));
+    const lastName = removeNameMarks(getCell(cells, columns.lastName));
+    return isLastNameFirst ? { firstName: lastName, lastName: firstName } : { firstName, lastName };
   }
   return splitFullName(getCell(cells, columns.fullName), {
-    isLastNameFirst: header?.isLastNameFirst ?? false,
+    isLastNameFirst: isLastNameFirst || (header?.isLastNameFirst ?? false),
     hasUppercaseLastNames,
     hasTwoLastNames: header?.languages.every((language) => language === 'es') ?? false,
   });

@@ -1,6 +1,6 @@
 import type { Language } from '../locales/languages';
 import type { Player, Position } from '../records/player';
-import { inferColumns, matchesColumns, parseHeader, type Header } from './columnLayout';
+import { inferColumns, matchesColumns, parseHeaders, type Header } from './columnLayout';
 import { startsWithUppercaseName } from './parseName';
 import { parsePlayerRow } from './parsePlayerRow';
 import { isPositionText } from './parsePosition';
@@ -29,6 +29,8 @@ interface RosterOptions {
   teamPlayers: Player[];
   /** Applies to lines without a position, which are otherwise invalid. */
   defaultPosition?: Position;
+  /** The user's choice for a file such as "Novak Anna", whose header does not give the order. */
+  isLastNameFirst?: boolean;
 }
 
 /** Parses `text`, in which the decoder has replaced bytes that are not UTF-8 with U+FFFD. */
@@ -43,7 +45,7 @@ export function parseRoster(text: string, options: RosterOptions): RosterResult 
   if (lines.some((line) => line.length > MAX_LINE_LENGTH)) return { refusal: 'lineTooLong' };
 
   const rows = splitRows(lines);
-  const headers = rows.map((row) => parseHeader(row.cells));
+  const headers = parseHeaders(rows.map((row) => row.cells));
   if (headers.some((header) => header?.hasAmbiguousNumber))
     return { refusal: 'ambiguousNumberColumn' };
 
@@ -63,7 +65,7 @@ function findTextRefusal(text: string): RosterRefusal | null {
 function parseRows(
   rows: Row[],
   headers: (Header | null)[],
-  { reportLanguage, defaultPosition }: RosterOptions,
+  { reportLanguage, defaultPosition, isLastNameFirst = false }: RosterOptions,
 ): Roster {
   const roster: Roster = { validLines: [], invalidLines: [], ignoredLineNumbers: [] };
   const firstHeaderIndex = headers.findIndex(Boolean);
@@ -103,6 +105,7 @@ function parseRows(
         columns: header?.columns ?? inferredColumns,
         reportLanguage,
         hasUppercaseLastNames,
+        isLastNameFirst,
         defaultPositionText: sectionHeading ?? defaultPosition ?? '',
       });
       if ('player' in line) roster.validLines.push(line);
