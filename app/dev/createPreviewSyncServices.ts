@@ -40,7 +40,7 @@ export function readFakeServerState(): FakeServerState {
 }
 
 /** Local storage lets every tab, and so every preview device, reach the same fake server. */
-function withFakeServerState(work: (state: FakeServerState) => object): Promise<object> {
+export function withFakeServerState(work: (state: FakeServerState) => object): Promise<object> {
   assertOnline();
   return navigator.locks.request(FAKE_STATE_KEY, () => {
     const state = readFakeServerState();

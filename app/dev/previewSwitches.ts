@@ -7,7 +7,15 @@ export const PREVIEW_SWITCHES = [
   { name: 'isStorageFull', label: 'Storage full' },
 ] as const;
 
-type SwitchName = (typeof PREVIEW_SWITCHES)[number]['name'];
+/** These apply only with the `fixture` parameter. */
+export const FIXTURE_SWITCHES = [
+  { name: 'isStorageSlow', label: 'Storage slow' },
+  { name: 'isStorageUnreadable', label: 'Storage unreadable' },
+  { name: 'shouldLiveEntryCrash', label: 'Live entry crashes' },
+  { name: 'hasNoServer', label: 'No server, after a reload' },
+] as const;
+
+export type SwitchName = (typeof PREVIEW_SWITCHES | typeof FIXTURE_SWITCHES)[number]['name'];
 
 /** Session storage is shared by the preview page and its frame, and by no other tab. */
 export function isSwitchOn(name: SwitchName): boolean {

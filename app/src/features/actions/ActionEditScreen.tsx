@@ -20,6 +20,7 @@ import {
 import { findTeam } from '../../data/teams';
 import { UI_TRANSLATOR } from '../../i18n/i18n';
 import type { ScreenProps } from '../../navigation/routes';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { useWrite } from '../../state/useWrite';
 import { Button } from '../../ui/Button';
@@ -29,6 +30,7 @@ import { FormTextField } from '../../ui/forms/TextField';
 import { useLeaveGuard } from '../../ui/forms/useLeaveGuard';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { ReadOnlyTeamScreen } from '../account/sharing/ReadOnlyTeamScreen';
 
 const actionFormSchema = z.object({ label: nameSchema, isInverse: z.boolean() });
 
@@ -51,6 +53,8 @@ export function ActionEditScreen({ route }: ScreenProps<'ActionEdit'>): ReactNod
       return { teamId, action, actions, eventCount };
     },
   );
+  const isReadOnly = useIsTeamReadOnly(teamId);
+  if (isReadOnly) return <ReadOnlyTeamScreen teamId={teamId} />;
   return query.data ? <ActionForm {...query.data} /> : <QueryFallbackScreen query={query} />;
 }
 

@@ -7,6 +7,7 @@ import { listTeamActions, moveTeamAction, updateTeamAction } from '../../data/ac
 import { findTeam } from '../../data/teams';
 import { UI_TRANSLATOR } from '../../i18n/i18n';
 import type { ScreenProps } from '../../navigation/routes';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { useWrite } from '../../state/useWrite';
 import { Button } from '../../ui/Button';
@@ -16,6 +17,7 @@ import { Notice } from '../../ui/Notice';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { SectionHeading } from '../../ui/SectionHeading';
+import { ReadOnlyTeamScreen } from '../account/sharing/ReadOnlyTeamScreen';
 import { ActionOrderRow, ActionSwitchRow } from './ActionRows';
 import { CustomActionsSection } from './CustomActionsSection';
 
@@ -28,6 +30,8 @@ export function ActionsScreen({ route }: ScreenProps<'Actions'>): ReactNode {
     const team = await findTeam(database, teamId);
     return team && { team, actions: await listTeamActions(database, teamId) };
   });
+  const isReadOnly = useIsTeamReadOnly(teamId);
+  if (isReadOnly) return <ReadOnlyTeamScreen teamId={teamId} />;
   if (!query.data) return <QueryFallbackScreen query={query} />;
   const { team, actions } = query.data;
   const getName = (actionId: string): string => getActionName(actionId, actions, UI_TRANSLATOR);

@@ -15,12 +15,11 @@ import { ConfirmationPage } from '../../ui/ConfirmationPage';
 import { useShowToast } from '../../ui/overlayStore';
 import { Sheet, SheetPage } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import type { Tone } from '../../ui/theme';
 
 type ReadResult = Backup | { refusal: BackupRefusal | 'tooLarge' | 'unreadable' };
 
 /** Picks and validates a backup, asks for confirmation, and opens the restored team. */
-export function RestoreBackupButton({ tone = 'primaryTint' }: { tone?: Tone }): ReactNode {
+export function RestoreBackupButton({ isLink }: { isLink?: boolean }): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const { pickFile, generateId, reportError } = useServices();
   const navigation = useAppNavigation();
@@ -58,7 +57,13 @@ export function RestoreBackupButton({ tone = 'primaryTint' }: { tone?: Tone }): 
 
   return (
     <>
-      <Button label={t('backup.restore')} icon={ArchiveRestore} tone={tone} onPress={pickBackup} />
+      <Button
+        label={t('backup.restore')}
+        icon={ArchiveRestore}
+        tone={isLink ? 'link' : 'primaryTint'}
+        isCompact={isLink}
+        onPress={pickBackup}
+      />
       {result && (
         <Sheet onClose={closeSheet}>
           {'refusal' in result ? (

@@ -31,6 +31,7 @@ import { useGameDetail } from '../games/useGameDetail';
 import { EventDetailFields } from './EventDetailFields';
 import { EventPickerPage, type EventPickerName } from './EventPickerPage';
 import { GameTimeFields, useGameTimeInput } from './GameTimeFields';
+import { getIntermissionTime } from './getIntermissionTime';
 import { ReassignPage } from './ReassignPage';
 
 export function EventEditScreen({ route }: ScreenProps<'EventEdit'>): ReactNode {
@@ -59,7 +60,10 @@ function EventForm({
   const [initialEvent] = useState(
     () =>
       storedEvent ??
-      createGameEvent(database, getGameKey(game), { ...endTime, actionTypeId: 'goal' }),
+      createGameEvent(database, getGameKey(game), {
+        ...(getIntermissionTime(detail) ?? endTime),
+        actionTypeId: 'goal',
+      }),
   );
   const [draft, setDraft] = useState(initialEvent);
   const [sheetName, setSheetName] = useState<EventPickerName | 'reassign' | null>(null);

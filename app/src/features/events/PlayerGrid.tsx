@@ -8,6 +8,7 @@ interface PlayerGridProps {
   /** Makes the grid a multiple choice. */
   selectedIds?: string[];
   disabledId?: string | null;
+  isWide?: boolean;
   getMarker?: (playerId: string) => string | undefined;
 }
 
@@ -16,6 +17,7 @@ export function PlayerGrid({
   onPress,
   selectedIds,
   disabledId,
+  isWide,
   getMarker,
 }: PlayerGridProps): ReactNode {
   return (
@@ -28,6 +30,7 @@ export function PlayerGrid({
           accessibilityLabel={getNumberedName(player)}
           isChecked={selectedIds?.includes(player.id)}
           isDisabled={player.id === disabledId}
+          isWide={isWide}
           marker={getMarker?.(player.id)}
           onPress={() => onPress(player)}
         />

@@ -3,7 +3,6 @@ import { listDressedPlayers, type GameDetail } from '@hockey/core/game/gameDetai
 import type { GameTime } from '@hockey/core/game/gameTime';
 import { getNetState } from '@hockey/core/game/goalies';
 import type { EventDetails } from '@hockey/core/records/gameEvent';
-import type { Player } from '@hockey/core/records/player';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { SheetPage } from '../../ui/Sheet';
 import { getActionAppearance } from './getActionAppearance';
+import { GoalieChoices } from './GoalieChoices';
 import { PlayerGrid } from './PlayerGrid';
 
 export type PlayerChoice = Pick<EventDetails, 'playerId' | 'isBenchPenalty'> & {
@@ -36,14 +36,19 @@ export function PlayerPickerPage({
   time,
   onChoose,
 }: PlayerPickerPageProps): ReactNode {
-  const { t } = useTranslation(['events', 'liveEntry']);
+  const { t } = useTranslation('events');
   const isGoalieChoice = isGoalieAction(actionId) || actionId === 'goalie_change';
-  const goalieId = isGoalieChoice ? getNetState(detail, time).goalieId : null;
+  const netState = isGoalieChoice ? getNetState(detail, time) : null;
+  const isEmptyNetFirst = actionId === 'goal_against' && netState?.isEmptyNet === true;
   const players = listDressedPlayers(detail);
 
   function choosePlayer(playerId: string | null): void {
     // On our own goal, isEmptyNet describes the opponent's net and does not depend on the scorer.
     onChoose({ playerId, isBenchPenalty: false, ...(isGoalieChoice && { isEmptyNet: false }) });
+  }
+
+  function chooseEmptyNetGoal(): void {
+    onChoose({ playerId: null, isBenchPenalty: false, isEmptyNet: true });
   }
 
   const buttonProps = { tone: 'neutral', style: styles.button } as const;
@@ -61,12 +66,8 @@ export function PlayerPickerPage({
               onPress={() => onChoose({ playerId: null, isBenchPenalty: true })}
             />
           )}
-          {actionId === 'goal_against' && (
-            <Button
-              {...buttonProps}
-              label={t('emptyNet')}
-              onPress={() => onChoose({ playerId: null, isBenchPenalty: false, isEmptyNet: true })}
-            />
+          {actionId === 'goal_against' && !isEmptyNetFirst && (
+            <Button {...buttonProps} label={t('emptyNet')} onPress={chooseEmptyNetGoal} />
           )}
           <Button
             {...buttonProps}
@@ -76,28 +77,21 @@ export function PlayerPickerPage({
         </Row>
       }
     >
-      <PlayerGrid
-        players={isGoalieChoice ? listGoalieChoices(players, goalieId, actionId) : players}
-        getMarker={(id) => (id === goalieId ? t('liveEntry:goalie.inNet') : undefined)}
-        onPress={(player) => choosePlayer(player.id)}
-      />
+      {isEmptyNetFirst && (
+        <Button label={t('emptyNet')} tone="opponent" onPress={chooseEmptyNetGoal} />
+      )}
+      {isGoalieChoice ? (
+        <GoalieChoices
+          players={players}
+          goalieInNetId={netState?.goalieId ?? null}
+          includesSkaters={actionId === 'goalie_change'}
+          onPress={(player) => choosePlayer(player.id)}
+        />
+      ) : (
+        <PlayerGrid players={players} onPress={(player) => choosePlayer(player.id)} />
+      )}
     </SheetPage>
   );
-}
-
-/** The goalie in net comes first. Skaters are offered for a change, or when no goalie is dressed. */
-function listGoalieChoices(
-  players: Player[],
-  goalieInNetId: string | null,
-  actionId: string,
-): Player[] {
-  const getPriority = ({ id, position }: Player): number =>
-    id === goalieInNetId ? 2 : Number(position === 'G');
-  const sortedPlayers = [...players].sort(
-    (first, second) => getPriority(second) - getPriority(first),
-  );
-  const goalies = sortedPlayers.filter((player) => getPriority(player) > 0);
-  return actionId === 'goalie_change' || goalies.length === 0 ? sortedPlayers : goalies;
 }
 
 const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

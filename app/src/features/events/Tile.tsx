@@ -25,6 +25,8 @@ interface TileProps {
   /** Makes the tile a checkbox. */
   isChecked?: boolean;
   isDisabled?: boolean;
+  /** Takes half of a row. */
+  isWide?: boolean;
   marker?: string;
 }
 
@@ -36,11 +38,12 @@ export function Tile({
   onPress,
   isChecked,
   isDisabled,
+  isWide,
   marker,
 }: TileProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, isWide && styles.wideCell]}>
       <Touchable
         role={isChecked === undefined ? 'button' : 'checkbox'}
         aria-label={accessibilityLabel}
@@ -71,7 +74,10 @@ export function Tile({
         </Text>
       </Touchable>
       {marker ? (
-        <View aria-hidden style={[styles.marker, { backgroundColor: colors.text }]}>
+        <View
+          aria-hidden
+          style={[styles.marker, isWide && styles.insetMarker, { backgroundColor: colors.text }]}
+        >
           <Text variant="smallStrong" color="surface" allowFontScaling={false}>
             {marker}
           </Text>
@@ -84,6 +90,7 @@ export function Tile({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_GAP / 2 },
   cell: { width: `${100 / COLUMN_COUNT}%`, padding: TILE_GAP / 2 },
+  wideCell: { width: '50%' },
   tile: {
     minHeight: TILE_HEIGHT,
     paddingHorizontal: 2,
@@ -99,4 +106,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     pointerEvents: 'none',
   },
+  insetMarker: { top: 10, right: 10 },
 });

@@ -25,13 +25,20 @@ interface GameSheetProps {
   detail: GameDetail;
   /** Builds the report of the open tab. Null for a game with only a final score. */
   buildReport: (() => Report) | null;
+  isReadOnly: boolean;
   page: GameSheetPage;
   /** Null closes the sheet. */
   onPageChange: (page: GameSheetPage | null) => void;
 }
 
 /** The menu of the game statistics screen, and the pages that it leads to. */
-export function GameSheet({ detail, buildReport, page, onPageChange }: GameSheetProps): ReactNode {
+export function GameSheet({
+  detail,
+  buildReport,
+  isReadOnly,
+  page,
+  onPageChange,
+}: GameSheetProps): ReactNode {
   const gameKey = getGameKey(detail.game);
   const { t } = useTranslation(['games', 'reports']);
   const navigation = useAppNavigation();
@@ -65,13 +72,15 @@ export function GameSheet({ detail, buildReport, page, onPageChange }: GameSheet
                 onPress={() => onPageChange('share')}
               />
             )}
-            <ListRow
-              title={t('menu.details')}
-              subtitle={t('menu.detailsHint')}
-              leading={<IconBadge icon={ClipboardList} />}
-              onPress={openDetails}
-            />
-            {detail.result && (
+            {!isReadOnly && (
+              <ListRow
+                title={t('menu.details')}
+                subtitle={t('menu.detailsHint')}
+                leading={<IconBadge icon={ClipboardList} />}
+                onPress={openDetails}
+              />
+            )}
+            {detail.result && !isReadOnly && (
               <ListRow
                 title={t('menu.reopen')}
                 subtitle={t('menu.reopenHint')}

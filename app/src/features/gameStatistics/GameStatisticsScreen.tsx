@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import type { GameTab, ScreenProps } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
 import { useLiveSync } from '../../state/SyncProvider';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
@@ -37,6 +38,7 @@ export function GameStatisticsScreen({
   const { t } = useTranslation(['games', 'common']);
   const translator = useReportTranslator();
   const [sheetPage, setSheetPage] = useState<GameSheetPage | null>(null);
+  const isReadOnly = useIsTeamReadOnly(route.params.teamId);
   const query = useGameDetail(route.params);
   useLiveSync(query.data?.result === null);
   if (!query.data) return <QueryFallbackScreen query={query} isScoreboard />;
@@ -53,12 +55,14 @@ export function GameStatisticsScreen({
       trailing={
         <>
           {buildReport && <EmailButton buildReport={buildReport} />}
-          <IconButton
-            label={t('common:more')}
-            icon={Ellipsis}
-            color="onScoreboard"
-            onPress={() => setSheetPage('menu')}
-          />
+          {!(isReadOnly && hasOnlyScore) && (
+            <IconButton
+              label={t('common:more')}
+              icon={Ellipsis}
+              color="onScoreboard"
+              onPress={() => setSheetPage('menu')}
+            />
+          )}
         </>
       }
     >
@@ -111,6 +115,7 @@ export function GameStatisticsScreen({
       <ScoreSheetTab
         detail={detail}
         analysis={analysis}
+        isReadOnly={isReadOnly}
         filter={filter}
         onFilterChange={(value) => navigation.setParams({ filter: value })}
       />
@@ -123,11 +128,13 @@ export function GameStatisticsScreen({
       {hasOnlyScore ? (
         <ScrollContent>
           <EmptyState icon={Flag} title={t('scoreOnly.title')} message={t('scoreOnly.message')}>
-            <Button
-              label={t('scoreOnly.edit')}
-              tone="primaryTint"
-              onPress={() => setSheetPage('finalScore')}
-            />
+            {!isReadOnly && (
+              <Button
+                label={t('scoreOnly.edit')}
+                tone="primaryTint"
+                onPress={() => setSheetPage('finalScore')}
+              />
+            )}
           </EmptyState>
         </ScrollContent>
       ) : (
@@ -137,6 +144,7 @@ export function GameStatisticsScreen({
         <GameSheet
           detail={detail}
           buildReport={buildReport}
+          isReadOnly={isReadOnly}
           page={sheetPage}
           onPageChange={setSheetPage}
         />

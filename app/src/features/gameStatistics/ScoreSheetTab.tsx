@@ -17,7 +17,8 @@ import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { EmptyState } from '../../ui/EmptyState';
 import { GroupedList } from '../../ui/GroupedList';
-import { layout, Row } from '../../ui/layout';
+import { Column, layout, Row } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { EventRow } from '../events/EventRow';
 import { useEventEditor } from './useEventEditor';
 
@@ -31,6 +32,7 @@ const FILTERS: Record<ScoreSheetFilter, (event: GameEvent) => boolean> = {
 interface ScoreSheetTabProps {
   detail: GameDetail;
   analysis: GameAnalysis;
+  isReadOnly: boolean;
   filter: ScoreSheetFilter;
   onFilterChange: (filter: ScoreSheetFilter) => void;
 }
@@ -38,12 +40,16 @@ interface ScoreSheetTabProps {
 export function ScoreSheetTab({
   detail,
   analysis,
+  isReadOnly,
   filter,
   onFilterChange,
 }: ScoreSheetTabProps): ReactNode {
   const { t } = useTranslation('events');
   const translator = useReportTranslator();
-  const { editEvent, confirmationSheet } = useEventEditor({ isFinished: detail.result !== null });
+  const { editEvent, confirmationSheet } = useEventEditor({
+    isFinished: detail.result !== null,
+    isReadOnly,
+  });
   const gameKey = getGameKey(detail.game);
 
   const entries = computeScoreSheet(analysis, detail.actions);
@@ -53,10 +59,9 @@ export function ScoreSheetTab({
     detail: formatScore(group),
     data: group.entries.filter(({ event }) => FILTERS[filter](event)),
   }));
-  const filters: ScoreSheetFilter[] = ['all', 'goals', 'penalties'];
-  if (filter === 'incomplete' || entries.some(({ event }) => isMissingPlayer(event))) {
-    filters.push('incomplete');
-  }
+  const filters: ScoreSheetFilter[] =
+    filter === 'incomplete' ? ['all', 'incomplete'] : ['all', 'goals', 'penalties'];
+  const incompleteCount = entries.filter(({ event }) => isMissingPlayer(event)).length;
 
   return (
     <>
@@ -73,23 +78,34 @@ export function ScoreSheetTab({
           />
         )}
         header={
-          <Row style={[layout.spaceBetween, layout.alignTop]}>
-            <ChipGroup
-              label={t('action')}
-              options={filters.map((value) => ({
-                value,
-                label: translator.t(`scoreSheet.filters.${value}`),
-              }))}
-              value={filter}
-              onChange={onFilterChange}
-            />
-            <Chip
-              label={t('add')}
-              icon={Plus}
-              tone="primaryTint"
-              onPress={() => editEvent(gameKey)}
-            />
-          </Row>
+          <Column gap="md">
+            <Row style={[layout.spaceBetween, layout.wrap]}>
+              <ChipGroup
+                label={t('action')}
+                options={filters.map((value) => ({
+                  value,
+                  label: translator.t(`scoreSheet.filters.${value}`),
+                }))}
+                value={filter}
+                onChange={onFilterChange}
+              />
+              {!isReadOnly && (
+                <Chip
+                  label={t('add')}
+                  icon={Plus}
+                  tone="primaryTint"
+                  onPress={() => editEvent(gameKey)}
+                />
+              )}
+            </Row>
+            {incompleteCount > 0 && filter !== 'incomplete' && (
+              <Notice
+                tone="warningTint"
+                message={translator.t('game.missingPlayers', { count: incompleteCount })}
+                onPress={() => onFilterChange('incomplete')}
+              />
+            )}
+          </Column>
         }
         empty={
           <EmptyState

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, type Routes } from '../../navigation/routes';
 import { ConfirmationPage } from '../../ui/ConfirmationPage';
+import { useShowToast } from '../../ui/overlayStore';
 import { Sheet } from '../../ui/Sheet';
 
 interface EventEditor {
@@ -12,14 +13,22 @@ interface EventEditor {
 }
 
 /** Opens the event editor. For finished games it asks first, once while the screen is open. */
-export function useEventEditor({ isFinished }: { isFinished: boolean }): EventEditor {
-  const { t } = useTranslation('games');
+export function useEventEditor({
+  isFinished,
+  isReadOnly,
+}: {
+  isFinished: boolean;
+  isReadOnly: boolean;
+}): EventEditor {
+  const { t } = useTranslation(['games', 'sync']);
+  const showToast = useShowToast();
   const navigation = useAppNavigation();
   const [isEditingConfirmed, setIsEditingConfirmed] = useState(false);
   const [unconfirmedEdit, setUnconfirmedEdit] = useState<Routes['EventEdit'] | null>(null);
 
   function editEvent(params: Routes['EventEdit']): void {
-    if (isFinished && !isEditingConfirmed) setUnconfirmedEdit(params);
+    if (isReadOnly) showToast('error', t('sync:lostAccess.readOnly'));
+    else if (isFinished && !isEditingConfirmed) setUnconfirmedEdit(params);
     else navigation.navigate('EventEdit', params);
   }
 

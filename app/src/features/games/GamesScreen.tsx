@@ -9,6 +9,7 @@ import { findSeason } from '../../data/seasons';
 import { findTeam } from '../../data/teams';
 import { findTournament } from '../../data/tournaments';
 import type { ScreenProps } from '../../navigation/routes';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -25,6 +26,7 @@ const SECTION_STATUSES = ['live', 'draft', 'finished'] as const;
 export function GamesScreen({ route, navigation }: ScreenProps<'Games'>): ReactNode {
   const { teamId, tournamentId } = route.params;
   const { t } = useTranslation(['games', 'schedule']);
+  const isReadOnly = useIsTeamReadOnly(teamId);
   const query = useScreenQuery([teamId, tournamentId], async (database) => {
     const team = await findTeam(database, teamId);
     const tournament = await findTournament(database, teamId, tournamentId);
@@ -56,22 +58,30 @@ export function GamesScreen({ route, navigation }: ScreenProps<'Games'>): ReactN
           title={tournament.name}
           subtitle={joinLabels([team.name, season.name])}
           trailing={
-            <IconButton
-              label={t('schedule:tournaments.edit')}
-              icon={Pencil}
-              onPress={() =>
-                navigation.navigate('TournamentEdit', { teamId, seasonId: season.id, tournamentId })
-              }
-            />
+            !isReadOnly && (
+              <IconButton
+                label={t('schedule:tournaments.edit')}
+                icon={Pencil}
+                onPress={() =>
+                  navigation.navigate('TournamentEdit', {
+                    teamId,
+                    seasonId: season.id,
+                    tournamentId,
+                  })
+                }
+              />
+            )
           }
         />
       }
       footer={
-        <Button
-          label={t('new')}
-          icon={Plus}
-          onPress={() => navigation.navigate('GameEdit', { teamId, tournamentId })}
-        />
+        !isReadOnly && (
+          <Button
+            label={t('new')}
+            icon={Plus}
+            onPress={() => navigation.navigate('GameEdit', { teamId, tournamentId })}
+          />
+        )
       }
     >
       <GroupedList

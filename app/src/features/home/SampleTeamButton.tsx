@@ -18,5 +18,5 @@ export function SampleTeamButton(): ReactNode {
     if (isSaved) navigation.navigate('TeamDetail', { teamId, tab: 'statistics' });
   }
 
-  return <Button label={t('exploreSample')} tone="link" onPress={openSampleTeam} />;
+  return <Button label={t('exploreSample')} tone="neutral" onPress={openSampleTeam} />;
 }

@@ -36,7 +36,7 @@ export function TeamCard({
   overview: TeamOverview;
   index: number;
 }): ReactNode {
-  const { team, isReadOnly, playerCount, activeSeason, seasonGames } = overview;
+  const { team, isReadOnly, playerCount, activeSeason, seasonGames, liveGames } = overview;
   const { t } = useTranslation(['teams', 'games']);
   const { colors } = useTheme();
   const navigation = useAppNavigation();
@@ -44,6 +44,7 @@ export function TeamCard({
   const finishedGames = seasonGames.filter((game) => game.status === 'finished');
   const nextGame = seasonGames.find((game) => game.status === 'draft');
   const lastGame = finishedGames.at(-1);
+  const noResultKey = liveGames.length > 0 ? 'card.gameInProgress' : 'card.noGames';
   const openTeam = (): void => navigation.navigate('TeamDetail', { teamId: team.id });
 
   return (
@@ -92,7 +93,7 @@ export function TeamCard({
           <LastGameLink game={lastGame} />
         ) : (
           <Text variant="caption" color="textMuted" style={layout.fill}>
-            {t(playerCount === 0 && !isReadOnly ? 'card.noPlayers' : 'card.noGames')}
+            {t(playerCount === 0 && !isReadOnly ? 'card.noPlayers' : noResultKey)}
           </Text>
         )}
         {!isReadOnly && playerCount === 0 && (

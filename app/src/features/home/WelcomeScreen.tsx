@@ -14,6 +14,7 @@ import { SPACING } from '../../ui/theme';
 import { InvitationCards } from '../account/sharing/InvitationCards';
 import { SyncChip } from '../account/SyncChip';
 import { SyncProgressCard } from '../account/SyncProgressCard';
+import { RestoreBackupButton } from '../backup/RestoreBackupButton';
 import { SampleTeamButton } from './SampleTeamButton';
 
 /** Decoration: shots that fan out from the net. */
@@ -38,11 +39,17 @@ export function WelcomeScreen(): ReactNode {
   const navigation = useAppNavigation();
   return (
     <Screen
-      header={<Header leading="menu" trailing={<SyncChip />} />}
+      header={
+        <Header
+          leading="menu"
+          trailing={username ? <SyncChip /> : <RestoreBackupButton isLink />}
+        />
+      }
       footer={
         <>
           <Button label={t('welcome.create')} onPress={() => navigation.navigate('TeamEdit', {})} />
           <SampleTeamButton />
+          {username ? <RestoreBackupButton isLink /> : null}
           {hasServer && !username && (
             <Button
               label={t('account:signInToTeam')}

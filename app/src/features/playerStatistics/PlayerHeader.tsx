@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { FigureStrip } from '../../ui/FigureStrip';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
@@ -29,6 +30,7 @@ export function PlayerHeader({
   const { t } = useTranslation('seasonStatistics');
   const translator = useReportTranslator();
   const navigation = useAppNavigation();
+  const isReadOnly = useIsTeamReadOnly(player.teamId);
   return (
     <Header
       isScoreboard
@@ -38,7 +40,7 @@ export function PlayerHeader({
           {summary.gameLog.length > 0 && (
             <ReportButtons buildReport={() => buildPlayerReport(detail, summary, translator)} />
           )}
-          {!player.deleted && (
+          {!player.deleted && !isReadOnly && (
             <IconButton
               label={t('editPlayer')}
               icon={Pencil}

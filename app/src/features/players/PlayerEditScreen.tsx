@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { countRecordedGames, deletePlayer, listPlayers, savePlayer } from '../../data/players';
 import { findTeam } from '../../data/teams';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { useWrite } from '../../state/useWrite';
 import { Button } from '../../ui/Button';
@@ -16,6 +17,7 @@ import { SwitchRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { useShowToast } from '../../ui/overlayStore';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
+import { ReadOnlyTeamScreen } from '../account/sharing/ReadOnlyTeamScreen';
 import { PlayerFields } from './PlayerFields';
 import { usePlayerForm } from './usePlayerForm';
 
@@ -42,6 +44,8 @@ export function PlayerEditScreen({ route }: ScreenProps<'PlayerEdit'>): ReactNod
       };
     },
   );
+  const isReadOnly = useIsTeamReadOnly(teamId);
+  if (isReadOnly) return <ReadOnlyTeamScreen teamId={teamId} />;
   return query.data ? <PlayerForm {...query.data} /> : <QueryFallbackScreen query={query} />;
 }
 

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { listPlayers } from '../../data/players';
 import { UI_TRANSLATOR } from '../../i18n/i18n';
 import { useAppNavigation } from '../../navigation/routes';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { NumberBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
@@ -21,6 +22,7 @@ import { findNumberHolder } from './findNumberHolder';
 export function PlayersTab({ teamId }: { teamId: string }): ReactNode {
   const { t } = useTranslation('players');
   const navigation = useAppNavigation();
+  const isReadOnly = useIsTeamReadOnly(teamId);
   const query = useScreenQuery(['players', teamId], (database) => listPlayers(database, teamId));
   if (!query.data) return <QueryFallback query={query} />;
   const players = query.data;
@@ -60,12 +62,16 @@ export function PlayersTab({ teamId }: { teamId: string }): ReactNode {
     <GroupedList
       sections={sections}
       getKey={(player) => player.id}
-      header={players.length > 0 ? header : undefined}
+      header={players.length > 0 && !isReadOnly ? header : undefined}
       empty={
         <EmptyState icon={Users} title={t('empty.title')} message={t('empty.message')}>
-          {addButton}
-          <Button {...contactsButtonProps} icon={BookUser} />
-          <Button {...textButtonProps} icon={FileText} />
+          {!isReadOnly && (
+            <>
+              {addButton}
+              <Button {...contactsButtonProps} icon={BookUser} />
+              <Button {...textButtonProps} icon={FileText} />
+            </>
+          )}
         </EmptyState>
       }
       renderItem={(player) => (

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { DiscardSheet } from '../../ui/forms/DiscardSheet';
@@ -15,6 +16,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen, ScrollContent } from '../../ui/Screen';
+import { ReadOnlyTeamScreen } from '../account/sharing/ReadOnlyTeamScreen';
 import { ContactList } from './ContactList';
 import { useContacts } from './useContacts';
 import { useImportPlayers } from './useImportPlayers';
@@ -34,7 +36,9 @@ export function ContactsImportScreen({
   const guard = useLeaveGuard(selectedCount > 0);
   const importPlayers = useImportPlayers(teamId, guard);
 
-  if (!playersQuery.data) return <QueryFallbackScreen query={playersQuery} />;
+  const isReadOnly = useIsTeamReadOnly(teamId);
+if (isReadOnly) return <ReadOnlyTeamScreen teamId={teamId} />;
+if (!playersQuery.data) return <QueryFallbackScreen query={playersQuery} />;
   if (!contactsQuery.data) return <QueryFallbackScreen query={contactsQuery} />;
   const { access, contacts } = contactsQuery.data;
 

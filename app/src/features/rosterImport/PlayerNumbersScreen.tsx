@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { savePlayer } from '../../data/players';
 import type { ScreenProps } from '../../navigation/routes';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useWrite } from '../../state/useWrite';
 import { Button } from '../../ui/Button';
 import { RowCard } from '../../ui/Card';
@@ -12,6 +13,7 @@ import { FormScreen } from '../../ui/forms/FormScreen';
 import { useLeaveGuard } from '../../ui/forms/useLeaveGuard';
 import { Notice } from '../../ui/Notice';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
+import { ReadOnlyTeamScreen } from '../account/sharing/ReadOnlyTeamScreen';
 import { findNumberHolder } from '../players/findNumberHolder';
 import { numbersFormSchema, PlayerNumberRow, type NumbersFormValues } from './PlayerNumberRow';
 import { useTeamPlayers } from './useTeamPlayers';
@@ -20,6 +22,8 @@ import { useTeamPlayers } from './useTeamPlayers';
 export function PlayerNumbersScreen({ route }: ScreenProps<'PlayerNumbers'>): ReactNode {
   const { teamId, playerIds } = route.params;
   const query = useTeamPlayers(teamId);
+  const isReadOnly = useIsTeamReadOnly(teamId);
+  if (isReadOnly) return <ReadOnlyTeamScreen teamId={teamId} />;
   return query.data ? (
     <NumbersForm roster={query.data} playerIds={playerIds} />
   ) : (

@@ -10,8 +10,10 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { useReportTranslator } from '../../state/SettingsProvider';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useLeaveGuard } from '../../ui/forms/useLeaveGuard';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
+import { ReadOnlyTeamScreen } from '../account/sharing/ReadOnlyTeamScreen';
 import { RosterPreview } from './RosterPreview';
 import { RosterSourceForm } from './RosterSourceForm';
 import { useImportPlayers } from './useImportPlayers';
@@ -20,6 +22,8 @@ import { useTeamPlayers } from './useTeamPlayers';
 export function TextImportScreen({ route }: ScreenProps<'TextImport'>): ReactNode {
   const { teamId } = route.params;
   const query = useTeamPlayers(teamId);
+  const isReadOnly = useIsTeamReadOnly(teamId);
+  if (isReadOnly) return <ReadOnlyTeamScreen teamId={teamId} />;
   return query.data ? (
     <TextImport teamId={teamId} teamPlayers={query.data} />
   ) : (

@@ -16,6 +16,7 @@ import { deleteRecord, saveRecord } from '../../data/records/saveRecord';
 import { createSeason, findSeason, listSeasons } from '../../data/seasons';
 import { findTeam } from '../../data/teams';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { useWrite } from '../../state/useWrite';
 import { Button } from '../../ui/Button';
@@ -24,6 +25,7 @@ import { FormScreen } from '../../ui/forms/FormScreen';
 import { FormTextField } from '../../ui/forms/TextField';
 import { useLeaveGuard } from '../../ui/forms/useLeaveGuard';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
+import { ReadOnlyTeamScreen } from '../account/sharing/ReadOnlyTeamScreen';
 
 const { name, startDate, endDate } = seasonSchema.shape;
 const seasonFormSchema = z
@@ -62,6 +64,8 @@ export function SeasonEditScreen({ route }: ScreenProps<'SeasonEdit'>): ReactNod
       return { teamId, season: null, defaultValues: getDefaultSeason(timestamp), gameCount: 0 };
     },
   );
+  const isReadOnly = useIsTeamReadOnly(teamId);
+  if (isReadOnly) return <ReadOnlyTeamScreen teamId={teamId} />;
   return query.data ? <SeasonForm {...query.data} /> : <QueryFallbackScreen query={query} />;
 }
 

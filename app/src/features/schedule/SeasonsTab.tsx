@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { listGameSummaries } from '../../data/gameSummaries';
 import { listSeasons } from '../../data/seasons';
 import { useAppNavigation } from '../../navigation/routes';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { IconBadge, Tag } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
@@ -23,6 +24,7 @@ const RECENT_GAME_COUNT = 5;
 export function SeasonsTab({ teamId }: { teamId: string }): ReactNode {
   const { t } = useTranslation('schedule');
   const navigation = useAppNavigation();
+  const isReadOnly = useIsTeamReadOnly(teamId);
   const query = useScreenQuery(['seasons', teamId], async (database) => {
     const seasons = await listSeasons(database, teamId);
     const activeSeason = findActiveSeason(seasons, database.getNow());
@@ -44,7 +46,7 @@ export function SeasonsTab({ teamId }: { teamId: string }): ReactNode {
           title={t('seasons.emptyTitle')}
           message={t('seasons.emptyMessage')}
         >
-          <Button label={t('seasons.add')} icon={Plus} onPress={addSeason} />
+          {!isReadOnly && <Button label={t('seasons.add')} icon={Plus} onPress={addSeason} />}
         </EmptyState>
       </ScrollContent>
     );
@@ -68,13 +70,15 @@ export function SeasonsTab({ teamId }: { teamId: string }): ReactNode {
           />
         ))}
       </RowCard>
-      <Button
-        label={t('seasons.add')}
-        icon={Plus}
-        tone="primaryTint"
-        isCompact
-        onPress={addSeason}
-      />
+      {!isReadOnly && (
+        <Button
+          label={t('seasons.add')}
+          icon={Plus}
+          tone="primaryTint"
+          isCompact
+          onPress={addSeason}
+        />
+      )}
       {recentGames.length > 0 && (
         <>
           <SectionHeading title={t('recentGames')} />

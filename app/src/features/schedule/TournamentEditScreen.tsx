@@ -9,6 +9,7 @@ import { deleteRecord, saveRecord } from '../../data/records/saveRecord';
 import { findSeason } from '../../data/seasons';
 import { findTournament } from '../../data/tournaments';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { useWrite } from '../../state/useWrite';
 import { Button } from '../../ui/Button';
@@ -16,6 +17,7 @@ import { FormScreen } from '../../ui/forms/FormScreen';
 import { FormTextField } from '../../ui/forms/TextField';
 import { useLeaveGuard } from '../../ui/forms/useLeaveGuard';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
+import { ReadOnlyTeamScreen } from '../account/sharing/ReadOnlyTeamScreen';
 
 const tournamentFormSchema = tournamentSchema.pick({ name: true, type: true });
 
@@ -38,6 +40,8 @@ export function TournamentEditScreen({ route }: ScreenProps<'TournamentEdit'>): 
       return tournament && { season, tournament, gameCount: games.length };
     },
   );
+  const isReadOnly = useIsTeamReadOnly(teamId);
+  if (isReadOnly) return <ReadOnlyTeamScreen teamId={teamId} />;
   return query.data ? <TournamentForm {...query.data} /> : <QueryFallbackScreen query={query} />;
 }
 

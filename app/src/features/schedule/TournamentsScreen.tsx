@@ -9,6 +9,7 @@ import { findSeason } from '../../data/seasons';
 import { findTeam } from '../../data/teams';
 import { listTournaments } from '../../data/tournaments';
 import type { ScreenProps } from '../../navigation/routes';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { IconBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
@@ -25,6 +26,7 @@ import { describeGames } from './describeGames';
 export function TournamentsScreen({ route, navigation }: ScreenProps<'Tournaments'>): ReactNode {
   const { teamId, seasonId } = route.params;
   const { t } = useTranslation('schedule');
+  const isReadOnly = useIsTeamReadOnly(teamId);
   const query = useScreenQuery([teamId, seasonId], async (database) => {
     const team = await findTeam(database, teamId);
     const season = await findSeason(database, teamId, seasonId);
@@ -47,20 +49,24 @@ export function TournamentsScreen({ route, navigation }: ScreenProps<'Tournament
           title={season.name}
           subtitle={team.name}
           trailing={
-            <IconButton
-              label={t('seasons.edit')}
-              icon={Pencil}
-              onPress={() => navigation.navigate('SeasonEdit', { teamId, seasonId })}
-            />
+            !isReadOnly && (
+              <IconButton
+                label={t('seasons.edit')}
+                icon={Pencil}
+                onPress={() => navigation.navigate('SeasonEdit', { teamId, seasonId })}
+              />
+            )
           }
         />
       }
       footer={
-        <Button
-          label={t('tournaments.add')}
-          icon={Plus}
-          onPress={() => navigation.navigate('TournamentEdit', { teamId, seasonId })}
-        />
+        !isReadOnly && (
+          <Button
+            label={t('tournaments.add')}
+            icon={Plus}
+            onPress={() => navigation.navigate('TournamentEdit', { teamId, seasonId })}
+          />
+        )
       }
     >
       <GroupedList

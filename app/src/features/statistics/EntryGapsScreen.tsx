@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { findEntryGapGames } from '../../data/entryGaps';
 import type { ScreenProps } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -27,7 +28,8 @@ export function EntryGapsScreen({ route, navigation }: ScreenProps<'EntryGaps'>)
   const { gap } = route.params;
   const { t } = useTranslation(['seasonStatistics', 'common']);
   const translator = useReportTranslator();
-  const { editEvent, confirmationSheet } = useEventEditor({ isFinished: true });
+  const isReadOnly = useIsTeamReadOnly(route.params.teamId);
+  const { editEvent, confirmationSheet } = useEventEditor({ isFinished: true, isReadOnly });
   const [detailCount, setDetailCount] = useState(GAMES_PER_PAGE);
   const query = useScreenQuery([route.params, detailCount], (database) =>
     findEntryGapGames(database, { ...route.params, detailCount }),

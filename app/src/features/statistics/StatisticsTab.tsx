@@ -7,6 +7,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ScrollContent } from '../../ui/Screen';
@@ -30,6 +31,7 @@ export function StatisticsTab({ scope, onFilterChange }: StatisticsTabProps): Re
   const { games, players, actions } = scope;
   const totals = useMemo(() => sumBoxScores(games.map((game) => game.boxScore)), [games]);
   const teamId = scope.team.id;
+  const isReadOnly = useIsTeamReadOnly(teamId);
   const filter = getScopeFilter(scope);
   const scopePicker = <ScopePicker scope={scope} onChange={onFilterChange} />;
 
@@ -44,12 +46,14 @@ export function StatisticsTab({ scope, onFilterChange }: StatisticsTabProps): Re
           title={translator.t('scope.emptyTitle')}
           message={translator.t('scope.emptyMessage')}
         >
-          <Button
-            label={t('new')}
-            onPress={() =>
-              navigation.navigate('GameEdit', { teamId, tournamentId: tournament?.id })
-            }
-          />
+          {!isReadOnly && (
+            <Button
+              label={t('new')}
+              onPress={() =>
+                navigation.navigate('GameEdit', { teamId, tournamentId: tournament?.id })
+              }
+            />
+          )}
         </EmptyState>
       </ScrollContent>
     );

@@ -34,6 +34,7 @@ export function TeamDetailScreen({ route, navigation }: ScreenProps<'TeamDetail'
   if (!query.data) return <QueryFallbackScreen query={query} isScoreboard />;
   const scope = query.data;
   const { team } = scope;
+  const openSettings = (): void => navigation.navigate('TeamSettings', { teamId });
 
   return (
     <Screen
@@ -53,7 +54,7 @@ export function TeamDetailScreen({ route, navigation }: ScreenProps<'TeamDetail'
                 label={t('settings:team.title')}
                 icon={Settings}
                 color="onScoreboard"
-                onPress={() => navigation.navigate('TeamSettings', { teamId })}
+                onPress={openSettings}
               />
             )
           }
@@ -68,7 +69,7 @@ export function TeamDetailScreen({ route, navigation }: ScreenProps<'TeamDetail'
         </Header>
       }
     >
-      <TeamNotice teamId={teamId} style={BANNER_STYLE} />
+      <TeamNotice teamId={teamId} onLostAccessPress={openSettings} style={BANNER_STYLE} />
       {tab === 'players' && <PlayersTab teamId={teamId} />}
       {tab === 'seasons' && <SeasonsTab teamId={teamId} />}
       {tab === 'statistics' && <StatisticsTab scope={scope} onFilterChange={setFilter} />}

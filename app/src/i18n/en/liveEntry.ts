@@ -29,6 +29,7 @@ export const liveEntry = {
     change: 'Change goalie, {{name}}',
     title: 'Who is in goal?',
     inNet: 'In net',
+    skaters: 'Or a skater in goal',
   },
   questions: {
     goal: 'Who scored?',

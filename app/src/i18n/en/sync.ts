@@ -29,7 +29,7 @@ export const sync = {
   retry: 'Retry',
   blocked:
     'A shared team has unsent changes by {{username}} on this phone. It appears once they have signed in here and synced.',
-  teams: 'Teams',
+  teams: 'Teams and their members',
   sharing: {
     title: 'Sharing',
     sample: 'The sample team stays on this phone.',
@@ -85,6 +85,7 @@ export const sync = {
       revoked: 'It is read-only now. Everything on this phone is still here, unsent changes too.',
       deleted: 'This phone has changes that were never sent, so the team is still here, read-only.',
     },
+    readOnly: 'This team is read-only now.',
     keep: 'Keep as my own copy',
     kept: '{{name}} is now your own copy',
     remove: 'Remove from this phone',

@@ -10,9 +10,12 @@ import { useTeamSharing } from './useTeamSharing';
 /** Shows lost access, rejected records and duplicate numbers. Without any, it renders nothing. */
 export function TeamNotice({
   teamId,
+  onLostAccessPress,
   style,
 }: {
   teamId: string;
+  /** Replaces the lost-access card with a one-line notice that calls this. */
+  onLostAccessPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
   const { t } = useTranslation('sync');
@@ -22,7 +25,15 @@ export function TeamNotice({
   if (link?.state === 'revoked' || link?.state === 'deleted') {
     return (
       <Column style={style}>
-        <LostAccessCard team={team} reason={link.state} />
+        {onLostAccessPress ? (
+          <Notice
+            tone="warningTint"
+            message={t('lostAccess.readOnly')}
+            onPress={onLostAccessPress}
+          />
+        ) : (
+          <LostAccessCard team={team} reason={link.state} />
+        )}
       </Column>
     );
   }

@@ -28,7 +28,8 @@ export function UploadTeamsScreen({ navigation }: ScreenProps<'UploadTeams'>): R
     const isSaved = await runWrite(async (database) => {
       for (const team of selectedTeams) await requestTeamUpload(database, team.id);
     });
-    if (isSaved) navigation.popTo('Home');
+    // Account shows the upload's progress and leads to each team's members.
+    if (isSaved) navigation.replace('Account');
   }
 
   return (
