@@ -39,6 +39,11 @@ input:not([type='checkbox']) {
   outline: none;
 }
 
+/* Yoga does not shrink an icon in a row. */
+svg {
+  flex-shrink: 0;
+}
+
 /* react-native-web ignores thumbColor while a switch is on. */
 div:has(+ input[role='switch']) {
   background-color: #fff !important;

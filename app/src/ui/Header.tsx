@@ -48,6 +48,7 @@ export function Header({
     <View
       style={{
         paddingTop: Math.max(insets.top, SPACING.sm),
+        paddingBottom: title && !isScoreboard ? SPACING.xs : 0,
         paddingLeft: insets.left,
         paddingRight: insets.right,
         backgroundColor: isScoreboard ? colors.scoreboard : colors.background,

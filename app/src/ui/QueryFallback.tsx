@@ -8,7 +8,7 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Header } from './Header';
 import { layout } from './layout';
-import { Screen } from './Screen';
+import { Screen, ScrollContent } from './Screen';
 import { useTheme } from './theme';
 
 /** Most reads finish sooner, and a spinner would only flash. */
@@ -26,26 +26,30 @@ export function QueryFallback({ query }: { query: QueryState }): ReactNode {
   const navigation = useNavigation();
   if (query.isError) {
     return (
-      <EmptyState
-        icon={CircleAlert}
-        tone="negativeTint"
-        title={t('readError.title')}
-        message={t('readError.message')}
-      >
-        <Button label={t('tryAgain')} onPress={() => query.refetch()} />
-      </EmptyState>
+      <ScrollContent>
+        <EmptyState
+          icon={CircleAlert}
+          tone="negativeTint"
+          title={t('readError.title')}
+          message={t('readError.message')}
+        >
+          <Button label={t('tryAgain')} onPress={() => query.refetch()} />
+        </EmptyState>
+      </ScrollContent>
     );
   }
   if (query.data === null) {
     return (
-      <EmptyState
-        icon={Trash}
-        tone="neutral"
-        title={t('deleted.title')}
-        message={t('deleted.message')}
-      >
-        <Button label={t('goBack')} onPress={() => navigation.goBack()} />
-      </EmptyState>
+      <ScrollContent>
+        <EmptyState
+          icon={Trash}
+          tone="neutral"
+          title={t('deleted.title')}
+          message={t('deleted.message')}
+        >
+          <Button label={t('goBack')} onPress={() => navigation.goBack()} />
+        </EmptyState>
+      </ScrollContent>
     );
   }
   return <DelayedSpinner />;

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { App } from '../../src/App';
 import { recordGameEvent } from '../../src/data/gameEvents';
@@ -105,7 +105,6 @@ describe('signing in', () => {
     await press('Create account');
 
     await press('Upload 1 team');
-    await press(/^Sync/);
 
     expect(await screen.findByText('You own this team')).toBeOnTheScreen();
   });
@@ -227,5 +226,40 @@ describe('a shared team', () => {
     await reconnect(owner);
 
     expect(handleRender).not.toHaveBeenCalled();
+  });
+});
+
+describe('a read-only team', () => {
+  const EDITING_NAMES = /^(Add |Edit |Import |New game|Actions|Game details|Reopen)/;
+
+  test.each([
+    ['Players', [], 'Forwards'],
+    ['a player', [['9 Anna Novak']], 'Game log'],
+    ['Team settings', [['Team settings']], 'Export backup'],
+    ['Seasons', [['Seasons', 'tab']], 'Latest games'],
+    ['a season', [['Seasons', 'tab'], [/^2026\/27/]], 'Season statistics'],
+    ['a tournament', [['Seasons', 'tab'], [/^2026\/27/], [/^League/]], 'Tournament statistics'],
+    [
+      'a game',
+      [['Seasons', 'tab'], [/^vs River/], ['Score sheet', 'tab'], ['More']],
+      'Share report',
+    ],
+  ])('offers no editing on %s', async (_screenName, presses, expectedText) => {
+    const { owner, member, team } = await createSharedTeam();
+    await seedGame(member.database, team, {
+      status: 'finished',
+      game: { startsAt: member.state.now - 1000 },
+    });
+    await owner.syncApi.removeMember({ ...team, userId: member.userId });
+    await member.client.sync();
+    await renderApp(member);
+    await press('Ice Wolves');
+
+    for (const [name, role] of presses) await press(name, role);
+    await screen.findByText(expectedText);
+
+    await waitFor(() =>
+      expect(screen.queryAllByRole('button', { name: EDITING_NAMES })).toHaveLength(0),
+    );
   });
 });

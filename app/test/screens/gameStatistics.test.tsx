@@ -100,7 +100,7 @@ describe('corrections', () => {
     await press('1 entry has no player yet');
     await press(/No player yet/);
 
-    await press('Player, No player yet');
+    await press('Scorer, No player yet');
     await press('9 Novak');
     await press('Save');
     await press('Single', 'tab');
@@ -144,5 +144,49 @@ describe('corrections', () => {
     await press('Reopen game');
 
     expect(await screen.findByRole('button', { name: 'End game' })).toBeOnTheScreen();
+  });
+});
+
+describe('an intermission', () => {
+  test.each([
+    [60, '1st'],
+    [0, '2nd'],
+  ])(
+    'after a shot at clockSeconds %d, an earlier event starts in the %s',
+    async (clockSeconds, period) => {
+      await renderGame({
+        getEvents: (ids) => [{ actionTypeId: 'shot_on_goal', playerId: ids[9], clockSeconds }],
+      });
+      await press('End period');
+      await press('Go to 2nd period');
+
+      await press('More');
+      await press(/^Add an earlier event/);
+
+      expect(await screen.findByRole('radio', { name: period })).toBeChecked();
+    },
+  );
+});
+
+describe('a pulled goalie', () => {
+  const getEvents = () => [{ actionTypeId: 'goalie_change', playerId: null }];
+
+  test('makes Empty net the first choice of a goal against', async () => {
+    await renderGame({ getEvents });
+
+    await press('Goal against');
+
+    expect(
+      screen.getAllByRole('button', { name: /^(Empty net|30 Berg|35 Aalto)$/ }).slice(-3)[0],
+    ).toHaveAccessibleName('Empty net');
+  });
+
+  test('is asked for when the next period starts', async () => {
+    await renderGame({ getEvents });
+
+    await press('End period');
+    await press('Go to 2nd period');
+
+    expect(await screen.findByText('Who is in goal?')).toBeOnTheScreen();
   });
 });

@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { listPlayers } from '../../src/data/players';
 import { listTeams } from '../../src/data/teams';
 import { createTestDevice } from '../support/createTestDevice';
 import { fillField, press, renderApp, renderTeam } from '../support/renderApp';
+import { seedGame, seedTeam } from '../support/seed';
 
 describe('start-up', () => {
   test('acceptance 1: a fresh install shows the empty state and has no team', async () => {
@@ -22,6 +24,66 @@ describe('start-up', () => {
 
     expect(await screen.findByText('Update the app')).toBeOnTheScreen();
   });
+
+  test('a database from a newer version keeps its teams', async () => {
+    const device = await createTestDevice();
+    await seedTeam(device.database);
+    await (await device.services.openSqlConnection()).execute('PRAGMA user_version = 999', []);
+
+    await renderApp(device);
+    await screen.findByText('Update the app');
+
+    expect(await listTeams(device.database)).toMatchObject([{ name: 'Ice Wolves' }]);
+  });
+
+  test('a database that failed to open shows its teams after Try again', async () => {
+    const device = await createTestDevice();
+    await seedTeam(device.database);
+    device.services.openSqlConnection = jest
+      .fn(device.services.openSqlConnection)
+      .mockRejectedValueOnce(new Error('unable to open database file'));
+    await renderApp(device);
+    await screen.findByText('Your data could not be opened');
+
+    await press('Try again');
+
+    expect(await screen.findByRole('button', { name: 'New game, Ice Wolves' })).toBeOnTheScreen();
+  });
+});
+
+describe('a screen that crashes', () => {
+  async function renderCrashingLiveEntry() {
+    const device = await createTestDevice();
+    await seedGame(device.database, await seedTeam(device.database));
+    device.services.keepScreenAwake = () => {
+      throw new Error('keepScreenAwake failed');
+    };
+    await renderApp(device);
+    await press('Resume game');
+    await screen.findByText('Something went wrong');
+    return device;
+  }
+
+  // React logs every error that a boundary catches.
+  let consoleSpy;
+  beforeEach(() => {
+    consoleSpy = jest.spyOn(console, 'error').mockImplementation();
+  });
+  afterEach(() => consoleSpy.mockRestore());
+
+  test('reports the error', async () => {
+    const device = await renderCrashingLiveEntry();
+
+    expect(device.state.reportedErrors).toEqual([new Error('keepScreenAwake failed')]);
+  });
+
+  test('offers a way back to Home', async () => {
+    await renderCrashingLiveEntry();
+
+    await press('Back to teams');
+
+    expect(await screen.findByRole('button', { name: 'Resume game' })).toBeOnTheScreen();
+  });
 });
 
 describe('teams', () => {
@@ -31,7 +93,6 @@ describe('teams', () => {
     await fillField('Team name', 'Polar Kings');
     await press('Save');
 
-    await press('Polar Kings');
     await press('Seasons', 'tab');
     await press(/^2026\/27/);
 
@@ -47,6 +108,38 @@ describe('teams', () => {
     await press('Keep editing');
 
     expect(screen.getByLabelText('Team name')).toHaveDisplayValue('Polar Kings');
+  });
+
+  test('Android Back closes a sheet and keeps its screen', async () => {
+    await renderTeam();
+    await press('New game, Ice Wolves');
+    await press(/^Tournament,/);
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+    expect(screen.getByRole('button', { name: 'Start game' })).toBeOnTheScreen();
+  });
+
+  test('a tournament added from the game form is selected', async () => {
+    await renderTeam();
+    await press('New game, Ice Wolves');
+    await press(/^Tournament,/);
+
+    await press('Add tournament');
+    await fillField('Tournament name', 'Winter Cup');
+    await press('Save');
+
+    expect(await screen.findByLabelText('Tournament, Winter Cup · 2026/27')).toBeOnTheScreen();
+  });
+
+  test('the card of a team in its first game says that it is in progress', async () => {
+    const device = await createTestDevice();
+    await seedGame(device.database, await seedTeam(device.database));
+
+    await renderApp(device);
+
+    expect(await screen.findByText('Game in progress')).toBeOnTheScreen();
   });
 
   test('deleting the only team returns to the empty state', async () => {

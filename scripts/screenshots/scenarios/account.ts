@@ -84,6 +84,32 @@ export const ACCOUNT_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'sync-problems',
+    fixture: 'extremes',
+    async runSteps(app, openDevice) {
+      await createAccount(app, 'coach');
+      await app.pressButtons('Upload 2 teams');
+      await app.captureState('rejected', '1 change could not be synced');
+      await app.pressButtons('1 change could not be synced.');
+      await app.captureState('rejected-records', 'The server did not accept it');
+      await app.pressButtons('Close');
+      const secondDevice = await openDevice('empty');
+      await secondDevice.pressButtons('Sign in to a shared team');
+      await secondDevice.fillFields({ Username: 'coach', Password: PASSWORD });
+      await secondDevice.pressButtons('Sign in', 'Synced', 'Change password');
+      await secondDevice.fillFields({
+        'Current password': PASSWORD,
+        'New password': 'red line 2027',
+      });
+      await secondDevice.pressButtons('Change password');
+      await secondDevice.captureState('password-changed', 'Password changed');
+      await app.page.evaluate(() => dispatchEvent(new Event('online')));
+      await app.captureState('session-ended', 'Sign in again to keep syncing');
+      await app.pressButtons(/^Continue without an account/);
+      await app.captureState('detach', 'Keep my own copies');
+    },
+  },
+  {
     name: 'read-only',
     fixture: 'empty',
     async runSteps(app, openDevice) {
@@ -121,7 +147,11 @@ export const ACCOUNT_SCENARIOS: Scenario[] = [
     async runSteps(app, openDevice) {
       const owner = await openDevice('live');
       await inviteMember(owner, app);
-      await app.pressButtons('Accept', 'Resume game');
+      await app.pressButtons('Accept');
+      await app.getControl('Resume game').waitFor();
+      await app.pressButtons('Synced', 'Ice Wolves, Shared with you', 'Leave team');
+      await app.captureState('leave-team', 'Leave Ice Wolves?');
+      await app.pressButtons('Cancel', 'Back', 'Back', 'Resume game');
       await owner.pressButtons(
         'Back',
         'Back',

@@ -48,13 +48,27 @@ export const LIVE_ENTRY_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'intermission',
+    fixture: 'live',
+    async runSteps(app) {
+      await app.pressButtons('Resume game', 'End period', 'Go to 3rd period', 'Goal');
+      await app.captureState('goal', 'Who scored?');
+      await app.pressButtons('Close', 'More', /^Add an earlier event/, 'Action, Goal');
+      await app.pressControl('radio', 'Goalie change');
+      await app.pressControl('radio', '1st');
+      await app.fillFields({ 'Time left on the scoreboard': '1000' });
+      await app.pressButtons(/^Goalie,/, '35 Aalto', 'Save');
+      await app.captureState('late-goalie-change', 'Move later shots?');
+    },
+  },
+  {
     name: 'whole-game',
     fixture: 'live',
     async runSteps(app) {
       await app.pressButtons('New game, Ice Wolves');
       await app.fillFields({ Opponent: 'Polar Foxes' });
       await app.pressControl('radio', '30 Berg');
-await app.pressButtons('Start game');
+      await app.pressButtons('Start game');
       await app.captureState('no-events', 'Tap an action');
       await app.pressButtons('End game');
       await app.captureState('early-end', 'Played to the end');

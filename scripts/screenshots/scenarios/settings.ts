@@ -28,7 +28,7 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
       await app.pressButtons('Menu', 'Settings', /^Report language/);
       await app.captureState('language', 'Deutsch');
       await app.pressButtons('Close');
-      await app.captureScrolledStates('settings', 2);
+      await app.captureScrolledStates('settings', 1);
       await app.pressButtons('Delete local data');
       await app.captureState('delete-local-data', 'Delete local data?');
       await app.pressButtons('Cancel', /^Ice Wolves/, /^Actions/, 'Reorder');

@@ -27,6 +27,8 @@ export const STATISTICS_SCENARIOS: Scenario[] = [
       await app.captureState('menu', 'Reopen game');
       await app.pressButtons(/^Share report/);
       await app.captureState('share', 'Report language');
+      await app.pressButtons('Close', 'More', /^Reopen game/);
+      await app.captureState('reopen', 'becomes live again');
       await app.pressButtons('Close');
       await app.pressControl('tab', 'Game');
       await app.captureScrolledStates('game', 1);
@@ -68,7 +70,7 @@ export const STATISTICS_SCENARIOS: Scenario[] = [
     async runSteps(app) {
       await app.pressButtons('Ice Wolves', '9 Anna Novak');
       await app.getControl('Edit player').waitFor();
-      await app.captureScrolledStates('skater', 4);
+      await app.captureScrolledStates('skater', 3);
       await app.pressButtons('Edit player');
       await app.captureState('player-form', 'First name');
       await app.pressButtons('Close', 'Back');
@@ -82,7 +84,7 @@ export const STATISTICS_SCENARIOS: Scenario[] = [
       await app.captureState('goalie', 'Nora Berg');
       await app.pressButtons('Back');
       await app.pressControl('radio', 'Team');
-      await app.captureScrolledStates('team', 4);
+      await app.captureScrolledStates('team', 3);
     },
   },
   {

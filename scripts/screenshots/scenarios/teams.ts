@@ -14,8 +14,6 @@ export const TEAM_SCENARIOS: Scenario[] = [
       await app.captureState('team-invalid', 'Enter a name');
       await app.fillFields({ 'Team name': 'Ice Wolves' });
       await app.pressButtons('Save');
-      await app.captureState('home', 'Add your players');
-      await app.pressButtons('Add players');
       await app.captureState('no-players', 'No players yet');
       await app.pressButtons('Add player');
       await app.fillFields({ Number: '120' });
@@ -24,6 +22,8 @@ export const TEAM_SCENARIOS: Scenario[] = [
       await app.fillFields({ 'First name': 'Anna', 'Last name': 'Novak', Number: '9' });
       await app.pressButtons('Save');
       await app.captureState('one-player', 'Forwards');
+      await app.pressButtons('Back');
+      await app.captureState('home', 'No games played yet');
     },
   },
   {

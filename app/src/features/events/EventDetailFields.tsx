@@ -2,7 +2,6 @@ import {
   getPenalizedSide,
   getScoringSide,
   getShootingSide,
-  isGoalieAction,
 } from '@hockey/core/game/builtInActions';
 import { listAssistIds } from '@hockey/core/game/eventPlayers';
 import { describeEventPlayer, joinPlayerNames } from '@hockey/core/statistics/describeEvent';
@@ -13,6 +12,7 @@ import { RowCard } from '../../ui/Card';
 import { Field } from '../../ui/forms/Field';
 import { ListRow } from '../../ui/ListRow';
 import type { EventPickerName } from './EventPickerPage';
+import { getPlayerLabelKey } from './getPlayerLabelKey';
 import { ShotLinkField, StrengthFields, type EventFieldProps } from './GoalFields';
 import { PenaltyMinutesPicker } from './PenaltyMinutesPicker';
 
@@ -25,7 +25,6 @@ export function EventDetailFields({
   const { actionTypeId } = event;
   const { t } = useTranslation('events');
   const isGoal = getScoringSide(actionTypeId) !== null;
-  const hasGoalie = isGoalieAction(actionTypeId) || actionTypeId === 'goalie_change';
   const describePlayers = (ids: string[]): string =>
     joinPlayerNames(ids, detail.players) || t('none');
   return (
@@ -34,7 +33,7 @@ export function EventDetailFields({
       {actionTypeId !== 'opponent_penalty' && (
         <RowCard>
           <ListRow
-            title={t(hasGoalie ? 'goalie' : 'player')}
+            title={t(getPlayerLabelKey(actionTypeId))}
             subtitle={describeEventPlayer(event, detail.players, UI_TRANSLATOR)}
             onPress={() => onOpenPicker('player')}
           />

@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { layout, Row } from '../../ui/layout';
 import { SheetPage, useCloseSheet } from '../../ui/Sheet';
+import { getPlayerLabelKey } from './getPlayerLabelKey';
 import { AssistPicker, OnIcePicker, type EventFieldProps } from './GoalFields';
 import { LocationPicker } from './LocationPicker';
 import { PlayerPickerPage } from './PlayerPickerPage';
@@ -35,7 +36,7 @@ export function EventPickerPage({
   if (name === 'player') {
     return (
       <PlayerPickerPage
-        title={t('player')}
+        title={t(getPlayerLabelKey(event.actionTypeId))}
         subtitle={getName(event.actionTypeId)}
         detail={detail}
         actionId={event.actionTypeId}

@@ -6,6 +6,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { GameTab, ScreenProps } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
 import { useLiveSync } from '../../state/SyncProvider';
@@ -18,7 +19,7 @@ import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { TabBar } from '../../ui/TabBar';
 import { Text } from '../../ui/Text';
-import { BANNER_STYLE, GRID_FONT_SCALE } from '../../ui/theme';
+import { BANNER_STYLE, GRID_FONT_SCALE, SPACING } from '../../ui/theme';
 import { DuplicateEventNotice } from '../events/DuplicateEventNotice';
 import { Scoreboard } from '../games/Scoreboard';
 import { useGameDetail } from '../games/useGameDetail';
@@ -92,7 +93,9 @@ export function GameStatisticsScreen({
           {formatPeriodScores(boxScore)}
         </Text>
       </Scoreboard>
-      {!hasOnlyScore && (
+      {hasOnlyScore ? (
+        <View style={styles.headerSpacer} />
+      ) : (
         <TabBar
           label={t('menu.title')}
           options={TABS.map((value) => ({ value, label: translator.t(`game.tabs.${value}`) }))}
@@ -152,3 +155,5 @@ export function GameStatisticsScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ headerSpacer: { height: SPACING.lg } });

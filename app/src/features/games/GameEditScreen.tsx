@@ -24,7 +24,7 @@ import { useLeaveGuard } from '../../ui/forms/useLeaveGuard';
 import { Header } from '../../ui/Header';
 import { layout, Row } from '../../ui/layout';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
-import { Screen } from '../../ui/Screen';
+import { Screen, ScrollContent } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { SPACING } from '../../ui/theme';
 import { ReadOnlyTeamScreen } from '../account/sharing/ReadOnlyTeamScreen';
@@ -41,14 +41,20 @@ export function GameEditScreen({ route, navigation }: ScreenProps<'GameEdit'>): 
   if (query.data.tournaments.length > 0) return <GameForm setup={query.data} />;
   return (
     <Screen header={<Header title={t('new')} leading="close" />}>
-      <EmptyState icon={Trophy} title={t('noTournament.title')} message={t('noTournament.message')}>
-        <Button
-          label={t('noTournament.action')}
-          onPress={() =>
-            navigation.popTo('TeamDetail', { teamId: route.params.teamId, tab: 'seasons' })
-          }
-        />
-      </EmptyState>
+      <ScrollContent>
+        <EmptyState
+          icon={Trophy}
+          title={t('noTournament.title')}
+          message={t('noTournament.message')}
+        >
+          <Button
+            label={t('noTournament.action')}
+            onPress={() =>
+              navigation.popTo('TeamDetail', { teamId: route.params.teamId, tab: 'seasons' })
+            }
+          />
+        </EmptyState>
+      </ScrollContent>
     </Screen>
   );
 }

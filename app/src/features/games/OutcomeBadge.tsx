@@ -6,6 +6,7 @@ import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { GRID_FONT_SCALE, TONES, useTheme } from '../../ui/theme';
 
+const MIN_LARGE_SIZE = 32;
 const OUTCOME_TONES = { win: TONES.positiveTint, loss: TONES.negativeTint, tie: TONES.neutral };
 
 interface OutcomeBadgeProps {
@@ -34,7 +35,11 @@ export function OutcomeBadge({ outcome, size, letter }: OutcomeBadgeProps): Reac
         },
       ]}
     >
-      <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={GRID_FONT_SCALE}>
+      <Text
+        variant={size < MIN_LARGE_SIZE ? 'captionStrong' : 'heading'}
+        color={foreground}
+        maxFontSizeMultiplier={GRID_FONT_SCALE}
+      >
         {letter ?? t(`outcomeLetters.${outcome}`)}
       </Text>
     </View>

@@ -82,7 +82,7 @@ function TeamScore({
 }
 
 const styles = StyleSheet.create({
-  scoreboard: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.sm },
+  scoreboard: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.md },
   team: { flex: 1 },
   centre: { width: 136, alignItems: 'center', gap: SPACING.xs },
 });

@@ -86,7 +86,7 @@ export function TeamCard({
           style={styles.nextGame}
         />
       )}
-      <TeamNotice teamId={team.id} />
+      <TeamNotice teamId={team.id} onDuplicateNumbersPress={openTeam} />
       <Divider />
       <Row>
         {lastGame ? (

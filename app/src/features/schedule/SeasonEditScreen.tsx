@@ -90,7 +90,10 @@ function SeasonForm({ teamId, season, defaultValues, gameCount }: SeasonFormProp
 
   const deletion = season && {
     title: t('seasons.deletion.title', { name: season.name }),
-    message: t('seasons.deletion.message', { games: t('common:games', { count: gameCount }) }),
+    message:
+      gameCount === 0
+        ? t('seasons.deletion.emptyMessage')
+        : t('seasons.deletion.message', { games: t('common:games', { count: gameCount }) }),
     confirmLabel: t('seasons.deletion.confirm'),
     async onConfirm(): Promise<void> {
       const isDeleted = await runWrite((database) => deleteRecord(database, 'season', season));

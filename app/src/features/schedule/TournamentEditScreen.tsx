@@ -70,7 +70,10 @@ function TournamentForm({ season, tournament, gameCount }: TournamentFormProps):
 
   const deletion = tournament && {
     title: t('tournaments.deletion.title', { name: tournament.name }),
-    message: t('tournaments.deletion.message', { games: t('common:games', { count: gameCount }) }),
+    message:
+      gameCount === 0
+        ? t('tournaments.deletion.emptyMessage')
+        : t('tournaments.deletion.message', { games: t('common:games', { count: gameCount }) }),
     confirmLabel: t('tournaments.deletion.confirm'),
     async onConfirm(): Promise<void> {
       const isDeleted = await runWrite((database) =>

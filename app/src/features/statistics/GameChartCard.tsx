@@ -10,6 +10,8 @@ import { LegendItem } from './LegendItem';
 
 export function GameChartCard({ chart }: { chart: GameChartModel }): ReactNode {
   const { title, series, dates, note } = chart;
+  const hasBars = series.some(({ values }) => values.some((value) => value !== 0));
+  if (chart.kind !== 'savePercentage' && !hasBars) return null;
   const axisLabels = dates.length === 1 ? dates : [dates[0], note, dates.at(-1)];
   return (
     <Card>

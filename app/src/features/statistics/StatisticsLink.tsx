@@ -23,7 +23,7 @@ export function StatisticsLink({ teamId, filter, games }: StatisticsLinkProps): 
     <RowCard>
       <ListRow
         title={t(filter.tournamentId ? 'tournamentLink' : 'seasonLink')}
-        subtitle={describeGames(games)}
+        subtitle={describeGames(games.filter((game) => game.status === 'finished'))}
         leading={<IconBadge icon={ChartColumn} tone="primary" />}
         onPress={() => navigation.navigate('ScopeStatistics', { teamId, filter })}
       />

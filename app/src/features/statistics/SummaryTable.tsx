@@ -11,7 +11,7 @@ const MAX_LABEL_WIDTH = 150;
 const MIN_VALUE_WIDTH = 38;
 const CHARACTER_WIDTH = 9.5;
 const HEADING_CHARACTER_WIDTH = 7.5;
-const VALUE_PADDING = 10;
+const VALUE_PADDING = 14;
 
 interface SummaryTableProps extends SummaryTableModel {
   /** Emphasizes the last column. Defaults to true. */

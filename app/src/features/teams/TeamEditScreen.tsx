@@ -59,12 +59,16 @@ function TeamForm({ team, link, playerCount, gameCount }: TeamFormProps): ReactN
   const guard = useLeaveGuard(formState.isDirty);
 
   const submitForm = handleSubmit(async (values) => {
-    const isSaved = await runWrite((database) =>
-      team
-        ? saveRecord(database, 'team', { ...team, ...values })
-        : createTeam(database, { ...values, tournamentName: t('schedule:defaultTournamentName') }),
+    let newTeamId: string | undefined;
+    const isSaved = await runWrite(async (database) => {
+      if (team) return saveRecord(database, 'team', { ...team, ...values });
+      const tournamentName = t('schedule:defaultTournamentName');
+      newTeamId = (await createTeam(database, { ...values, tournamentName })).teamId;
+    });
+    if (!isSaved) return;
+    guard.leaveScreen(() =>
+      newTeamId ? navigation.replace('TeamDetail', { teamId: newTeamId }) : navigation.goBack(),
     );
-    if (isSaved) guard.leaveScreen();
   });
 
   const deletion = team && {

@@ -36,7 +36,7 @@ export const account = {
     send: 'Send code',
     sendAgain: 'Send a new code',
     sentAgain: 'New code requested',
-    sent: 'If {{username}} has an email address, a code is on its way. It works for 30 minutes.',
+    sent: 'If the account “{{username}}” has an email address, a code is on its way. It works for 30 minutes.',
     code: 'Code',
     codeRule: 'Enter the 8 digits from the email.',
     confirm: 'Save and sign in',
@@ -55,11 +55,12 @@ export const account = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'The teams of {{username}} are hidden on this phone until you sign in again.',
+    message:
+      'The teams of the account “{{username}}” are hidden on this phone until you sign in again.',
     unsent_one:
-      '{{count}} change has not been sent. It stays on this phone, and is sent when you sign in as {{username}} again.',
+      '{{count}} change has not been sent. It stays on this phone, and is sent when you sign in as “{{username}}” again.',
     unsent_other:
-      '{{count}} changes have not been sent. They stay on this phone, and are sent when you sign in as {{username}} again.',
+      '{{count}} changes have not been sent. They stay on this phone, and are sent when you sign in as “{{username}}” again.',
   },
   detach: {
     action: 'Continue without an account',

@@ -3,6 +3,7 @@ export const events = {
   edit: 'Edit event',
   action: 'Action',
   player: 'Player',
+  scorer: 'Scorer',
   goalie: 'Goalie',
   period: 'Period',
   none: 'None',

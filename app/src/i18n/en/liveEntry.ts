@@ -78,7 +78,7 @@ export const liveEntry = {
     title: 'End the game at {{score}}?',
     tiedTitle: 'Tied at {{score}}',
     subtitle: 'You can still correct it afterwards.',
-    tiedSubtitle: 'How does the game go on?',
+    tiedSubtitle: 'Play on, or end the game as a tie.',
     fullTime: 'Played to the end',
     fullTimeHint: 'When this is off, the game ends in the {{period}} after {{time}}.',
     overtime: 'Overtime',

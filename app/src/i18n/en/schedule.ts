@@ -15,6 +15,7 @@ export const schedule = {
       title: 'Delete {{name}}?',
       message:
         'This deletes the season with its tournaments, {{games}} and their statistics. It cannot be undone.',
+      emptyMessage: 'This deletes the season and its tournaments. It has no games.',
       confirm: 'Delete season',
     },
   },
@@ -32,6 +33,7 @@ export const schedule = {
       title: 'Delete {{name}}?',
       message:
         'This deletes the tournament with its {{games}} and their statistics. It cannot be undone.',
+      emptyMessage: 'This tournament has no games, so no statistics are lost.',
       confirm: 'Delete tournament',
     },
   },

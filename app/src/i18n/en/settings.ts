@@ -1,7 +1,7 @@
 export const settings = {
   title: 'Settings',
   teams: 'Teams',
-  teamHint: 'Actions and backup',
+  teamHint: 'Actions, sharing, backup',
   reports: 'Statistics and reports',
   language: {
     title: 'Report language',

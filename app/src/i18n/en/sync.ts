@@ -46,7 +46,7 @@ export const sync = {
   upload: {
     title: 'Upload your teams?',
     message:
-      'These teams are only on this phone. Upload them to {{username}} to have them on your other phones and to invite members.',
+      'These teams are only on this phone. Upload them to the account “{{username}}” to have them on your other phones and to invite members.',
     confirm_one: 'Upload {{count}} team',
     confirm_other: 'Upload {{count}} teams',
     later: 'Not now',
@@ -117,11 +117,11 @@ export const sync = {
   },
   duplicateEvent: {
     notices: {
-      goal: 'Two phones may have entered the same goal.',
-      penalty: 'Two phones may have entered the same penalty.',
+      goal: 'Two phones entered a similar goal.',
+      penalty: 'Two phones entered a similar penalty.',
     },
     titles: { goal: 'Same goal twice?', penalty: 'Same penalty twice?' },
-    message: 'Keep one keeps the selected entry, and adds any details that only the other has.',
+    message: 'Tick the entry to keep. It also gets any details that only the other one has.',
     keepOne: 'Keep one',
     keepBoth: 'Keep both',
   },

@@ -13,7 +13,7 @@ export const teams = {
     message:
       'Record games from the bench and see where your team is strong. Works offline, with no account.',
     signedIn:
-      'Create a team, or ask a team’s owner to invite you as {{username}}. Invitations appear here.',
+      'Create a team, or ask a team’s owner to invite your username, “{{username}}”. Invitations appear here.',
     illustration: 'A rink with a map of shots',
     create: 'Create your first team',
   },

@@ -58,5 +58,5 @@ export function StepperRow({
 
 const styles = StyleSheet.create({
   stepper: { marginVertical: -4, marginRight: -4 },
-  value: { minWidth: 60 },
+  value: { minWidth: 68 },
 });

@@ -11,11 +11,14 @@ import { useTeamSharing } from './useTeamSharing';
 export function TeamNotice({
   teamId,
   onLostAccessPress,
+  onDuplicateNumbersPress,
   style,
 }: {
   teamId: string;
   /** Replaces the lost-access card with a one-line notice that calls this. */
   onLostAccessPress?: () => void;
+  /** Duplicate numbers are shown only when this is given. */
+  onDuplicateNumbersPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
   const { t } = useTranslation('sync');
@@ -37,17 +40,20 @@ export function TeamNotice({
       </Column>
     );
   }
-  if (rejectedCount === 0 && duplicateNumbers.length === 0) return null;
+  const showsDuplicateNumbers =
+    duplicateNumbers.length > 0 && onDuplicateNumbersPress !== undefined;
+  if (rejectedCount === 0 && !showsDuplicateNumbers) return null;
   return (
     <Column style={style}>
       {rejectedCount > 0 && <RejectedRecordsNotice teamId={teamId} rejectedCount={rejectedCount} />}
-      {duplicateNumbers.length > 0 && (
+      {showsDuplicateNumbers && (
         <Notice
           tone="warningTint"
           message={t('duplicateNumbers', {
             count: duplicateNumbers.length,
             numbers: duplicateNumbers.join(', '),
           })}
+          onPress={onDuplicateNumbersPress}
         />
       )}
     </Column>

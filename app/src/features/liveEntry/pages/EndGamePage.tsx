@@ -7,6 +7,7 @@ import {
   isOvertime,
   type GameTime,
 } from '@hockey/core/game/gameTime';
+import { getNetState } from '@hockey/core/game/goalies';
 import { countGoals, countShootoutGoals, formatScore, getOutcome } from '@hockey/core/game/score';
 import type { Side } from '@hockey/core/game/side';
 import { getPeriodName } from '@hockey/core/locales/gameLabels';
@@ -65,7 +66,8 @@ function EndOfPlayPage({ detail, time }: EndGamePageProps): ReactNode {
     const isSaved = await runWrite((database) =>
       updateGameClock(database, getGameKey(game), () => clock),
     );
-    if (isSaved) setStep(null);
+    if (!isSaved) return;
+    setStep(getNetState(detail, fullTime).isEmptyNet ? { name: 'goalie', time: fullTime } : null);
   }
 
   return (

@@ -1,6 +1,7 @@
 import { createStoppedClock } from '@hockey/core/game/clockState';
 import { findFormatConflict } from '@hockey/core/game/findFormatConflict';
 import type { GameDetail } from '@hockey/core/game/gameDetail';
+import { getNetState } from '@hockey/core/game/goalies';
 import { getPeriodName } from '@hockey/core/locales/gameLabels';
 import { gameFormatSchema, getGameKey, type GameFormat } from '@hockey/core/records/game';
 import Timer from 'lucide-react-native/icons/timer';
@@ -14,8 +15,9 @@ import { Button } from '../../../ui/Button';
 import { RowCard } from '../../../ui/Card';
 import { ConfirmationPage } from '../../../ui/ConfirmationPage';
 import { FieldError } from '../../../ui/forms/Field';
-import { SheetPage, useCloseSheet } from '../../../ui/Sheet';
+import { SheetPage } from '../../../ui/Sheet';
 import { FormatStepper } from '../../games/form/FormatFields';
+import { useSetStep } from '../entryStore';
 
 export function EndPeriodPage({ detail }: { detail: GameDetail }): ReactNode {
   const { game, clock } = detail;
@@ -60,15 +62,21 @@ export function OvertimePage({ detail }: { detail: GameDetail }): ReactNode {
   );
 }
 
-function useStartNextPeriod({ game, clock }: GameDetail): (format?: GameFormat) => Promise<void> {
+function useStartNextPeriod({
+  game,
+  clock,
+  events,
+}: GameDetail): (format?: GameFormat) => Promise<void> {
   const runWrite = useWrite();
-  const closeSheet = useCloseSheet();
+  const setStep = useSetStep();
   return async (format) => {
-    const nextClock = createStoppedClock({ period: clock.period + 1, clockSeconds: 0 });
+    const time = { period: clock.period + 1, clockSeconds: 0 };
     const isSaved = await runWrite(async (database) => {
       if (format) await saveRecord(database, 'game', { ...game, ...format });
-      await updateGameClock(database, getGameKey(game), () => nextClock);
+      await updateGameClock(database, getGameKey(game), () => createStoppedClock(time));
     });
-    if (isSaved) closeSheet();
+    if (!isSaved) return;
+    // A pulled goalie would otherwise get no time in net for the rest of the game.
+    setStep(getNetState({ game, events }, time).isEmptyNet ? { name: 'goalie', time } : null);
   };
 }
