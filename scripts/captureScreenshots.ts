@@ -43,7 +43,10 @@ async function runJob(
         screenshotCount += 1;
         const fileName = `${name}-${String(screenshotCount).padStart(2, '0')}-${stateName}.png`;
         await page.waitForTimeout(RENDER_DELAY_MS);
-        await page.screenshot({ path: path.join(outputDirectory, fileName) });
+        await page.screenshot({
+          path: path.join(outputDirectory, fileName),
+          animations: 'disabled',
+        });
       },
     });
     console.log(`${name}: ${screenshotCount} screenshots`);

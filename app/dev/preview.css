@@ -39,9 +39,10 @@ input:not([type='checkbox']) {
   outline: none;
 }
 
-/* Yoga does not shrink an icon in a row. */
-svg {
+/* Yoga's defaults for icons and text, which react-native-web applies only to views. */
+:where(svg, [dir='auto']) {
   flex-shrink: 0;
+  min-width: 0;
 }
 
 /* react-native-web ignores thumbColor while a switch is on. */

@@ -18,7 +18,7 @@ import { Divider } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
-import { SPACING, useTheme } from '../ui/theme';
+import { GRID_FONT_SCALE, SPACING, useTheme } from '../ui/theme';
 import type { Routes } from './routes';
 
 export function DrawerContent({ navigation }: DrawerContentComponentProps): ReactNode {
@@ -46,7 +46,7 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps): Reac
           { paddingTop: insets.top + SPACING.xl, backgroundColor: colors.scoreboard },
         ]}
       >
-        <Text variant="digitsLarge" color="onScoreboard">
+        <Text variant="digitsLarge" color="onScoreboard" maxFontSizeMultiplier={GRID_FONT_SCALE}>
           {t('common:appName')}
         </Text>
         <Text variant="caption" color="onScoreboardMuted">

@@ -59,7 +59,7 @@ export function Tag({ label, tone = 'warningTint' }: { label: string; tone?: Ton
   const { background, foreground } = TONES[tone];
   return (
     <View style={[styles.tag, { backgroundColor: colors[background] }]}>
-      <Text variant="smallStrong" color={foreground}>
+      <Text variant="smallStrong" color={foreground} maxFontSizeMultiplier={GRID_FONT_SCALE}>
         {label}
       </Text>
     </View>

@@ -78,6 +78,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: 50,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -40,6 +40,7 @@ export function GroupedList<Item>({
       initialNumToRender={20}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={contentStyle}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

@@ -37,6 +37,7 @@ export function Header({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const maxFontScale = isScoreboard ? GRID_FONT_SCALE : undefined;
   const foreground = isScoreboard ? 'onScoreboard' : 'text';
 
   function handleLeadingPress(): void {
@@ -71,8 +72,8 @@ export function Header({
                 role="heading"
                 variant="headline"
                 color={foreground}
-                numberOfLines={1}
-                maxFontSizeMultiplier={GRID_FONT_SCALE}
+                numberOfLines={isScoreboard ? 1 : 2}
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {title}
               </Text>
@@ -82,7 +83,7 @@ export function Header({
                 variant={title ? 'caption' : 'captionStrong'}
                 color={isScoreboard ? 'onScoreboardMuted' : 'textMuted'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={GRID_FONT_SCALE}
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {subtitle}
               </Text>

@@ -6,6 +6,7 @@ import { layout } from './layout';
 import { Text } from './Text';
 import { RADII, SPACING, useTheme } from './theme';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 const TRACK_PADDING = 3;
 
@@ -22,11 +23,13 @@ export function SegmentedControl<Value>({
   completedValues,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  const wrappingStyle = options.length % 2 === 0 ? styles.halfWidth : styles.contentWidth;
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.surfaceRaised }]}
+      style={[styles.track, hasLargeText && layout.wrap, { backgroundColor: colors.surfaceRaised }]}
     >
       {options.map((option) => {
         const isChecked = option.value === value;
@@ -40,6 +43,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              hasLargeText ? wrappingStyle : layout.fill,
               isChecked && [styles.checked, { backgroundColor: colors.surfaceSelected }],
             ]}
           >
@@ -62,7 +66,6 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: RADII.button },
   segment: {
-    flex: 1,
     minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',
@@ -71,6 +74,8 @@ const styles = StyleSheet.create({
     padding: SPACING.xs,
     borderRadius: RADII.button - TRACK_PADDING,
   },
+  halfWidth: { width: '50%' },
+  contentWidth: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   checked: { boxShadow: '0 1px 3px rgba(15, 29, 51, 0.16)' },
   label: { fontSize: 14 },
 });

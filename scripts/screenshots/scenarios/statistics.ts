@@ -16,6 +16,7 @@ export const STATISTICS_SCENARIOS: Scenario[] = [
       await app.pressButtons('Email', 'Done', 'Back', 'Menu', 'Sent reports');
       await app.captureState('sent-reports', 'Game statistics');
       await app.pressButtons(/Game statistics/);
+      await app.page.frameLocator('iframe').getByText('Highlights').waitFor();
       await app.captureState('sent-report', 'Send again');
     },
   },

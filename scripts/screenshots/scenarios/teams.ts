@@ -46,7 +46,7 @@ export const TEAM_SCENARIOS: Scenario[] = [
       await app.pressButtons(/^\d{4}\//, /^League/);
       await app.captureState('games', 'Start a game now');
       await app.pressButtons('Edit tournament', 'Delete tournament');
-      await app.captureState('delete-tournament', 'This deletes the tournament');
+      await app.captureState('delete-tournament', 'This tournament has no games');
       await app.pressButtons('Delete tournament');
       await app.captureState('tournaments', 'No tournaments');
       await app.pressButtons('Edit season', 'Delete season');

@@ -6,6 +6,7 @@ import { useSyncClient, useSyncState } from '../../state/SyncProvider';
 import { getSyncStatus } from '../../sync/syncStore';
 import { Chip } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
+import { layout } from '../../ui/layout';
 import { SYNC_STATUS_APPEARANCES } from './syncStatusAppearance';
 
 /** The sync status for a header. It renders nothing without an account. */
@@ -35,6 +36,7 @@ function SignedInChip(): ReactNode {
         icon={icon}
         tone={status === 'synced' ? 'neutral' : tone}
         onPress={() => navigation.navigate('Account')}
+        style={layout.shrink}
       />
       {storedStatus === 'failed' && (
         <IconButton

@@ -8,6 +8,7 @@ import type { GameSummary } from '../../data/gameSummaries';
 import { IconBadge } from '../../ui/Badge';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
+import { GRID_FONT_SCALE } from '../../ui/theme';
 import { formatGameStart, getOpponentLabel } from './gameText';
 import { OutcomeBadge } from './OutcomeBadge';
 import { useOpenGame } from './useOpenGame';
@@ -33,7 +34,11 @@ export function GameRow({ game }: { game: GameSummary }): ReactNode {
       subtitle={subtitle}
       accessibilityLabel={joinLabels([title, score, subtitle])}
       leading={badges[status]}
-      trailing={<Text variant="digits">{score}</Text>}
+      trailing={
+        <Text variant="digits" maxFontSizeMultiplier={GRID_FONT_SCALE}>
+          {score}
+        </Text>
+      }
       onPress={() => openGame(game)}
     />
   );

@@ -32,13 +32,20 @@ export function LiveGameCard({
           color="onScoreboardMuted"
           align="right"
           numberOfLines={1}
+          maxFontSizeMultiplier={GRID_FONT_SCALE}
           style={layout.fill}
         >
           {tournament.name}
         </Text>
       </Row>
       <Row gap="md">
-        <Text variant="bodyStrong" color="onScoreboard" numberOfLines={2} style={layout.fill}>
+        <Text
+          variant="bodyStrong"
+          color="onScoreboard"
+          numberOfLines={2}
+          maxFontSizeMultiplier={GRID_FONT_SCALE}
+          style={layout.fill}
+        >
           {teamName}
         </Text>
         <Text variant="digitsLarge" color="onScoreboard" maxFontSizeMultiplier={GRID_FONT_SCALE}>
@@ -49,6 +56,7 @@ export function LiveGameCard({
           color="onScoreboard"
           align="right"
           numberOfLines={2}
+          maxFontSizeMultiplier={GRID_FONT_SCALE}
           style={layout.fill}
         >
           {game.opponent}
@@ -73,7 +81,7 @@ function LiveStatus({ game, clock }: Pick<LiveGameOverview, 'game' | 'clock'>): 
     UI_TRANSLATOR,
   );
   return (
-    <Text variant="label" color="live" isTabular>
+    <Text variant="label" color="live" isTabular maxFontSizeMultiplier={GRID_FONT_SCALE}>
       {t('live.status', { time: clock.isShootout ? period : `${period} ${clockText}` })}
     </Text>
   );

@@ -5,9 +5,11 @@ import { useReportTranslator } from '../../state/SettingsProvider';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 
 export function TotalsCard({ totals }: { totals: Figure[] }): ReactNode {
   const { t } = useReportTranslator();
+  const width = useHasLargeText() ? '50%' : '33.3%';
   return (
     <Card>
       <Text role="heading" variant="heading">
@@ -20,7 +22,7 @@ export function TotalsCard({ totals }: { totals: Figure[] }): ReactNode {
             accessible
             role="group"
             aria-label={`${label}: ${value}`}
-            style={styles.figure}
+            style={[styles.figure, { width }]}
           >
             <Text variant="digitsSmall">{value}</Text>
             <Text variant="small" color="textMuted">
@@ -35,5 +37,5 @@ export function TotalsCard({ totals }: { totals: Figure[] }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  figure: { width: '33.3%', paddingRight: SPACING.sm },
+  figure: { paddingRight: SPACING.sm },
 });

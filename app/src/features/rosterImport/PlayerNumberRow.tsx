@@ -11,6 +11,7 @@ import { Column, layout, Row } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { numberFieldSchema } from '../players/usePlayerForm';
 
 /** Keyed by player id. */
@@ -35,6 +36,7 @@ export function PlayerNumberRow({ player, control, onNext }: PlayerNumberRowProp
     fieldState: { error },
   } = useController({ control, name: `${player.id}.number` });
   const { field: positionField } = useController({ control, name: `${player.id}.position` });
+  const hasLargeText = useHasLargeText();
   const name = getFullName(player);
   const errorMessage =
     error?.type === 'conflict' ? error.message : error && t('players:form.invalidNumber');
@@ -42,7 +44,7 @@ export function PlayerNumberRow({ player, control, onNext }: PlayerNumberRowProp
   return (
     <Column style={styles.row}>
       <Text variant="bodyStrong">{name}</Text>
-      <Row>
+      <Row style={hasLargeText && layout.wrap}>
         <TextBox
           ref={ref}
           aria-label={t('numbers.number', { name })}
@@ -54,9 +56,9 @@ export function PlayerNumberRow({ player, control, onNext }: PlayerNumberRowProp
           hasError={Boolean(error)}
           value={value}
           onChangeText={onChange}
-          style={styles.number}
+          style={[styles.number, hasLargeText && styles.fullWidth]}
         />
-        <View style={layout.fill}>
+        <View style={hasLargeText ? styles.fullWidth : layout.fill}>
           <SegmentedControl
             label={t('numbers.position', { name })}
             options={POSITIONS.map((position) => ({
@@ -76,4 +78,5 @@ export function PlayerNumberRow({ player, control, onNext }: PlayerNumberRowProp
 const styles = StyleSheet.create({
   row: { padding: SPACING.md },
   number: { width: 60, minHeight: 44, paddingHorizontal: SPACING.xs, textAlign: 'center' },
+  fullWidth: { width: '100%' },
 });

@@ -14,7 +14,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
+import { GRID_FONT_SCALE, useTheme } from '../../ui/theme';
 
 const DATA_TOPICS = [
   { key: 'local', icon: Smartphone },
@@ -32,7 +32,11 @@ export function AboutScreen(): ReactNode {
       <ScrollContent>
         <Card style={{ backgroundColor: colors.scoreboard }}>
           <View>
-            <Text variant="digitsLarge" color="onScoreboard">
+            <Text
+              variant="digitsLarge"
+              color="onScoreboard"
+              maxFontSizeMultiplier={GRID_FONT_SCALE}
+            >
               {t('common:appName')}
             </Text>
             <Text color="onScoreboardMuted">{t('about.version', { version: APP_VERSION })}</Text>

@@ -5,6 +5,7 @@ import { Column, layout } from '../../ui/layout';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 
 /** Explains each abbreviation. A heading that is written out in full is left out. */
 export function Legend({
@@ -13,6 +14,7 @@ export function Legend({
   entries: { heading: string; description: string }[];
 }): ReactNode {
   const { t } = useReportTranslator();
+  const hasLargeText = useHasLargeText();
   return (
     <Column>
       <SectionHeading title={t('table.legend')} />
@@ -20,8 +22,11 @@ export function Legend({
         {entries
           .filter((entry) => entry.heading !== entry.description)
           .map(({ heading, description }) => (
-            <View key={description} style={styles.entry}>
-              <Text variant="captionStrong" style={styles.heading}>
+            <View key={description} style={[styles.entry, hasLargeText && styles.wideEntry]}>
+              <Text
+                variant="captionStrong"
+                style={hasLargeText ? styles.wideHeading : styles.heading}
+              >
                 {heading}
               </Text>
               <Text variant="caption" color="textMuted" style={layout.fill}>
@@ -37,5 +42,7 @@ export function Legend({
 const styles = StyleSheet.create({
   entries: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
   entry: { width: '50%', flexDirection: 'row', gap: SPACING.xs, paddingRight: SPACING.sm },
+  wideEntry: { width: '100%' },
   heading: { minWidth: 36 },
+  wideHeading: { minWidth: 68 },
 });

@@ -1,7 +1,7 @@
 import type { ScopeDetail, ScopeFilter } from '@hockey/core/statistics/scope';
 import type { ReactNode } from 'react';
 import { useReportTranslator } from '../../state/SettingsProvider';
-import { Row } from '../../ui/layout';
+import { layout, Row } from '../../ui/layout';
 import { ChoiceChip } from './ChoiceChip';
 
 interface ScopePickerProps {
@@ -19,7 +19,7 @@ export function ScopePicker({
     .filter(({ seasonId }) => seasonId === season?.id)
     .map(({ id, name }) => ({ value: id, label: name }));
   return (
-    <Row>
+    <Row style={layout.wrap}>
       <ChoiceChip
         label={t('scope.season')}
         options={[...seasonOptions, { value: undefined, label: t('scope.allSeasons') }]}

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Divider, RowCard } from '../../ui/Card';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme';
+import { GRID_FONT_SCALE, SPACING } from '../../ui/theme';
 
 const MIN_LABEL_WIDTH = 72;
 const MAX_LABEL_WIDTH = 150;
@@ -25,7 +25,7 @@ export function SummaryTable({
   rows,
   hasTotalColumn = true,
 }: SummaryTableProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, GRID_FONT_SCALE);
   const valueStyles = headings.map((heading, index) => {
     const valueLength = Math.max(...rows.map((row) => String(row.values[index]).length));
     const textWidth = Math.max(
@@ -48,7 +48,13 @@ export function SummaryTable({
       <ScrollView horizontal bounces={false} tabIndex={0} contentContainerStyle={styles.content}>
         <View style={styles.content}>
           <View style={styles.row}>
-            <Text role="heading" variant="captionStrong" color="textMuted" style={labelStyle}>
+            <Text
+              role="heading"
+              variant="captionStrong"
+              color="textMuted"
+              maxFontSizeMultiplier={GRID_FONT_SCALE}
+              style={labelStyle}
+            >
               {title}
             </Text>
             {headings.map((heading, index) => (
@@ -57,6 +63,7 @@ export function SummaryTable({
                 variant="smallStrong"
                 color="textMuted"
                 align="center"
+                maxFontSizeMultiplier={GRID_FONT_SCALE}
                 style={valueStyles[index]}
               >
                 {heading}
@@ -72,13 +79,16 @@ export function SummaryTable({
             >
               <Divider />
               <View style={styles.row}>
-                <Text style={labelStyle}>{label}</Text>
+                <Text maxFontSizeMultiplier={GRID_FONT_SCALE} style={labelStyle}>
+                  {label}
+                </Text>
                 {values.map((value, index) => (
                   <Text
                     key={headings[index]}
                     variant={hasTotalColumn && index === values.length - 1 ? 'bodyStrong' : 'body'}
                     align="center"
                     isTabular
+                    maxFontSizeMultiplier={GRID_FONT_SCALE}
                     style={valueStyles[index]}
                   >
                     {value}

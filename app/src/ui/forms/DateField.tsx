@@ -7,8 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import { IconButton } from '../IconButton';
-import { Row } from '../layout';
+import { layout, Row } from '../layout';
 import { useTheme } from '../theme';
+import { useHasLargeText } from '../useHasLargeText';
 import { Field, type FieldProps } from './Field';
 import { InputButton } from './InputButton';
 
@@ -34,6 +35,7 @@ export function DateField({
   const { isDark } = useTheme();
   const { DatePicker, getNow } = useServices();
   const [openMode, setOpenMode] = useState<PickerMode | null>(null);
+  const isStacked = useHasLargeText() && hasTime;
   const { label, error } = fieldProps;
   const formatValue = (format: string): string =>
     value === null ? t('noDate') : dayjs(value).format(format);
@@ -45,7 +47,7 @@ export function DateField({
 
   return (
     <Field {...fieldProps}>
-      <Row>
+      <Row style={isStacked && layout.wrap}>
         <InputButton
           label={label}
           text={formatValue('ddd D MMM YYYY')}
@@ -53,7 +55,7 @@ export function DateField({
           isActive={openMode === 'date'}
           hasError={Boolean(error)}
           onPress={() => togglePicker('date')}
-          style={styles.date}
+          style={isStacked ? styles.stacked : styles.date}
         />
         {hasTime && (
           <InputButton
@@ -62,7 +64,7 @@ export function DateField({
             icon={Clock}
             isActive={openMode === 'time'}
             onPress={() => togglePicker('time')}
-            style={styles.time}
+            style={isStacked ? styles.stacked : styles.time}
           />
         )}
         {onClear && (
@@ -90,4 +92,8 @@ export function DateField({
   );
 }
 
-const styles = StyleSheet.create({ date: { flex: 2 }, time: { flex: 1 } });
+const styles = StyleSheet.create({
+  date: { flex: 2 },
+  time: { flex: 1, minWidth: 116 },
+  stacked: { width: '100%' },
+});

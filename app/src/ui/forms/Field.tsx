@@ -1,6 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { layout, Row } from '../layout';
 import { Text } from '../Text';
 import { RADII, useTheme } from '../theme';
@@ -38,9 +44,10 @@ export function Field({
 
 export function FieldError({ message }: { message: string }): ReactNode {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <Row gap="xs" style={layout.alignTop}>
-      <CircleAlert size={16} color={colors.negative} />
+      <CircleAlert size={16 * fontScale} color={colors.negative} />
       <Text role="alert" aria-live="polite" variant="caption" color="negative" style={layout.fill}>
         {message}
       </Text>
