@@ -55,7 +55,11 @@ export function SegmentedControl<Value>({
             >
               {option.label}
             </Text>
-            {completedValues?.includes(option.value) && <Check size={15} color={colors.positive} />}
+            {completedValues?.includes(option.value) && (
+              <View style={[styles.checkMark, { backgroundColor: colors.positive }]}>
+                <Check size={11} strokeWidth={3.5} color={colors.surface} />
+              </View>
+            )}
           </Touchable>
         );
       })}
@@ -77,5 +81,6 @@ const styles = StyleSheet.create({
   halfWidth: { width: '50%' },
   contentWidth: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   checked: { boxShadow: '0 1px 3px rgba(15, 29, 51, 0.16)' },
+  checkMark: { position: 'absolute', top: -6, right: 2, padding: 2.5, borderRadius: RADII.pill },
   label: { fontSize: 14 },
 });

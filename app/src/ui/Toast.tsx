@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, Row } from './layout';
 import { useOverlayStore } from './overlayStore';
 import { Text } from './Text';
-import { RADII, SPACING, TONES, useTheme } from './theme';
+import { CONTENT_COLUMN, RADII, SPACING, TONES, useTheme } from './theme';
 
 /** Draws the current toast. An open `Sheet` draws it too, because a Modal covers the whole app. */
 export function Toast(): ReactNode {
@@ -31,13 +31,14 @@ export function Toast(): ReactNode {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    left: SPACING.md,
+    right: SPACING.md,
     alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: CONTENT_COLUMN.maxWidth,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADII.button,

@@ -94,6 +94,19 @@ describe('corrections', () => {
     ).toBeOnTheScreen();
   });
 
+  test('an event added to an untimed game starts without a time', async () => {
+    await renderGame({
+      status: 'finished',
+      getEvents: (ids) => [{ actionTypeId: 'goal', playerId: ids[9], clockSeconds: 0 }],
+    });
+    await press('Score sheet', 'tab');
+
+    await press('Add event');
+    await press('Edit finished game');
+
+    expect(await screen.findByText(/^00:00 played/)).toBeOnTheScreen();
+  });
+
   test('an entry with no player is listed and can be completed', async () => {
     await renderGame({ getEvents: () => [{ actionTypeId: 'goal' }] });
     await press('Live statistics');

@@ -13,7 +13,7 @@ async function openSettings() {
 
 async function openTeamSettings() {
   await openSettings();
-  await press(/Actions and backup$/);
+  await press(/Actions, sharing, backup$/);
 }
 
 /** Opens Actions with custom actions named "Drill 1", "Drill 2" and so on. */

@@ -127,7 +127,9 @@ export const ACCOUNT_SCENARIOS: Scenario[] = [
       await app.captureState('players', 'Forwards');
       await app.pressButtons('Team settings');
       await app.captureState('team-settings', 'Export backup');
-      await app.pressButtons('Back');
+      await app.pressButtons('Remove from this phone');
+      await app.captureState('remove-copy', 'Remove Ice Wolves?');
+      await app.pressButtons('Cancel', 'Back');
       await app.pressControl('tab', 'Seasons');
       await app.pressButtons(/^\d{4}\//, /^Regional League/);
       await app.captureState('games', 'Tournament statistics');
@@ -142,7 +144,7 @@ export const ACCOUNT_SCENARIOS: Scenario[] = [
     },
   },
   {
-    name: 'deleted-remotely',
+    name: 'shared-team',
     fixture: 'empty',
     async runSteps(app, openDevice) {
       const owner = await openDevice('live');
@@ -162,7 +164,15 @@ export const ACCOUNT_SCENARIOS: Scenario[] = [
       );
       await owner.captureState('delete-game', 'Delete this game?');
       await owner.pressButtons('Delete game');
-      await app.captureState('open-game', 'This is no longer here');
+      await owner.pressButtons('Menu', 'Settings');
+      await owner.getControl(/^Delete remote data/).scrollIntoViewIfNeeded();
+      await owner.captureState('signed-in-settings', 'Delete remote data');
+      await owner.pressButtons(/^Ice Wolves/);
+      await owner.captureState('shared-team-settings', 'You own this team');
+      await app.captureState('deleted-remotely', 'This is no longer here');
+      await owner.setSwitch('isOffline', true);
+      await owner.pressButtons(/^Members/);
+      await owner.captureState('members-offline', 'Cannot reach the server');
     },
   },
 ];

@@ -43,7 +43,9 @@ export const EXTREME_SCENARIOS: Scenario[] = [
       await app.captureState('score-sheet', 'Add event');
       await app.pressButtons('Back', 'Team settings', /^Actions/);
       await app.captureState('custom-actions', '10 of 10');
-      await app.pressButtons('Back', /^Edit team/, 'Delete team');
+      await app.pressButtons(/^Zone entry,/, 'Delete action');
+      await app.captureState('delete-action', 'Delete Zone entry?');
+      await app.pressButtons('Cancel', 'Close', 'Back', /^Edit team/, 'Delete team');
       await app.captureState('delete-team', 'This deletes the team');
     },
   },

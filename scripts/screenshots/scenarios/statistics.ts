@@ -18,6 +18,8 @@ export const STATISTICS_SCENARIOS: Scenario[] = [
       await app.pressButtons(/Game statistics/);
       await app.page.frameLocator('iframe').getByText('Highlights').waitFor();
       await app.captureState('sent-report', 'Send again');
+      await app.pressButtons('Delete report');
+      await app.captureState('delete-report', 'Delete this report?');
     },
   },
   {

@@ -32,7 +32,13 @@ export const TEAM_SCENARIOS: Scenario[] = [
     async runSteps(app) {
       await app.pressButtons('Menu', 'Sent reports');
       await app.captureState('reports', 'No reports yet');
-      await app.pressButtons('Back', 'Wolf Cubs');
+      await app.pressButtons('Back', 'Add players', 'Add player');
+      await app.fillFields({ 'Last name': 'Novak' });
+      await app.pressButtons('Save', 'Novak');
+      await app.captureState('player', 'No finished games yet');
+      await app.pressButtons('Edit player', 'Delete player');
+      await app.captureState('delete-player', 'Delete Novak?');
+      await app.pressButtons('Delete player');
       await app.pressControl('tab', 'Statistics');
       await app.captureState('statistics', 'No finished games yet');
       await app.pressButtons('New game');

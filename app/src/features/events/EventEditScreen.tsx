@@ -28,10 +28,10 @@ import { Sheet } from '../../ui/Sheet';
 import { ReadOnlyTeamScreen } from '../account/sharing/ReadOnlyTeamScreen';
 import { getOpponentLabel } from '../games/gameText';
 import { useGameDetail } from '../games/useGameDetail';
+import { getDefaultEventTime } from './defaultEventTime';
 import { EventDetailFields } from './EventDetailFields';
 import { EventPickerPage, type EventPickerName } from './EventPickerPage';
 import { GameTimeFields, useGameTimeInput } from './GameTimeFields';
-import { getIntermissionTime } from './getIntermissionTime';
 import { ReassignPage } from './ReassignPage';
 
 export function EventEditScreen({ route }: ScreenProps<'EventEdit'>): ReactNode {
@@ -61,7 +61,7 @@ function EventForm({
     () =>
       storedEvent ??
       createGameEvent(database, getGameKey(game), {
-        ...(getIntermissionTime(detail) ?? endTime),
+        ...getDefaultEventTime(detail),
         actionTypeId: 'goal',
       }),
   );

@@ -36,6 +36,7 @@ export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation(['teams', 'account']);
   const hasServer = useOptionalSyncClient() !== null;
   const username = useSyncState((state) => state.account?.username);
+  const hasInvitations = useSyncState((state) => state.invitations.length > 0);
   const navigation = useAppNavigation();
   return (
     <Screen
@@ -64,7 +65,9 @@ export function WelcomeScreen(): ReactNode {
         <SyncProgressCard />
         <InvitationCards />
         <Column gap="md" style={styles.content}>
-          <ShotMap shots={ILLUSTRATION_SHOTS} label={t('welcome.illustration')} />
+          {!hasInvitations && (
+            <ShotMap shots={ILLUSTRATION_SHOTS} label={t('welcome.illustration')} />
+          )}
           <Text role="heading" variant="display" align="center" style={styles.title}>
             {t('welcome.title')}
           </Text>
