@@ -4,22 +4,29 @@ import { PHONE_PROFILE } from '../scripts/screenshots/deviceProfiles';
 import { runScenario } from '../scripts/screenshots/runScenario';
 import { SCENARIOS } from '../scripts/screenshots/scenarios';
 
-const RULE_TAGS = [
+const NAME_AND_ROLE_TAGS = [
   'cat.name-role-value',
   'cat.aria',
   'cat.forms',
   'cat.text-alternatives',
-  'cat.color',
 ];
 
-const BACKGROUND_COLORS = { light: 'rgb(242, 245, 249)', dark: 'rgb(7, 15, 29)' };
+// Names and roles do not depend on the theme, so they are checked once.
+const THEME_CHECKS = [
+  { colorScheme: 'dark', background: 'rgb(7, 15, 29)', tags: ['cat.color'] },
+  {
+    colorScheme: 'light',
+    background: 'rgb(242, 245, 249)',
+    tags: ['cat.color', ...NAME_AND_ROLE_TAGS],
+  },
+];
 
-async function listViolations(page) {
+async function listViolations(page, tags) {
   // Legacy mode analyzes in the same page, instead of opening another for each call.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'], iframes: false })
-    .withTags(RULE_TAGS)
+    .withTags(tags)
     .disableRules('color-contrast-enhanced')
     .analyze();
   return violations.flatMap(({ id, nodes }) =>
@@ -41,13 +48,10 @@ for (const scenario of SCENARIOS.filter(
       previewUrl: baseURL,
       profile: PHONE_PROFILE,
       async onState(page, stateName) {
-        for (const colorScheme of ['dark', 'light']) {
+        for (const { colorScheme, background, tags } of THEME_CHECKS) {
           await page.emulateMedia({ colorScheme });
-          await expect(page.locator('#root > div')).toHaveCSS(
-            'background-color',
-            BACKGROUND_COLORS[colorScheme],
-          );
-          expect.soft(await listViolations(page), `${stateName}, ${colorScheme}`).toEqual([]);
+          await expect(page.locator('#root > div')).toHaveCSS('background-color', background);
+          expect.soft(await listViolations(page, tags), `${stateName}, ${colorScheme}`).toEqual([]);
         }
       },
     }));

@@ -51,7 +51,8 @@ async function recordRegulationWin(page) {
 
 async function recordShootoutLoss(page) {
   await startGameAgainst(page, 'Polar Foxes');
-  await setClock(page, '3rd', '000');
+  await setClock(page, '3rd', '030');
+  await press(page, 'Save');
   await pressButtons(page, 'End period', 'Overtime', 'Go to overtime', 'End period', 'Shootout');
   await pressButtons(page, 'We missed', '9 Novak', 'They scored', 'End game');
   await confirmGameEnd(page);

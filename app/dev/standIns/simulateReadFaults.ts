@@ -1,7 +1,7 @@
 import type { SqlConnection } from '../../src/services/SqlConnection';
 import { isSwitchOn } from '../previewSwitches';
 
-const SLOW_READ_DELAY_MS = 1000;
+const SLOW_READ_DELAY_MS = 5000;
 
 /** Delays or fails each SELECT while the matching preview switch is on. */
 export function simulateReadFaults(connection: SqlConnection): SqlConnection {

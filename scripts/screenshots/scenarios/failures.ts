@@ -18,13 +18,15 @@ export const FAILURE_SCENARIOS: Scenario[] = [
       await app.captureState('crash', 'Something went wrong');
       await app.pressButtons('Back to teams', 'Ice Wolves');
       await app.getControl('Team settings').waitFor();
+      await app.setSwitch('isStorageUnreadable', true);
+      await app.pressButtons('Team settings');
+      await app.captureState('read-error', 'This could not be loaded');
+      await app.setSwitch('isStorageUnreadable', false);
+      await app.pressButtons('Back');
       await app.setSwitch('isStorageSlow', true);
       await app.pressButtons('Team settings');
       await app.getControl('Loading', 'progressbar').waitFor();
       await app.captureState('loading');
-      await app.setSwitch('isStorageUnreadable', true);
-      await app.setSwitch('isStorageSlow', false);
-      await app.captureState('read-error', 'This could not be loaded');
     },
   },
   {
