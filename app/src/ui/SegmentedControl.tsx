@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     padding: SPACING.xs,
     borderRadius: RADII.button - TRACK_PADDING,
   },
-  halfWidth: { width: '50%' },
+  halfWidth: { width: '50%', paddingHorizontal: SPACING.sm },
   contentWidth: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   checked: { boxShadow: '0 1px 3px rgba(15, 29, 51, 0.16)' },
   checkMark: { position: 'absolute', top: -6, right: 2, padding: 2.5, borderRadius: RADII.pill },

@@ -31,8 +31,8 @@ export function Toast(): ReactNode {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
+    left: SPACING.lg,
+    right: SPACING.lg,
     alignItems: 'center',
     pointerEvents: 'none',
   },

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addCustomAction, listTeamActions, saveTeamActions } from '../../src/data/actionTypes';
+import { exportBackup } from '../../src/data/backups';
 import { getSettings } from '../../src/data/settings';
 import { listTeams } from '../../src/data/teams';
 import { createTestDevice } from '../support/createTestDevice';
@@ -158,6 +159,22 @@ describe('backup', () => {
       { name: 'Ice Wolves' },
       { name: 'Ice Wolves' },
     ]);
+  });
+
+  test('a new phone restores a team from the empty Home', async () => {
+    const { database } = await createTestDevice();
+    const { teamId } = await seedTeam(database);
+    const newDevice = await createTestDevice();
+    newDevice.importState.fileToPick = {
+      name: 'backup.json',
+      content: await exportBackup(database, teamId),
+    };
+    await renderApp(newDevice);
+
+    await press('Restore backup');
+    await press('Restore as a new team');
+
+    expect(await screen.findByRole('button', { name: '9 Anna Novak' })).toBeOnTheScreen();
   });
 
   test('a backup from a newer version asks for an update', async () => {

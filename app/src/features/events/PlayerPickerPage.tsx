@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
-import { Row } from '../../ui/layout';
+import { layout, Row } from '../../ui/layout';
 import { SheetPage } from '../../ui/Sheet';
 import { getActionAppearance } from './getActionAppearance';
 import { GoalieChoices } from './GoalieChoices';
@@ -58,7 +58,7 @@ export function PlayerPickerPage({
       subtitle={subtitle}
       leading={<IconBadge {...getActionAppearance(actionId)} size={42} />}
       footer={
-        <Row>
+        <Row style={layout.wrap}>
           {actionId === 'penalty' && (
             <Button
               {...buttonProps}

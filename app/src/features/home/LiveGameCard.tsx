@@ -11,6 +11,7 @@ import { Card } from '../../ui/Card';
 import { layout, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { GRID_FONT_SCALE, useTheme } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useGameClock } from '../games/useGameClock';
 
 export function LiveGameCard({
@@ -22,6 +23,7 @@ export function LiveGameCard({
   const { t } = useTranslation('teams');
   const { colors } = useTheme();
   const navigation = useAppNavigation();
+  const nameLineCount = useHasLargeText() ? 1 : 2;
   return (
     <Card style={{ backgroundColor: colors.scoreboard, borderColor: colors.scoreboardRaised }}>
       <Row>
@@ -42,7 +44,7 @@ export function LiveGameCard({
         <Text
           variant="bodyStrong"
           color="onScoreboard"
-          numberOfLines={2}
+          numberOfLines={nameLineCount}
           maxFontSizeMultiplier={GRID_FONT_SCALE}
           style={layout.fill}
         >
@@ -55,7 +57,7 @@ export function LiveGameCard({
           variant="bodyStrong"
           color="onScoreboard"
           align="right"
-          numberOfLines={2}
+          numberOfLines={nameLineCount}
           maxFontSizeMultiplier={GRID_FONT_SCALE}
           style={layout.fill}
         >

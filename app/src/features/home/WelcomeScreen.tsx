@@ -11,6 +11,7 @@ import { Column } from '../../ui/layout';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { InvitationCards } from '../account/sharing/InvitationCards';
 import { SyncChip } from '../account/SyncChip';
 import { SyncProgressCard } from '../account/SyncProgressCard';
@@ -37,6 +38,7 @@ export function WelcomeScreen(): ReactNode {
   const hasServer = useOptionalSyncClient() !== null;
   const username = useSyncState((state) => state.account?.username);
   const hasInvitations = useSyncState((state) => state.invitations.length > 0);
+  const hasLargeText = useHasLargeText();
   const navigation = useAppNavigation();
   return (
     <Screen
@@ -65,7 +67,7 @@ export function WelcomeScreen(): ReactNode {
         <SyncProgressCard />
         <InvitationCards />
         <Column gap="md" style={styles.content}>
-          {!hasInvitations && (
+          {!hasInvitations && !hasLargeText && (
             <ShotMap shots={ILLUSTRATION_SHOTS} label={t('welcome.illustration')} />
           )}
           <Text role="heading" variant="display" align="center" style={styles.title}>

@@ -7,10 +7,13 @@ import {
 } from '@hockey/core/statistics/playerSummary';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { findPlayerDetail } from '../../data/scopeDetails';
 import type { ScreenProps } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useScreenQuery } from '../../state/useScreenQuery';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { GroupedList } from '../../ui/GroupedList';
 import { Column } from '../../ui/layout';
@@ -32,6 +35,8 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): Reac
   const { teamId, playerId, filter, group } = route.params;
   const translator = useReportTranslator();
   const { t } = translator;
+  const { t: translateGames } = useTranslation('games');
+  const isReadOnly = useIsTeamReadOnly(teamId);
   const query = useScreenQuery([teamId, playerId, filter], (database) =>
     findPlayerDetail(database, { teamId, playerId }, filter),
   );
@@ -76,7 +81,14 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): Reac
             icon={ChartColumn}
             title={t('scope.emptyTitle')}
             message={t('scope.emptyMessage')}
-          />
+          >
+            {!isReadOnly && (
+              <Button
+                label={translateGames('new')}
+                onPress={() => navigation.navigate('GameEdit', { teamId })}
+              />
+            )}
+          </EmptyState>
         }
       />
     </Screen>
