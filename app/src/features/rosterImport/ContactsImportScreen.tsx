@@ -37,8 +37,8 @@ export function ContactsImportScreen({
   const importPlayers = useImportPlayers(teamId, guard);
 
   const isReadOnly = useIsTeamReadOnly(teamId);
-if (isReadOnly) return <ReadOnlyTeamScreen teamId={teamId} />;
-if (!playersQuery.data) return <QueryFallbackScreen query={playersQuery} />;
+  if (isReadOnly) return <ReadOnlyTeamScreen teamId={teamId} />;
+  if (!playersQuery.data) return <QueryFallbackScreen query={playersQuery} />;
   if (!contactsQuery.data) return <QueryFallbackScreen query={contactsQuery} />;
   const { access, contacts } = contactsQuery.data;
 
