@@ -39,6 +39,12 @@ input:not([type='checkbox']) {
   outline: none;
 }
 
+/* Yoga's defaults for icons and text, which react-native-web applies only to views. */
+:where(svg, [dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+}
+
 /* react-native-web ignores thumbColor while a switch is on. */
 div:has(+ input[role='switch']) {
   background-color: #fff !important;

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, Row } from './layout';
 import { useOverlayStore } from './overlayStore';
 import { Text } from './Text';
-import { RADII, SPACING, TONES, useTheme } from './theme';
+import { CONTENT_COLUMN, RADII, SPACING, TONES, useTheme } from './theme';
 
 /** Draws the current toast. An open `Sheet` draws it too, because a Modal covers the whole app. */
 export function Toast(): ReactNode {
@@ -37,7 +37,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   toast: {
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: CONTENT_COLUMN.maxWidth,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADII.button,

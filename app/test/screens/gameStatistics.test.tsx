@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { Path } from 'react-native-svg';
 import { THEMES } from '../../src/ui/theme';
 import { fillField, press, pressRink, renderGame } from '../support/renderApp';
@@ -94,13 +95,26 @@ describe('corrections', () => {
     ).toBeOnTheScreen();
   });
 
+  test('an event added to an untimed game starts without a time', async () => {
+    await renderGame({
+      status: 'finished',
+      getEvents: (ids) => [{ actionTypeId: 'goal', playerId: ids[9], clockSeconds: 0 }],
+    });
+    await press('Score sheet', 'tab');
+
+    await press('Add event');
+    await press('Edit finished game');
+
+    expect(await screen.findByText(/^00:00 played/)).toBeOnTheScreen();
+  });
+
   test('an entry with no player is listed and can be completed', async () => {
     await renderGame({ getEvents: () => [{ actionTypeId: 'goal' }] });
     await press('Live statistics');
     await press('1 entry has no player yet');
     await press(/No player yet/);
 
-    await press('Player, No player yet');
+    await press('Scorer, No player yet');
     await press('9 Novak');
     await press('Save');
     await press('Single', 'tab');
@@ -144,5 +158,49 @@ describe('corrections', () => {
     await press('Reopen game');
 
     expect(await screen.findByRole('button', { name: 'End game' })).toBeOnTheScreen();
+  });
+});
+
+describe('an intermission', () => {
+  test.each([
+    [60, '1st'],
+    [0, '2nd'],
+  ])(
+    'after a shot at clockSeconds %d, an earlier event starts in the %s',
+    async (clockSeconds, period) => {
+      await renderGame({
+        getEvents: (ids) => [{ actionTypeId: 'shot_on_goal', playerId: ids[9], clockSeconds }],
+      });
+      await press('End period');
+      await press('Go to 2nd period');
+
+      await press('More');
+      await press(/^Add an earlier event/);
+
+      expect(await screen.findByRole('radio', { name: period })).toBeChecked();
+    },
+  );
+});
+
+describe('a pulled goalie', () => {
+  const getEvents = () => [{ actionTypeId: 'goalie_change', playerId: null, clockSeconds: 0 }];
+
+  test('makes Empty net the first choice of a goal against', async () => {
+    await renderGame({ getEvents });
+
+    await press('Goal against');
+
+    const sheet = within(screen.UNSAFE_getByType(Modal));
+    const [firstChoice] = sheet.getAllByRole('button', { name: /Empty net|Berg|Aalto/ });
+    expect(firstChoice).toHaveAccessibleName('Empty net');
+  });
+
+  test('is asked for when the next period starts', async () => {
+    await renderGame({ getEvents });
+
+    await press('End period');
+    await press('Go to 2nd period');
+
+    expect(await screen.findByText('Who is in goal?')).toBeOnTheScreen();
   });
 });

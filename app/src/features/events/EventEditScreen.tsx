@@ -28,6 +28,7 @@ import { Sheet } from '../../ui/Sheet';
 import { ReadOnlyTeamScreen } from '../account/sharing/ReadOnlyTeamScreen';
 import { getOpponentLabel } from '../games/gameText';
 import { useGameDetail } from '../games/useGameDetail';
+import { getDefaultEventTime } from './defaultEventTime';
 import { EventDetailFields } from './EventDetailFields';
 import { EventPickerPage, type EventPickerName } from './EventPickerPage';
 import { GameTimeFields, useGameTimeInput } from './GameTimeFields';
@@ -59,7 +60,10 @@ function EventForm({
   const [initialEvent] = useState(
     () =>
       storedEvent ??
-      createGameEvent(database, getGameKey(game), { ...endTime, actionTypeId: 'goal' }),
+      createGameEvent(database, getGameKey(game), {
+        ...getDefaultEventTime(detail),
+        actionTypeId: 'goal',
+      }),
   );
   const [draft, setDraft] = useState(initialEvent);
   const [sheetName, setSheetName] = useState<EventPickerName | 'reassign' | null>(null);

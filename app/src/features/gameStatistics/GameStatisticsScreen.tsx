@@ -6,9 +6,11 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { GameTab, ScreenProps } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
 import { useLiveSync } from '../../state/SyncProvider';
+import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
@@ -17,7 +19,7 @@ import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { TabBar } from '../../ui/TabBar';
 import { Text } from '../../ui/Text';
-import { BANNER_STYLE, GRID_FONT_SCALE } from '../../ui/theme';
+import { BANNER_STYLE, GRID_FONT_SCALE, SPACING } from '../../ui/theme';
 import { DuplicateEventNotice } from '../events/DuplicateEventNotice';
 import { Scoreboard } from '../games/Scoreboard';
 import { useGameDetail } from '../games/useGameDetail';
@@ -37,6 +39,7 @@ export function GameStatisticsScreen({
   const { t } = useTranslation(['games', 'common']);
   const translator = useReportTranslator();
   const [sheetPage, setSheetPage] = useState<GameSheetPage | null>(null);
+  const isReadOnly = useIsTeamReadOnly(route.params.teamId);
   const query = useGameDetail(route.params);
   useLiveSync(query.data?.result === null);
   if (!query.data) return <QueryFallbackScreen query={query} isScoreboard />;
@@ -53,12 +56,14 @@ export function GameStatisticsScreen({
       trailing={
         <>
           {buildReport && <EmailButton buildReport={buildReport} />}
-          <IconButton
-            label={t('common:more')}
-            icon={Ellipsis}
-            color="onScoreboard"
-            onPress={() => setSheetPage('menu')}
-          />
+          {!(isReadOnly && hasOnlyScore) && (
+            <IconButton
+              label={t('common:more')}
+              icon={Ellipsis}
+              color="onScoreboard"
+              onPress={() => setSheetPage('menu')}
+            />
+          )}
         </>
       }
     >
@@ -88,7 +93,9 @@ export function GameStatisticsScreen({
           {formatPeriodScores(boxScore)}
         </Text>
       </Scoreboard>
-      {!hasOnlyScore && (
+      {hasOnlyScore ? (
+        <View style={styles.headerSpacer} />
+      ) : (
         <TabBar
           label={t('menu.title')}
           options={TABS.map((value) => ({ value, label: translator.t(`game.tabs.${value}`) }))}
@@ -111,6 +118,7 @@ export function GameStatisticsScreen({
       <ScoreSheetTab
         detail={detail}
         analysis={analysis}
+        isReadOnly={isReadOnly}
         filter={filter}
         onFilterChange={(value) => navigation.setParams({ filter: value })}
       />
@@ -123,11 +131,13 @@ export function GameStatisticsScreen({
       {hasOnlyScore ? (
         <ScrollContent>
           <EmptyState icon={Flag} title={t('scoreOnly.title')} message={t('scoreOnly.message')}>
-            <Button
-              label={t('scoreOnly.edit')}
-              tone="primaryTint"
-              onPress={() => setSheetPage('finalScore')}
-            />
+            {!isReadOnly && (
+              <Button
+                label={t('scoreOnly.edit')}
+                tone="primaryTint"
+                onPress={() => setSheetPage('finalScore')}
+              />
+            )}
           </EmptyState>
         </ScrollContent>
       ) : (
@@ -137,6 +147,7 @@ export function GameStatisticsScreen({
         <GameSheet
           detail={detail}
           buildReport={buildReport}
+          isReadOnly={isReadOnly}
           page={sheetPage}
           onPageChange={setSheetPage}
         />
@@ -144,3 +155,5 @@ export function GameStatisticsScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ headerSpacer: { height: SPACING.lg } });

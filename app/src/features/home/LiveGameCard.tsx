@@ -11,6 +11,7 @@ import { Card } from '../../ui/Card';
 import { layout, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { GRID_FONT_SCALE, useTheme } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useGameClock } from '../games/useGameClock';
 
 export function LiveGameCard({
@@ -22,6 +23,7 @@ export function LiveGameCard({
   const { t } = useTranslation('teams');
   const { colors } = useTheme();
   const navigation = useAppNavigation();
+  const nameLineCount = useHasLargeText() ? 1 : 2;
   return (
     <Card style={{ backgroundColor: colors.scoreboard, borderColor: colors.scoreboardRaised }}>
       <Row>
@@ -32,13 +34,20 @@ export function LiveGameCard({
           color="onScoreboardMuted"
           align="right"
           numberOfLines={1}
+          maxFontSizeMultiplier={GRID_FONT_SCALE}
           style={layout.fill}
         >
           {tournament.name}
         </Text>
       </Row>
       <Row gap="md">
-        <Text variant="bodyStrong" color="onScoreboard" numberOfLines={2} style={layout.fill}>
+        <Text
+          variant="bodyStrong"
+          color="onScoreboard"
+          numberOfLines={nameLineCount}
+          maxFontSizeMultiplier={GRID_FONT_SCALE}
+          style={layout.fill}
+        >
           {teamName}
         </Text>
         <Text variant="digitsLarge" color="onScoreboard" maxFontSizeMultiplier={GRID_FONT_SCALE}>
@@ -48,7 +57,8 @@ export function LiveGameCard({
           variant="bodyStrong"
           color="onScoreboard"
           align="right"
-          numberOfLines={2}
+          numberOfLines={nameLineCount}
+          maxFontSizeMultiplier={GRID_FONT_SCALE}
           style={layout.fill}
         >
           {game.opponent}
@@ -73,7 +83,7 @@ function LiveStatus({ game, clock }: Pick<LiveGameOverview, 'game' | 'clock'>): 
     UI_TRANSLATOR,
   );
   return (
-    <Text variant="label" color="live" isTabular>
+    <Text variant="label" color="live" isTabular maxFontSizeMultiplier={GRID_FONT_SCALE}>
       {t('live.status', { time: clock.isShootout ? period : `${period} ${clockText}` })}
     </Text>
   );

@@ -11,9 +11,11 @@ import { Column } from '../../ui/layout';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { InvitationCards } from '../account/sharing/InvitationCards';
 import { SyncChip } from '../account/SyncChip';
 import { SyncProgressCard } from '../account/SyncProgressCard';
+import { RestoreBackupButton } from '../backup/RestoreBackupButton';
 import { SampleTeamButton } from './SampleTeamButton';
 
 /** Decoration: shots that fan out from the net. */
@@ -35,14 +37,22 @@ export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation(['teams', 'account']);
   const hasServer = useOptionalSyncClient() !== null;
   const username = useSyncState((state) => state.account?.username);
+  const hasInvitations = useSyncState((state) => state.invitations.length > 0);
+  const hasLargeText = useHasLargeText();
   const navigation = useAppNavigation();
   return (
     <Screen
-      header={<Header leading="menu" trailing={<SyncChip />} />}
+      header={
+        <Header
+          leading="menu"
+          trailing={username ? <SyncChip /> : <RestoreBackupButton isLink />}
+        />
+      }
       footer={
         <>
           <Button label={t('welcome.create')} onPress={() => navigation.navigate('TeamEdit', {})} />
           <SampleTeamButton />
+          {username ? <RestoreBackupButton isLink /> : null}
           {hasServer && !username && (
             <Button
               label={t('account:signInToTeam')}
@@ -57,7 +67,9 @@ export function WelcomeScreen(): ReactNode {
         <SyncProgressCard />
         <InvitationCards />
         <Column gap="md" style={styles.content}>
-          <ShotMap shots={ILLUSTRATION_SHOTS} label={t('welcome.illustration')} />
+          {!hasInvitations && !hasLargeText && (
+            <ShotMap shots={ILLUSTRATION_SHOTS} label={t('welcome.illustration')} />
+          )}
           <Text role="heading" variant="display" align="center" style={styles.title}>
             {t('welcome.title')}
           </Text>

@@ -29,6 +29,7 @@ export const liveEntry = {
     change: 'Change goalie, {{name}}',
     title: 'Who is in goal?',
     inNet: 'In net',
+    skaters: 'Or a skater in goal',
   },
   questions: {
     goal: 'Who scored?',
@@ -77,7 +78,7 @@ export const liveEntry = {
     title: 'End the game at {{score}}?',
     tiedTitle: 'Tied at {{score}}',
     subtitle: 'You can still correct it afterwards.',
-    tiedSubtitle: 'How does the game go on?',
+    tiedSubtitle: 'Play on, or end the game as a tie.',
     fullTime: 'Played to the end',
     fullTimeHint: 'When this is off, the game ends in the {{period}} after {{time}}.',
     overtime: 'Overtime',

@@ -29,7 +29,7 @@ export const sync = {
   retry: 'Retry',
   blocked:
     'A shared team has unsent changes by {{username}} on this phone. It appears once they have signed in here and synced.',
-  teams: 'Teams',
+  teams: 'Teams and their members',
   sharing: {
     title: 'Sharing',
     sample: 'The sample team stays on this phone.',
@@ -46,7 +46,7 @@ export const sync = {
   upload: {
     title: 'Upload your teams?',
     message:
-      'These teams are only on this phone. Upload them to {{username}} to have them on your other phones and to invite members.',
+      'These teams are only on this phone. Upload them to the account “{{username}}” to have them on your other phones and to invite members.',
     confirm_one: 'Upload {{count}} team',
     confirm_other: 'Upload {{count}} teams',
     later: 'Not now',
@@ -85,6 +85,7 @@ export const sync = {
       revoked: 'It is read-only now. Everything on this phone is still here, unsent changes too.',
       deleted: 'This phone has changes that were never sent, so the team is still here, read-only.',
     },
+    readOnly: 'This team is read-only now.',
     keep: 'Keep as my own copy',
     kept: '{{name}} is now your own copy',
     remove: 'Remove from this phone',
@@ -116,11 +117,11 @@ export const sync = {
   },
   duplicateEvent: {
     notices: {
-      goal: 'Two phones may have entered the same goal.',
-      penalty: 'Two phones may have entered the same penalty.',
+      goal: 'Two phones entered a similar goal.',
+      penalty: 'Two phones entered a similar penalty.',
     },
     titles: { goal: 'Same goal twice?', penalty: 'Same penalty twice?' },
-    message: 'Keep one keeps the selected entry, and adds any details that only the other has.',
+    message: 'Tick the entry to keep. It also gets any details that only the other one has.',
     keepOne: 'Keep one',
     keepBoth: 'Keep both',
   },

@@ -10,9 +10,15 @@ import { useTeamSharing } from './useTeamSharing';
 /** Shows lost access, rejected records and duplicate numbers. Without any, it renders nothing. */
 export function TeamNotice({
   teamId,
+  onLostAccessPress,
+  onDuplicateNumbersPress,
   style,
 }: {
   teamId: string;
+  /** Replaces the lost-access card with a one-line notice that calls this. */
+  onLostAccessPress?: () => void;
+  /** Duplicate numbers are shown only when this is given. */
+  onDuplicateNumbersPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
   const { t } = useTranslation('sync');
@@ -22,21 +28,32 @@ export function TeamNotice({
   if (link?.state === 'revoked' || link?.state === 'deleted') {
     return (
       <Column style={style}>
-        <LostAccessCard team={team} reason={link.state} />
+        {onLostAccessPress ? (
+          <Notice
+            tone="warningTint"
+            message={t('lostAccess.readOnly')}
+            onPress={onLostAccessPress}
+          />
+        ) : (
+          <LostAccessCard team={team} reason={link.state} />
+        )}
       </Column>
     );
   }
-  if (rejectedCount === 0 && duplicateNumbers.length === 0) return null;
+  const showsDuplicateNumbers =
+    duplicateNumbers.length > 0 && onDuplicateNumbersPress !== undefined;
+  if (rejectedCount === 0 && !showsDuplicateNumbers) return null;
   return (
     <Column style={style}>
       {rejectedCount > 0 && <RejectedRecordsNotice teamId={teamId} rejectedCount={rejectedCount} />}
-      {duplicateNumbers.length > 0 && (
+      {showsDuplicateNumbers && (
         <Notice
           tone="warningTint"
           message={t('duplicateNumbers', {
             count: duplicateNumbers.length,
             numbers: duplicateNumbers.join(', '),
           })}
+          onPress={onDuplicateNumbersPress}
         />
       )}
     </Column>
