@@ -3,7 +3,16 @@ import { buildGameReport } from '../src/reports/buildGameReport';
 import { buildPlayerReport } from '../src/reports/buildPlayerReport';
 import { buildScopeReport } from '../src/reports/buildScopeReport';
 import { computeBoxScore } from '../src/statistics/computeBoxScore';
-import { buildPlayerSummary } from '../src/statistics/playerSummary';
+import { buildPlayerSummary, listPlayerGames } from '../src/statistics/playerSummary';
+
+/** Returns the detail of a player whose whole career is in `scope`. */
+export function buildPlayerDetail(player, scope) {
+  const careerGames = listPlayerGames(scope.games, player.id).map(({ game, row }) => ({
+    tournamentId: game.tournamentId,
+    row,
+  }));
+  return { player, scope, careerGames };
+}
 
 /** Returns every kind of report of a sample team, with every action enabled. */
 export function buildSampleReports(sample, translator) {
@@ -26,11 +35,10 @@ export function buildSampleReports(sample, translator) {
   const gameDetail = { ...sample.games.at(-1), team, tournament: tournaments[0], players, actions };
 
   function buildPositionReport(position) {
-    const detail = {
-      player: players.find((player) => player.position === position),
+    const detail = buildPlayerDetail(
+      players.find((player) => player.position === position),
       scope,
-      allGames: games,
-    };
+    );
     return buildPlayerReport(detail, buildPlayerSummary(detail, translator), translator);
   }
 

@@ -12,6 +12,7 @@ import {
   buildScope,
   PLAYERS,
 } from './builders';
+import { buildPlayerDetail } from './reportBuilders';
 
 const translator = createTranslator('en');
 const SCORE_ONLY_LOG = buildLog({ result: { finalScoreFor: 5, finalScoreAgainst: 0 } });
@@ -94,7 +95,7 @@ describe('the player summary', () => {
       ],
     };
     const player = PLAYERS.find(({ id }) => id === playerId);
-    return buildPlayerSummary({ player, scope, allGames: scope.games }, translator);
+    return buildPlayerSummary(buildPlayerDetail(player, scope), translator);
   }
 
   test('save% by zone leaves out a game in which only the goals have a location', () => {

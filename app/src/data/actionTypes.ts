@@ -7,7 +7,7 @@ import {
 } from '@hockey/core/game/teamActions';
 import type { RecordKey } from '@hockey/core/records/fields';
 import { runWriteTransaction, type Database } from './database/database';
-import { listGameSummaries } from './gameSummaries';
+import { selectGames } from './gameScopes';
 import { deleteRecord, saveRecord, saveRecords } from './records/saveRecord';
 
 export async function listTeamActions(database: Database, teamId: string): Promise<TeamAction[]> {
@@ -89,13 +89,13 @@ export async function countActionEvents(
   database: Database,
   { teamId, id }: RecordKey,
 ): Promise<number> {
-  const events = await database.sql
+  const { eventCount } = await database.sql
     .selectFrom('event')
-    .select('gameId')
+    .select(({ fn }) => fn.countAll<number>().as('eventCount'))
     .where('teamId', '=', teamId)
+    .where('gameId', 'in', selectGames(database, { teamId }).select('game.id'))
     .where('actionTypeId', '=', id)
     .where('deleted', '=', false)
-    .execute();
-  const gameIds = new Set((await listGameSummaries(database, { teamId })).map((game) => game.id));
-  return events.filter((event) => gameIds.has(event.gameId)).length;
+    .executeTakeFirstOrThrow();
+  return eventCount;
 }

@@ -2,13 +2,17 @@ import { applyLineup, type GameDetail } from '@hockey/core/game/gameDetail';
 import type { GameKey } from '@hockey/core/records/game';
 import { listTeamActions } from './actionTypes';
 import { runReadTransaction, type Database } from './database/database';
-import { findGame, getGameLog } from './gameLogs';
+import { findGame, getGameLog, type EventReader } from './gameLogs';
 import { listAllPlayers } from './players';
 import { findTeam } from './teams';
 import { findTournament } from './tournaments';
 
 /** Returns null when the game or one of its ancestors is deleted. */
-export function findGameDetail(database: Database, gameKey: GameKey): Promise<GameDetail | null> {
+export function findGameDetail(
+  database: Database,
+  gameKey: GameKey,
+  readEvents?: EventReader,
+): Promise<GameDetail | null> {
   const { teamId } = gameKey;
   return runReadTransaction(database, async (transaction) => {
     const team = await findTeam(transaction, teamId);
@@ -16,7 +20,7 @@ export function findGameDetail(database: Database, gameKey: GameKey): Promise<Ga
     const tournament = game && (await findTournament(transaction, teamId, game.tournamentId));
     if (!team || !game || !tournament) return null;
 
-    const log = await getGameLog(transaction, game);
+    const log = await getGameLog(transaction, game, readEvents);
     const players = applyLineup(await listAllPlayers(transaction, teamId), log.lineup);
     const actions = await listTeamActions(transaction, teamId);
     return { ...log, team, tournament, players, actions };

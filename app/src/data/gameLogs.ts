@@ -11,7 +11,12 @@ import type { GameClock } from '@hockey/core/records/gameClock';
 import type { GameEvent } from '@hockey/core/records/gameEvent';
 import type { GameResult } from '@hockey/core/records/gameResult';
 import type { LineupEntry } from '@hockey/core/records/lineup';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from './database/database';
+import type { Schema } from './database/schema';
+
+/** Returns a game's events in game order. */
+export type EventReader = (database: Database, gameKey: GameKey) => Promise<GameEvent[]>;
 
 export async function findGame(
   database: Database,
@@ -33,18 +38,24 @@ export async function getGame(database: Database, gameKey: GameKey): Promise<Gam
   return game;
 }
 
-/** Returns the events in game order, limited to `actionTypeIds` when it is given. */
-export async function listGameEvents(
+export function selectGameEvents(
   database: Database,
   { teamId, gameId }: GameKey,
-  actionTypeIds?: string[],
-): Promise<GameEvent[]> {
-  let query = database.sql
+): SelectQueryBuilder<Schema, 'event', object> {
+  return database.sql
     .selectFrom('event')
-    .selectAll()
     .where('teamId', '=', teamId)
     .where('gameId', '=', gameId)
     .where('deleted', '=', false);
+}
+
+/** Returns the events in game order, limited to `actionTypeIds` when it is given. */
+export async function listGameEvents(
+  database: Database,
+  gameKey: GameKey,
+  actionTypeIds?: string[],
+): Promise<GameEvent[]> {
+  let query = selectGameEvents(database, gameKey).selectAll();
   if (actionTypeIds) query = query.where('actionTypeId', 'in', actionTypeIds);
   return sortEvents(await query.execute());
 }
@@ -96,13 +107,14 @@ async function findGameResult(
 export async function getGameLog(
   database: Database,
   game: Game,
+  readEvents: EventReader = listGameEvents,
 ): Promise<GameLog & { clock: ClockState }> {
   const gameKey = { teamId: game.teamId, gameId: game.id };
   const clock = await findGameClock(database, gameKey);
   return {
     game,
     lineup: await listLineup(database, gameKey),
-    events: await listGameEvents(database, gameKey),
+    events: await readEvents(database, gameKey),
     result: await findGameResult(database, gameKey),
     clock: clock ?? INITIAL_CLOCK,
     clockTime: clock && getClockTime(game, clock, database.getNow()),

@@ -7,7 +7,7 @@ import type { Tournament } from '@hockey/core/records/tournament';
 import type { Database } from './database/database';
 import { findGameDetail } from './gameDetails';
 import { listLineup } from './gameLogs';
-import { listGameSummaries } from './gameSummaries';
+import { findLastCreatedGame } from './gameScopes';
 import { listPlayers } from './players';
 import { listSeasons } from './seasons';
 import { getSettings } from './settings';
@@ -73,9 +73,7 @@ async function getNewGameValues(
   tournamentId?: string,
 ): Promise<GameValues> {
   const now = database.getNow();
-  const games = await listGameSummaries(database, { teamId: team.id });
-  // UUIDv7 ids sort by creation time.
-  const lastGame = games.sort((first, second) => (first.id < second.id ? -1 : 1)).at(-1);
+  const lastGame = await findLastCreatedGame(database, team.id);
   const settings = await getSettings(database);
   const format = lastGame
     ? gameFormatSchema.parse(lastGame)

@@ -3,7 +3,8 @@ import type { GameStatus } from '@hockey/core/records/game';
 import type { LineupEntry } from '@hockey/core/records/lineup';
 import { comparePlayers, type Player } from '@hockey/core/records/player';
 import { runWriteTransaction, type Database } from './database/database';
-import { listGameSummaries } from './gameSummaries';
+import { selectList } from './database/selectList';
+import { listGameIds, selectGames } from './gameScopes';
 import { deleteRecord, saveRecord, saveRecords, type RecordInput } from './records/saveRecord';
 
 /** Includes deleted players, whom the events and lineups of recorded games may still name. */
@@ -45,10 +46,12 @@ export async function countRecordedGames(database: Database, player: RecordKey):
 export function deletePlayer(database: Database, player: RecordKey): Promise<void> {
   return runWriteTransaction(database, async (transaction) => {
     const entries = await listLineupEntries(transaction, player, ['draft']);
-    const games = await listGameSummaries(transaction, { teamId: player.teamId });
-    const gamesAsStarter = games.filter(
-      (game) => game.status === 'draft' && game.startingGoalieId === player.id,
-    );
+    const draftGameIds = await listGameIds(transaction, player.teamId, ['draft']);
+    const gamesAsStarter = await selectGames(transaction, { teamId: player.teamId })
+      .selectAll()
+      .where('id', 'in', selectList(draftGameIds))
+      .where('startingGoalieId', '=', player.id)
+      .execute();
     await saveRecords(
       transaction,
       'lineup',
@@ -68,17 +71,13 @@ async function listLineupEntries(
   { teamId, id }: RecordKey,
   statuses: GameStatus[],
 ): Promise<LineupEntry[]> {
-  const entries = await database.sql
+  const gameIds = await listGameIds(database, teamId, statuses);
+  return database.sql
     .selectFrom('lineup')
     .selectAll()
     .where('teamId', '=', teamId)
+    .where('gameId', 'in', selectList(gameIds))
     .where('playerId', '=', id)
     .where('deleted', '=', false)
     .execute();
-  if (entries.length === 0) return [];
-  const games = await listGameSummaries(database, { teamId });
-  const gameIds = new Set(
-    games.filter((game) => statuses.includes(game.status)).map((game) => game.id),
-  );
-  return entries.filter((entry) => gameIds.has(entry.gameId));
 }

@@ -4,7 +4,7 @@ import type { PlayerDetail } from '@hockey/core/statistics/playerSummary';
 import type { ScopeDetail, ScopeFilter } from '@hockey/core/statistics/scope';
 import { listTeamActions } from './actionTypes';
 import { runReadTransaction, type Database } from './database/database';
-import { listFinishedGames } from './gameSummaries';
+import { listCareerGames, listFinishedGames } from './gameSummaries';
 import { listAllPlayers } from './players';
 import { listSeasons } from './seasons';
 import { findTeam } from './teams';
@@ -58,10 +58,7 @@ export function findPlayerDetail(
     const scope = await findScopeDetail(transaction, teamId, filter);
     const player = scope && findPlayer(scope.players, playerId);
     if (!scope || !player) return null;
-    const allGames = scope.season ? await listFinishedGames(transaction, { teamId }) : scope.games;
-    const hasGames = allGames.some(({ boxScore }) =>
-      boxScore.players.some((row) => row.playerId === playerId),
-    );
-    return player.deleted && !hasGames ? null : { player, scope, allGames };
+    const careerGames = await listCareerGames(transaction, teamId, playerId);
+    return player.deleted && careerGames.length === 0 ? null : { player, scope, careerGames };
   });
 }

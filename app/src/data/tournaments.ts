@@ -1,8 +1,13 @@
 import type { Tournament } from '@hockey/core/records/tournament';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from './database/database';
+import type { Schema } from './database/schema';
 
-/** Returns the tournaments of the team's existing seasons, oldest first. */
-export function listTournaments(database: Database, teamId: string): Promise<Tournament[]> {
+/** Leaves out deleted tournaments, and the tournaments of deleted seasons. */
+export function selectTournaments(
+  database: Database,
+  teamId: string,
+): SelectQueryBuilder<Schema, 'tournament' | 'season', object> {
   return database.sql
     .selectFrom('tournament')
     .innerJoin('season', (join) =>
@@ -10,10 +15,15 @@ export function listTournaments(database: Database, teamId: string): Promise<Tou
         .onRef('season.teamId', '=', 'tournament.teamId')
         .onRef('season.id', '=', 'tournament.seasonId'),
     )
-    .selectAll('tournament')
     .where('tournament.teamId', '=', teamId)
     .where('tournament.deleted', '=', false)
-    .where('season.deleted', '=', false)
+    .where('season.deleted', '=', false);
+}
+
+/** Oldest first. */
+export function listTournaments(database: Database, teamId: string): Promise<Tournament[]> {
+  return selectTournaments(database, teamId)
+    .selectAll('tournament')
     .orderBy('tournament.id')
     .execute();
 }

@@ -1,4 +1,5 @@
 import {
+  notifyManager,
   QueryCache,
   QueryClient,
   QueryClientProvider,
@@ -7,6 +8,10 @@ import {
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { subscribeToCommits, type Database } from '../data/database/database';
 import { useServices } from '../services/ServicesContext';
+import { useCacheWarming } from './useCacheWarming';
+
+// The default scheduler is a timer, which would delay every query result by a frame.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 const DatabaseContext = createContext<Database | null>(null);
 
@@ -35,6 +40,7 @@ export function DatabaseProvider({
         },
       }),
   );
+  useCacheWarming(database);
 
   useEffect(
     () =>

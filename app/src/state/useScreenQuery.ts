@@ -5,7 +5,8 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { runReadTransaction, type Database } from '../data/database/database';
+import { runRestartableRead } from '../data/boxScoreCache';
+import type { Database } from '../data/database/database';
 import { useDatabase } from './DatabaseProvider';
 
 /**
@@ -23,7 +24,7 @@ export function useScreenQuery<Data>(
   return useQuery({
     // The route key keeps a form from taking its initial values from a covered screen's stale data.
     queryKey: [route.key, ...queryKey],
-    queryFn: () => runReadTransaction(database, read),
+    queryFn: ({ signal }) => runRestartableRead(database, read, signal),
     enabled: isFocused,
     placeholderData: keepPreviousData,
   });

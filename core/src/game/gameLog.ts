@@ -25,8 +25,12 @@ export interface GameLog {
 }
 
 export function getGameStatus(log: GameLog): GameStatus {
-  if (log.result) return 'finished';
-  return log.clockTime ? 'live' : 'draft';
+  return deriveGameStatus({ hasResult: log.result !== null, hasClock: log.clockTime !== null });
+}
+
+export function deriveGameStatus(game: { hasResult: boolean; hasClock: boolean }): GameStatus {
+  if (game.hasResult) return 'finished';
+  return game.hasClock ? 'live' : 'draft';
 }
 
 export function excludeShootout(events: GameEvent[]): GameEvent[] {

@@ -55,6 +55,17 @@ export function serializeBoxScore(boxScore: BoxScore): string {
 
 export function parseBoxScore(json: string): BoxScore {
   const boxScore = JSON.parse(json) as BoxScore;
-  for (const row of boxScore.players) row.totals = { ...EMPTY_PLAYER_TOTALS, ...row.totals };
+  boxScore.players.forEach(restoreZeroTotals);
   return boxScore;
+}
+
+/** Parses one element of a serialized box score's `players`. */
+export function parsePlayerRow(json: string): PlayerRow {
+  const row = JSON.parse(json) as PlayerRow;
+  restoreZeroTotals(row);
+  return row;
+}
+
+function restoreZeroTotals(row: PlayerRow): void {
+  row.totals = { ...EMPTY_PLAYER_TOTALS, ...row.totals };
 }

@@ -2,15 +2,14 @@ import { isMissingPlayer } from '../game/eventPlayers';
 import { getGameStatus, type GameLog } from '../game/gameLog';
 import { addGoalieTotals } from './addGoalieTotals';
 import { addSkaterTotals } from './addSkaterTotals';
-import { analyzeGame, isMissingOnIce, isPlusMinusGoal } from './analyzeGame';
+import { analyzeGame, isMissingOnIce, isPlusMinusGoal, type GameAnalysis } from './analyzeGame';
 import { addActionCount, type ActionCounts, type BoxScore } from './boxScore';
 import { encodeShots } from './boxScoreEncoding';
 import { getOrCreatePlayerRow, type PlayerRowsById } from './playerRows';
 import { listShotMarkers } from './shotMap';
 import { computePeriodTotals, computeSideTotals } from './teamTotals';
 
-export function computeBoxScore(log: GameLog): BoxScore {
-  const analysis = analyzeGame(log);
+export function computeBoxScore(log: GameLog, analysis: GameAnalysis = analyzeGame(log)): BoxScore {
   const rows: PlayerRowsById = new Map();
   for (const { playerId, number, position } of log.lineup) {
     const row = getOrCreatePlayerRow(rows, playerId);

@@ -70,11 +70,17 @@ export interface PlayerSummary {
   legend: Pick<StatisticColumn, 'heading' | 'description'>[];
 }
 
+/** A player's row in one finished game. */
+export interface CareerGame {
+  tournamentId: string;
+  row: PlayerRow;
+}
+
 export interface PlayerDetail {
   player: Player;
   scope: ScopeDetail;
-  /** The team's finished games of every season, oldest first. */
-  allGames: GameWithBoxScore[];
+  /** The player's games of every season, oldest first. */
+  careerGames: CareerGame[];
 }
 
 /** `requestedGroup` shows a skater who was put in goal as a goalie, and the reverse. */
@@ -192,20 +198,19 @@ function buildGameLogEntry(
 }
 
 function buildSeasonTable(
-  { player, scope, allGames }: PlayerDetail,
+  { player, scope, careerGames }: PlayerDetail,
   columns: StatisticColumn[],
   translator: Translator,
 ): SummaryTableModel {
   const seasonIdsByTournament = new Map(
     scope.tournaments.map(({ id, seasonId }) => [id, seasonId]),
   );
-  const games = listPlayerGames(allGames, player.id);
   return {
     title: translator.t('scope.season'),
     headings: columns.map((column) => column.heading),
     rows: scope.seasons.flatMap(({ id, name }) => {
-      const rows = games
-        .filter(({ game }) => seasonIdsByTournament.get(game.tournamentId) === id)
+      const rows = careerGames
+        .filter(({ tournamentId }) => seasonIdsByTournament.get(tournamentId) === id)
         .map(({ row }) => row);
       if (rows.length === 0) return [];
       const total = sumPlayerRows(player.id, rows);
