@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { parseClockText } from '../src/game/clockText';
 import { computeManpower } from '../src/game/manpower/computeManpower';
+import { listManpowerPhases } from '../src/game/manpower/listManpowerPhases';
 import { getGoalStrength } from '../src/statistics/getGoalStrength';
 import {
   buildBoxScore,
@@ -26,6 +27,28 @@ function getSkaters(events, elapsedTime, options) {
 function countOpportunities(events) {
   return buildBoxScore(events).sides.us.powerPlayOpportunities;
 }
+
+describe('listManpowerPhases', () => {
+  function listPhases(events, clockSeconds) {
+    const log = buildLog({ events });
+    return listManpowerPhases(log.game, log.events, { period: 1, clockSeconds });
+  }
+
+  test('two overlapping minors give a phase for each expiry', () => {
+    expect(
+      listPhases([buildOpponentPenalty('1:00', 2), buildOpponentPenalty('1:30', 2)], 90),
+    ).toEqual([
+      { skaterCounts: { us: 5, opponent: 3 }, endClockSeconds: 180 },
+      { skaterCounts: { us: 5, opponent: 4 }, endClockSeconds: 210 },
+    ]);
+  });
+
+  test('a penalty that carries over ends after the period', () => {
+    expect(listPhases([buildOpponentPenalty('19:00', 2)], 1140)).toEqual([
+      { skaterCounts: { us: 5, opponent: 4 }, endClockSeconds: 1260 },
+    ]);
+  });
+});
 
 describe('penalty length', () => {
   test.each([

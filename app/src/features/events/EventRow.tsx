@@ -18,7 +18,7 @@ import { getActionAppearance } from './getActionAppearance';
 
 interface EventRowProps {
   entry: ScoreSheetEntry;
-  detail: GameDetail;
+  detail: Pick<GameDetail, 'players' | 'actions'>;
   translator: Translator;
   isScoreVisible: boolean;
   /** Shown under the time, in a list that mixes periods. */

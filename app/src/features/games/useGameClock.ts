@@ -1,6 +1,6 @@
 import { getClockTime, type ClockState } from '@hockey/core/game/clockState';
 import { formatScoreboardClock } from '@hockey/core/game/clockText';
-import { getPeriodSeconds, type GameTime } from '@hockey/core/game/gameTime';
+import { getPeriodSeconds } from '@hockey/core/game/gameTime';
 import type { GameFormat } from '@hockey/core/records/game';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
@@ -10,17 +10,18 @@ import { useSettings } from '../../state/SettingsProvider';
 const POLL_INTERVAL_MS = 100;
 
 interface GameClockReading {
-  time: GameTime;
   /** What the rink's scoreboard shows. */
   clockText: string;
   isRunning: boolean;
-  isPeriodOver: boolean;
 }
 
-/** Renders the calling component once a second while the clock runs, so call it in a leaf. */
-export function useGameClock(format: GameFormat, clock: ClockState): GameClockReading {
+/** Renders the calling component only when the result of `select` changes, by `Object.is`. */
+export function useClockValue<Value>(
+  format: GameFormat,
+  clock: ClockState,
+  select: (clockSeconds: number) => Value,
+): Value {
   const { getNow } = useServices();
-  const { clockDirection } = useSettings();
   const shouldPoll = useIsFocused() && clock.startedAt !== null;
 
   const subscribe = useCallback(
@@ -30,17 +31,18 @@ export function useGameClock(format: GameFormat, clock: ClockState): GameClockRe
     },
     [shouldPoll],
   );
-  const clockSeconds = useSyncExternalStore(
-    subscribe,
-    () => getClockTime(format, clock, getNow()).clockSeconds,
+  return useSyncExternalStore(subscribe, () =>
+    select(getClockTime(format, clock, getNow()).clockSeconds),
   );
+}
 
-  const time = { period: clock.period, clockSeconds };
-  const isPeriodOver = clockSeconds === getPeriodSeconds(format, clock.period);
+/** Renders the calling component once a second while the clock runs, so call it in a leaf. */
+export function useGameClock(format: GameFormat, clock: ClockState): GameClockReading {
+  const { period, startedAt } = clock;
+  const { clockDirection } = useSettings();
+  const clockSeconds = useClockValue(format, clock, (seconds) => seconds);
   return {
-    time,
-    clockText: formatScoreboardClock(format, time, clockDirection),
-    isRunning: clock.startedAt !== null && !isPeriodOver,
-    isPeriodOver,
+    clockText: formatScoreboardClock(format, { period, clockSeconds }, clockDirection),
+    isRunning: startedAt !== null && clockSeconds < getPeriodSeconds(format, period),
   };
 }

@@ -1,11 +1,12 @@
 import { SHOOTOUT_ACTION_IDS } from '@hockey/core/game/builtInActions';
 import type { GameDetail } from '@hockey/core/game/gameDetail';
-import { isLargeAction } from '@hockey/core/game/teamActions';
+import { isLargeAction, type TeamAction } from '@hockey/core/game/teamActions';
 import { getActionName } from '@hockey/core/locales/gameLabels';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { UI_TRANSLATOR } from '../../i18n/i18n';
+import { useStableCallback } from '../../state/useStableCallback';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { GRID_FONT_SCALE, RADII, SPACING, TONES, useTheme } from '../../ui/theme';
@@ -17,13 +18,32 @@ const TALL_WINDOW_HEIGHT = 760;
 const GAP = 7;
 
 export function ActionGrid({ detail }: { detail: GameDetail }): ReactNode {
+  const chooseAction = useStableCallback(useEntryActions(detail).chooseAction);
+  return (
+    <ActionButtons
+      teamActions={detail.actions}
+      isShootout={detail.clock.isShootout}
+      onPress={chooseAction}
+    />
+  );
+}
+
+interface ActionButtonsProps {
+  teamActions: TeamAction[];
+  isShootout: boolean;
+  onPress: (actionId: string) => void;
+}
+
+const ActionButtons = memo(function ActionButtons({
+  teamActions,
+  isShootout,
+  onPress,
+}: ActionButtonsProps): ReactNode {
   const { t } = useTranslation('liveEntry');
-  const { chooseAction } = useEntryActions(detail);
   const minHeight = useWindowDimensions().height >= TALL_WINDOW_HEIGHT ? 68 : 56;
-  const actions = detail.actions
+  const actions = teamActions
     .filter((action) => action.enabled)
-    .map(({ id }) => ({ id, label: getActionName(id, detail.actions, UI_TRANSLATOR) }));
-  const { isShootout } = detail.clock;
+    .map(({ id }) => ({ id, label: getActionName(id, teamActions, UI_TRANSLATOR) }));
   const smallActions = isShootout ? [] : actions.filter(({ id }) => !isLargeAction(id));
   const largeActions = isShootout
     ? SHOOTOUT_ACTION_IDS.map((id) => ({ id, label: t(`shootout.${id}`) }))
@@ -38,27 +58,17 @@ export function ActionGrid({ detail }: { detail: GameDetail }): ReactNode {
         contentContainerStyle={styles.grid}
       >
         {smallActions.map((action) => (
-          <SmallActionButton
-            key={action.id}
-            {...action}
-            minHeight={minHeight}
-            onPress={chooseAction}
-          />
+          <SmallActionButton key={action.id} {...action} minHeight={minHeight} onPress={onPress} />
         ))}
       </ScrollView>
       <View style={styles.grid}>
         {largeActions.map((action) => (
-          <LargeActionButton
-            key={action.id}
-            {...action}
-            minHeight={minHeight}
-            onPress={chooseAction}
-          />
+          <LargeActionButton key={action.id} {...action} minHeight={minHeight} onPress={onPress} />
         ))}
       </View>
     </View>
   );
-}
+});
 
 interface ActionButtonProps {
   id: string;

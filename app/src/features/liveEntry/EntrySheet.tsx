@@ -1,7 +1,8 @@
 import { getScoringSide } from '@hockey/core/game/builtInActions';
 import type { GameDetail } from '@hockey/core/game/gameDetail';
 import { isOvertime } from '@hockey/core/game/gameTime';
-import type { ReactNode } from 'react';
+import type { GameAnalysis } from '@hockey/core/statistics/analyzeGame';
+import { memo, type ReactNode } from 'react';
 import { Sheet } from '../../ui/Sheet';
 import { ReassignPage } from '../events/ReassignPage';
 import { useSetStep, useStep, type EntryStep } from './entryStore';
@@ -13,7 +14,15 @@ import { LatePlayerPage, NewPlayerPage } from './pages/LatePlayerPage';
 import { MenuPage } from './pages/MenuPage';
 import { EndPeriodPage, OvertimePage } from './pages/NextPeriodPages';
 
-export function EntrySheet({ detail }: { detail: GameDetail }): ReactNode {
+interface EntrySheetProps {
+  detail: GameDetail;
+  analysis: GameAnalysis;
+}
+
+export const EntrySheet = memo(function EntrySheet({
+  detail,
+  analysis,
+}: EntrySheetProps): ReactNode {
   const step = useStep();
   const setStep = useSetStep();
   if (!step) return null;
@@ -27,15 +36,15 @@ export function EntrySheet({ detail }: { detail: GameDetail }): ReactNode {
 
   return (
     <Sheet onClose={closeSheet}>
-      <StepPage detail={detail} step={step} />
+      <StepPage detail={detail} analysis={analysis} step={step} />
     </Sheet>
   );
-}
+});
 
-function StepPage({ detail, step }: { detail: GameDetail; step: EntryStep }): ReactNode {
+function StepPage({ detail, analysis, step }: EntrySheetProps & { step: EntryStep }): ReactNode {
   switch (step.name) {
     case 'entry':
-      return <EntryPage detail={detail} entry={step.entry} />;
+      return <EntryPage detail={detail} analysis={analysis} entry={step.entry} />;
     case 'goalie':
       return <GoaliePage detail={detail} time={step.time} />;
     case 'reassign':

@@ -4,12 +4,13 @@ import { getPeriodEnd } from '@hockey/core/game/gameTime';
 import { analyzeGame } from '@hockey/core/statistics/analyzeGame';
 import { useFocusEffect } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
-import { useCallback, useState, type ReactNode } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { createEventReader } from '../../data/createEventReader';
 import { findGameDetail } from '../../data/gameDetails';
 import { isTeamReadOnly } from '../../data/sync/teamLinks';
-import { findUndoEntry } from '../../data/undoEntries';
+import { findUndoEntry, type UndoEntry } from '../../data/undoEntries';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { useLiveSync, useOptionalSyncClient } from '../../state/SyncProvider';
@@ -32,8 +33,9 @@ export function LiveEntryScreen({ route, navigation }: ScreenProps<'LiveEntry'>)
   const gameKey = route.params;
   const { t } = useTranslation('liveEntry');
   const [entryStore] = useState(createEntryStore);
+  const [readEvents] = useState(createEventReader);
   const query = useScreenQuery([gameKey], async (database) => {
-    const detail = await findGameDetail(database, gameKey);
+    const detail = await findGameDetail(database, gameKey, readEvents);
     const isReadOnly = await isTeamReadOnly(database, gameKey.teamId);
     const undoEntry = isReadOnly ? null : await findUndoEntry(database, gameKey);
     return detail && { detail, isReadOnly, undoEntry };
@@ -45,8 +47,7 @@ export function LiveEntryScreen({ route, navigation }: ScreenProps<'LiveEntry'>)
   useFocusEffect(useCallback(() => syncClient?.limitPageSize(), [syncClient]));
 
   if (!query.data || query.isError) return <QueryFallbackScreen query={query} isScoreboard />;
-  const { detail, isReadOnly, undoEntry } = query.data;
-  if (detail.result) {
+  if (query.data.detail.result) {
     return (
       <Screen header={<Header isScoreboard />}>
         <EmptyState icon={Flag} title={t('finished.title')} message={t('finished.message')}>
@@ -59,26 +60,50 @@ export function LiveEntryScreen({ route, navigation }: ScreenProps<'LiveEntry'>)
     );
   }
 
-  const analysis = analyzeGame(detail);
   return (
     <EntryStoreContext value={entryStore}>
-      <Screen
-        header={<LiveHeader detail={detail} analysis={analysis} />}
-        footer={
-          isReadOnly ? <TeamNotice teamId={gameKey.teamId} /> : <EndButtons detail={detail} />
-        }
-      >
-        <View style={styles.body}>
-          <RecentEvents detail={detail} analysis={analysis} undoEntry={undoEntry} />
-          {!isReadOnly && <ActionGrid detail={detail} />}
-        </View>
-      </Screen>
-      {!isReadOnly && <EntrySheet detail={detail} />}
+      <LiveGame {...query.data} />
     </EntryStoreContext>
   );
 }
 
-function EndButtons({ detail: { game, clock } }: { detail: GameDetail }): ReactNode {
+interface LiveGameProps {
+  detail: GameDetail;
+  isReadOnly: boolean;
+  undoEntry: UndoEntry | null;
+}
+
+function LiveGame({ detail, isReadOnly, undoEntry }: LiveGameProps): ReactNode {
+  const analyzedGame = useMemo(() => ({ detail, analysis: analyzeGame(detail) }), [detail]);
+  // The score is painted first. The sheet and the list follow while touches are still blocked.
+  const deferredGame = useDeferredValue(analyzedGame);
+  const deferredUndoEntry = useDeferredValue(undoEntry);
+  return (
+    <>
+      <Screen
+        header={<LiveHeader {...analyzedGame} />}
+        footer={
+          isReadOnly ? (
+            <TeamNotice teamId={detail.team.id} />
+          ) : (
+            <EndButtons game={detail.game} clock={detail.clock} />
+          )
+        }
+      >
+        <View style={styles.body}>
+          <RecentEvents {...deferredGame} undoEntry={deferredUndoEntry} />
+          {!isReadOnly && <ActionGrid detail={detail} />}
+        </View>
+      </Screen>
+      {!isReadOnly && <EntrySheet {...deferredGame} />}
+    </>
+  );
+}
+
+const EndButtons = memo(function EndButtons({
+  game,
+  clock,
+}: Pick<GameDetail, 'game' | 'clock'>): ReactNode {
   const { t } = useTranslation('liveEntry');
   const { getNow } = useServices();
   const setStep = useSetStep();
@@ -108,7 +133,7 @@ function EndButtons({ detail: { game, clock } }: { detail: GameDetail }): ReactN
       />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   body: {

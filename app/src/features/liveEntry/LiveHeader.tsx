@@ -9,7 +9,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { updateGameClock } from '../../data/games';
@@ -37,9 +37,7 @@ export function LiveHeader({
   analysis: GameAnalysis;
 }): ReactNode {
   const { team, game, tournament, clock } = detail;
-  const { t } = useTranslation(['liveEntry', 'common', 'sync']);
-  const navigation = useAppNavigation();
-  const setStep = useSetStep();
+  const { t } = useTranslation(['liveEntry', 'sync']);
   const hasSyncFailed = useSyncState(({ outcome }) => outcome !== null && outcome !== 'synced');
   useChangeAnnouncement(
     t('scoreAnnouncement', { team: team.name, opponent: game.opponent, ...analysis.score }),
@@ -56,18 +54,7 @@ export function LiveHeader({
       trailing={
         <>
           <DuplicateEventNotice detail={detail} isChip />
-          <IconButton
-            label={t('statistics')}
-            icon={ChartColumn}
-            color="onScoreboard"
-            onPress={() => navigation.navigate('GameStatistics', getGameKey(game))}
-          />
-          <IconButton
-            label={t('common:more')}
-            icon={Ellipsis}
-            color="onScoreboard"
-            onPress={() => setStep({ name: 'menu' })}
-          />
+          <HeaderButtons game={game} />
         </>
       }
     >
@@ -80,7 +67,7 @@ export function LiveHeader({
             {formatScore(countShootoutGoals(detail.events))}
           </Text>
         ) : (
-          <ClockButton detail={detail} />
+          <ClockButton game={game} clock={clock} />
         )}
       </Scoreboard>
       <ScoreboardChips detail={detail} />
@@ -88,7 +75,32 @@ export function LiveHeader({
   );
 }
 
-function ClockButton({ detail: { game, clock } }: { detail: GameDetail }): ReactNode {
+const HeaderButtons = memo(function HeaderButtons({ game }: Pick<GameDetail, 'game'>): ReactNode {
+  const { t } = useTranslation(['liveEntry', 'common']);
+  const navigation = useAppNavigation();
+  const setStep = useSetStep();
+  return (
+    <>
+      <IconButton
+        label={t('statistics')}
+        icon={ChartColumn}
+        color="onScoreboard"
+        onPress={() => navigation.navigate('GameStatistics', getGameKey(game))}
+      />
+      <IconButton
+        label={t('common:more')}
+        icon={Ellipsis}
+        color="onScoreboard"
+        onPress={() => setStep({ name: 'menu' })}
+      />
+    </>
+  );
+});
+
+const ClockButton = memo(function ClockButton({
+  game,
+  clock,
+}: Pick<GameDetail, 'game' | 'clock'>): ReactNode {
   const { t } = useTranslation('liveEntry');
   const { colors } = useTheme();
   const { getNow, playHaptic } = useServices();
@@ -117,7 +129,7 @@ function ClockButton({ detail: { game, clock } }: { detail: GameDetail }): React
       </Text>
     </Touchable>
   );
-}
+});
 
 /** Has the screen reader speak `message` each time it changes. */
 function useChangeAnnouncement(message: string): void {

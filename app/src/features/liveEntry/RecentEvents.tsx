@@ -5,7 +5,7 @@ import { getGameKey } from '@hockey/core/records/game';
 import type { GameAnalysis } from '@hockey/core/statistics/analyzeGame';
 import { computeScoreSheet, type ScoreSheetEntry } from '@hockey/core/statistics/scoreSheet';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { UndoEntry } from '../../data/undoEntries';
@@ -26,28 +26,31 @@ interface RecentEventsProps {
 }
 
 /** This device's last entry stays on top with Undo. The other events follow, latest first. */
-export function RecentEvents({ detail, analysis, undoEntry }: RecentEventsProps): ReactNode {
-  const { game, clock } = detail;
+export const RecentEvents = memo(function RecentEvents({
+  detail,
+  analysis,
+  undoEntry,
+}: RecentEventsProps): ReactNode {
+  const { game, clock, players, actions } = detail;
   const { t } = useTranslation('liveEntry');
-  const navigation = useAppNavigation();
   const entryActions = useEntryActions(detail);
   const entries = computeScoreSheet(analysis, detail.actions).reverse();
   const lastEntry = entries.find(({ event }) => event.id === undoEntry?.event.id);
 
   function renderRow(entry: ScoreSheetEntry): ReactElement {
-    const { id: eventId, period } = entry.event;
+    const { period } = entry.event;
     const isEarlierPeriod =
       period !== SHOOTOUT_PERIOD && (period !== clock.period || clock.isShootout);
     return (
-      <EventRow
-        entry={entry}
-        detail={detail}
-        translator={UI_TRANSLATOR}
+      <RecentEventRow
+        {...entry}
+        game={game}
+        players={players}
+        actions={actions}
         isScoreVisible={entry.strength !== null && entry !== lastEntry}
         periodLabel={
           isEarlierPeriod ? getPeriodAbbreviation(game, period, UI_TRANSLATOR) : undefined
         }
-        onEdit={() => navigation.navigate('EventEdit', { ...getGameKey(game), eventId })}
       />
     );
   }
@@ -88,7 +91,37 @@ export function RecentEvents({ detail, analysis, undoEntry }: RecentEventsProps)
       />
     </Card>
   );
+});
+
+interface RecentEventRowProps
+  extends ScoreSheetEntry, Pick<GameDetail, 'game' | 'players' | 'actions'> {
+  isScoreVisible: boolean;
+  periodLabel?: string;
 }
+
+/** Takes the entry's fields, because every analysis creates new entries for the same events. */
+const RecentEventRow = memo(function RecentEventRow({
+  game,
+  players,
+  actions,
+  isScoreVisible,
+  periodLabel,
+  ...entry
+}: RecentEventRowProps): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <EventRow
+      entry={entry}
+      detail={{ players, actions }}
+      translator={UI_TRANSLATOR}
+      isScoreVisible={isScoreVisible}
+      periodLabel={periodLabel}
+      onEdit={() =>
+        navigation.navigate('EventEdit', { ...getGameKey(game), eventId: entry.event.id })
+      }
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   card: { flex: 1, minHeight: 56, padding: 0, gap: 0, overflow: 'hidden' },

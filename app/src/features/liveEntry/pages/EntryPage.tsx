@@ -8,6 +8,7 @@ import { formatClock } from '@hockey/core/game/clockText';
 import type { GameDetail } from '@hockey/core/game/gameDetail';
 import { hasLocationStep } from '@hockey/core/game/teamActions';
 import { getActionName, getPeriodName, joinLabels } from '@hockey/core/locales/gameLabels';
+import type { GameAnalysis } from '@hockey/core/statistics/analyzeGame';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UI_TRANSLATOR } from '../../../i18n/i18n';
@@ -24,9 +25,11 @@ import { PenaltyPage, ShotPage } from './RecordedPages';
 /** Asks for tap 2 until the event is in the database, and then offers its optional steps. */
 export function EntryPage({
   detail,
+  analysis,
   entry,
 }: {
   detail: GameDetail;
+  analysis: GameAnalysis;
   entry: PendingEntry;
 }): ReactNode {
   const { actionTypeId } = entry;
@@ -35,7 +38,9 @@ export function EntryPage({
   const closeSheet = useCloseSheet();
 
   const event = detail.events.find(({ id }) => id === entry.id);
-  if (event && getScoringSide(actionTypeId)) return <GoalPage detail={detail} event={event} />;
+  if (event && getScoringSide(actionTypeId)) {
+    return <GoalPage detail={detail} analysis={analysis} event={event} />;
+  }
   if (event && actionTypeId === 'penalty') return <PenaltyPage detail={detail} event={event} />;
   if (event && hasLocationStep(detail.actions, actionTypeId)) {
     return <ShotPage detail={detail} event={event} />;

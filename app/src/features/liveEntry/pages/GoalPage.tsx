@@ -1,11 +1,11 @@
 import { formatClock } from '@hockey/core/game/clockText';
 import { getOnIceSelection } from '@hockey/core/game/eventPlayers';
-import { countGoals, formatScore } from '@hockey/core/game/score';
+import { formatScore } from '@hockey/core/game/score';
 import { hasLocationStep, isActionEnabled } from '@hockey/core/game/teamActions';
 import { joinLabels } from '@hockey/core/locales/gameLabels';
 import type { RinkLocation } from '@hockey/core/game/rink';
 import type { EventUpdate } from '@hockey/core/records/gameEvent';
-import { getGoalStrength } from '@hockey/core/statistics/getGoalStrength';
+import type { GameAnalysis } from '@hockey/core/statistics/analyzeGame';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +24,11 @@ const MIN_STEP_HEIGHT = 258;
 
 type GoalStep = 'location' | 'assists' | 'onIce' | 'strength';
 
-export function GoalPage({ detail, event }: RecordedEventProps): ReactNode {
+export function GoalPage({
+  detail,
+  analysis,
+  event,
+}: RecordedEventProps & { analysis: GameAnalysis }): ReactNode {
   const { t } = useTranslation(['liveEntry', 'events', 'common']);
   const runWrite = useWrite();
   const closeSheet = useCloseSheet();
@@ -63,11 +67,11 @@ export function GoalPage({ detail, event }: RecordedEventProps): ReactNode {
       detail={detail}
       event={event}
       title={t(event.actionTypeId === 'goal' ? 'recorded.goal' : 'recorded.goalAgainst', {
-        score: formatScore(countGoals(detail.events)),
+        score: formatScore(analysis.score),
       })}
       note={joinLabels([
         formatClock(event.clockSeconds),
-        t(`events:strengths.${getGoalStrength(detail, event)}`),
+        t(`events:strengths.${analysis.manpower.goalStrengths.get(event.id) ?? 'even'}`),
       ])}
       buttons={
         nextStep === 'assists' || nextStep === 'onIce' ? (
