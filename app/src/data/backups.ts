@@ -1,4 +1,3 @@
-import { BACKUP_RECORD_TYPES, type RecordSet } from '@hockey/core/backup/backupFile';
 import type { Backup } from '@hockey/core/backup/parseBackup';
 import { serializeBackup } from '@hockey/core/backup/serializeBackup';
 import type { RecordType } from '@hockey/core/records/recordSchemas';
@@ -6,20 +5,24 @@ import { runReadTransaction, runWriteTransaction, type Database } from './databa
 import { splitIntoBatches } from './records/splitIntoBatches';
 import { writeRows } from './records/writeRows';
 
+const EXPORT_PAGE_SIZE = 1000;
+
 /** Returns the file's text. It includes tombstones, because games still name deleted players. */
 export function exportBackup(database: Database, teamId: string): Promise<string> {
-  return runReadTransaction(database, async (transaction) => {
-    const recordSets: RecordSet[] = [];
-    for (const type of BACKUP_RECORD_TYPES) {
-      const records = await transaction.sql
-        .selectFrom(type)
-        .selectAll()
-        .where('teamId', '=', teamId)
-        .execute();
-      recordSets.push({ type, records });
-    }
-    return serializeBackup(recordSets, transaction.getNow());
-  });
+  return runReadTransaction(database, (transaction) =>
+    serializeBackup(
+      (type, afterId) =>
+        transaction.sql
+          .selectFrom(type)
+          .selectAll()
+          .where('teamId', '=', teamId)
+          .where('id', '>', afterId)
+          .orderBy('id')
+          .limit(EXPORT_PAGE_SIZE)
+          .execute(),
+      transaction.getNow(),
+    ),
+  );
 }
 
 /**

@@ -27,16 +27,23 @@ export interface RecordSet {
   records: AnyRecord[];
 }
 
-/** Returns the 32-bit FNV-1a hash of the UTF-16 code units of each row's compact JSON. */
-export function computeChecksum(tables: BackupTable[]): number {
-  let hash = 0x811c9dc5;
-  for (const { type, columns, rows } of tables) {
-    for (const row of [[type, ...columns], ...rows]) {
-      const json = JSON.stringify(row);
-      for (let index = 0; index < json.length; index += 1) {
-        hash = Math.imul(hash ^ json.charCodeAt(index), 0x01000193);
-      }
-    }
+export const INITIAL_CHECKSUM = 0x811c9dc5;
+
+/** Continues a 32-bit FNV-1a hash with the UTF-16 code units of `json`. */
+export function updateChecksum(checksum: number, json: string): number {
+  // Hermes has no JIT, so it would look up these properties for every character.
+  const { imul } = Math;
+  const { length } = json;
+  let hash = checksum | 0;
+  for (let index = 0; index < length; index += 1) {
+    hash = imul(hash ^ json.charCodeAt(index), 0x01000193);
   }
   return hash >>> 0;
+}
+
+/** Hashes the compact JSON of each table's `[type, ...columns]`, and then of each of its rows. */
+export function computeChecksum(tables: BackupTable[]): number {
+  return tables
+    .flatMap(({ type, columns, rows }) => [[type, ...columns], ...rows])
+    .reduce((checksum, row) => updateChecksum(checksum, JSON.stringify(row)), INITIAL_CHECKSUM);
 }
