@@ -29,7 +29,7 @@ import { useGameClock } from '../games/useGameClock';
 import { useSetStep } from './entryStore';
 import { ScoreboardChips } from './ScoreboardChips';
 
-export function LiveHeader({
+export const LiveHeader = memo(function LiveHeader({
   detail,
   analysis,
 }: {
@@ -73,7 +73,7 @@ export function LiveHeader({
       <ScoreboardChips detail={detail} />
     </Header>
   );
-}
+});
 
 const HeaderButtons = memo(function HeaderButtons({ game }: Pick<GameDetail, 'game'>): ReactNode {
   const { t } = useTranslation(['liveEntry', 'common']);
