@@ -2,8 +2,15 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+export interface PreviewBuild {
+  url: string;
+  /** Every file in it is served under `url`. */
+  outputDirectory: string;
+  stop: () => Promise<void>;
+}
+
 /** Builds the preview for production and serves it on a free loopback port. */
-export async function startPreviewBuild(): Promise<{ url: string; stop: () => Promise<void> }> {
+export async function startPreviewBuild(): Promise<PreviewBuild> {
   const { build, preview } = await import('vite');
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'hockey-preview-'));
   const configuration = {
@@ -17,6 +24,7 @@ export async function startPreviewBuild(): Promise<{ url: string; stop: () => Pr
   if (!url) throw new Error('The preview server has no local URL');
   return {
     url,
+    outputDirectory,
     async stop() {
       await server.close();
       await rm(outputDirectory, { recursive: true });
