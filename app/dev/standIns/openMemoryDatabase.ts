@@ -11,5 +11,12 @@ export async function openMemoryConnection(): Promise<SqlConnection> {
 
 /** Opens an empty, migrated database in Node. */
 export async function openMemoryDatabase(getNow: () => number = Date.now): Promise<Database> {
-  return openDatabase(await openMemoryConnection(), { getNow, generateId: () => createUuidV7() });
+  return openNodeDatabase(await openMemoryConnection(), getNow);
+}
+
+export function openNodeDatabase(
+  connection: SqlConnection,
+  getNow: () => number = Date.now,
+): Promise<Database> {
+  return openDatabase(connection, { getNow, generateId: () => createUuidV7() });
 }

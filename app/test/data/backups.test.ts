@@ -8,6 +8,7 @@ import { exportBackup, restoreBackup } from '../../src/data/backups';
 import { listFinishedGames, listGameSummaries } from '../../src/data/gameSummaries';
 import { listPlayers } from '../../src/data/players';
 import { deleteTeam, listTeams } from '../../src/data/teams';
+import { createSampleTeam } from '../../src/data/sampleTeam';
 import { buildFileName } from '../../src/services/buildFileName';
 import { createEventArbitrary } from '../support/eventArbitrary';
 import { seedGame, seedTeam } from '../support/seed';
@@ -51,6 +52,14 @@ test('a restored team has the statistics of the exported one', async () => {
     }),
     { seed: 5, numRuns: 15 },
   );
+});
+
+test('a team with several pages of events is restored whole', async () => {
+  const teamId = await createSampleTeam(database, { gamesPerSeason: 8, eventsPerGame: 300 });
+
+  const restoredTeamId = await restoreText(await exportBackup(database, teamId));
+
+  expect(await listBoxScores(restoredTeamId)).toEqual(await listBoxScores(teamId));
 });
 
 test('a restore leaves the exported team unchanged', async () => {
