@@ -43,7 +43,7 @@ async function recordRegulationWin(page) {
   await setClock(page, '1st', '930');
   await page.getByText('Power play 5–3 · 1:30').waitFor();
   await pressButtons(page, 'Goal', '17 Lindqvist', 'Done', 'End period', 'Go to 2nd period');
-  await pressButtons(page, 'More', /^Add an earlier event/, /^Scorer/, '4 Kovac', 'Save');
+  await pressButtons(page, 'Goal', '4 Kovac', 'Done');
   await pressButtons(page, /^Change goalie/, '35 Aalto');
   await pressButtons(page, 'End period', 'Go to 3rd period', 'End period');
   await confirmGameEnd(page);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Animated,
   Easing,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -51,6 +52,8 @@ export function Sheet({
   const registerOpenSheet = useOverlayStore((state) => state.registerOpenSheet);
 
   useEffect(() => registerOpenSheet(), [registerOpenSheet]);
+  // KeyboardAvoidingView does not account for a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     const animation = Animated.timing(translateY, {
       toValue: 0,

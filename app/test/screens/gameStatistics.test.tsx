@@ -162,6 +162,30 @@ describe('corrections', () => {
 });
 
 describe('an intermission', () => {
+  async function pressGoalAtIntermission() {
+    await renderGame({ getEvents: (ids) => [{ actionTypeId: 'save', playerId: ids[30] }] });
+    await press('End period');
+    await press('Go to 2nd period');
+    await press('Goal');
+  }
+
+  test('a goal goes to the end of the period that is over', async () => {
+    await pressGoalAtIntermission();
+
+    await press('9 Novak');
+
+    expect(await screen.findByLabelText(/^20:00, Goal · 9 Novak/)).toHaveTextContent(/1st/);
+  });
+
+  test('a goal can go to the next period, whose clock was not started', async () => {
+    await pressGoalAtIntermission();
+
+    await press('2nd period', 'radio');
+    await press('9 Novak');
+
+    expect(await screen.findByLabelText(/^00:00, Goal · 9 Novak/)).toBeOnTheScreen();
+  });
+
   test.each([
     [60, '1st'],
     [0, '2nd'],

@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconBadge, Tag } from '../../ui/Badge';
 import { layout, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme';
+import { GRID_FONT_SCALE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { getActionAppearance } from './getActionAppearance';
 
@@ -55,11 +55,11 @@ export function EventRow({
       style={styles.row}
     >
       <View style={styles.time}>
-        <Text variant="caption" color="textMuted" isTabular>
+        <Text variant="caption" color="textMuted" isTabular maxFontSizeMultiplier={GRID_FONT_SCALE}>
           {time}
         </Text>
         {periodLabel ? (
-          <Text variant="small" color="textMuted">
+          <Text variant="small" color="textMuted" maxFontSizeMultiplier={GRID_FONT_SCALE}>
             {periodLabel}
           </Text>
         ) : null}
@@ -67,7 +67,12 @@ export function EventRow({
       <IconBadge {...getActionAppearance(event.actionTypeId)} size={34} />
       <View style={layout.fill}>
         <Row gap="xs">
-          <Text variant="bodyStrong" numberOfLines={1} style={layout.shrink}>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={1}
+            style={layout.shrink}
+            maxFontSizeMultiplier={GRID_FONT_SCALE}
+          >
             {description.title}
           </Text>
           {description.tags.map((tag) => (
@@ -79,13 +84,18 @@ export function EventRow({
             variant="caption"
             color={isMissingPlayer(event) ? 'warning' : 'textMuted'}
             numberOfLines={1}
+            maxFontSizeMultiplier={GRID_FONT_SCALE}
           >
             {description.detail}
           </Text>
         ) : null}
       </View>
       {isScoreVisible && (
-        <Text variant={strength ? 'digits' : 'digitsSmall'} color={strength ? 'text' : 'textMuted'}>
+        <Text
+          variant={strength ? 'digits' : 'digitsSmall'}
+          color={strength ? 'text' : 'textMuted'}
+          maxFontSizeMultiplier={GRID_FONT_SCALE}
+        >
           {score}
         </Text>
       )}

@@ -25,6 +25,8 @@ interface PlayerPickerPageProps {
   actionId: string;
   time: GameTime;
   onChoose: (choice: PlayerChoice) => void;
+  /** Shown above the players. */
+  children?: ReactNode;
 }
 
 /** Picks an event's player, or the alternative that its action allows: bench, empty net or nobody. */
@@ -35,6 +37,7 @@ export function PlayerPickerPage({
   actionId,
   time,
   onChoose,
+  children,
 }: PlayerPickerPageProps): ReactNode {
   const { t } = useTranslation('events');
   const isGoalieChoice = isGoalieAction(actionId) || actionId === 'goalie_change';
@@ -77,6 +80,7 @@ export function PlayerPickerPage({
         </Row>
       }
     >
+      {children}
       {isEmptyNetFirst && (
         <Button label={t('emptyNet')} tone="opponent" onPress={chooseEmptyNetGoal} />
       )}

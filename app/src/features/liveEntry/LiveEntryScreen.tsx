@@ -81,7 +81,7 @@ function LiveGame({ detail, isReadOnly, undoEntry }: LiveGameProps): ReactNode {
   return (
     <>
       <Screen
-        header={<LiveHeader {...analyzedGame} />}
+        header={<LiveHeader {...analyzedGame} isReadOnly={isReadOnly} />}
         footer={
           isReadOnly ? (
             <TeamNotice teamId={detail.team.id} />

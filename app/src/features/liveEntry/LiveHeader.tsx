@@ -32,9 +32,11 @@ import { ScoreboardChips } from './ScoreboardChips';
 export const LiveHeader = memo(function LiveHeader({
   detail,
   analysis,
+  isReadOnly,
 }: {
   detail: GameDetail;
   analysis: GameAnalysis;
+  isReadOnly: boolean;
 }): ReactNode {
   const { team, game, tournament, clock } = detail;
   const { t } = useTranslation(['liveEntry', 'sync']);
@@ -54,7 +56,7 @@ export const LiveHeader = memo(function LiveHeader({
       trailing={
         <>
           <DuplicateEventNotice detail={detail} isChip />
-          <HeaderButtons game={game} />
+          <HeaderButtons game={game} isReadOnly={isReadOnly} />
         </>
       }
     >
@@ -67,15 +69,18 @@ export const LiveHeader = memo(function LiveHeader({
             {formatScore(countShootoutGoals(detail.events))}
           </Text>
         ) : (
-          <ClockButton game={game} clock={clock} />
+          <ClockButton game={game} clock={clock} isReadOnly={isReadOnly} />
         )}
       </Scoreboard>
-      <ScoreboardChips detail={detail} />
+      <ScoreboardChips detail={detail} isReadOnly={isReadOnly} />
     </Header>
   );
 });
 
-const HeaderButtons = memo(function HeaderButtons({ game }: Pick<GameDetail, 'game'>): ReactNode {
+const HeaderButtons = memo(function HeaderButtons({
+  game,
+  isReadOnly,
+}: Pick<GameDetail, 'game'> & { isReadOnly: boolean }): ReactNode {
   const { t } = useTranslation(['liveEntry', 'common']);
   const navigation = useAppNavigation();
   const setStep = useSetStep();
@@ -87,12 +92,14 @@ const HeaderButtons = memo(function HeaderButtons({ game }: Pick<GameDetail, 'ga
         color="onScoreboard"
         onPress={() => navigation.navigate('GameStatistics', getGameKey(game))}
       />
-      <IconButton
-        label={t('common:more')}
-        icon={Ellipsis}
-        color="onScoreboard"
-        onPress={() => setStep({ name: 'menu' })}
-      />
+      {!isReadOnly && (
+        <IconButton
+          label={t('common:more')}
+          icon={Ellipsis}
+          color="onScoreboard"
+          onPress={() => setStep({ name: 'menu' })}
+        />
+      )}
     </>
   );
 });
@@ -100,7 +107,8 @@ const HeaderButtons = memo(function HeaderButtons({ game }: Pick<GameDetail, 'ga
 const ClockButton = memo(function ClockButton({
   game,
   clock,
-}: Pick<GameDetail, 'game' | 'clock'>): ReactNode {
+  isReadOnly,
+}: Pick<GameDetail, 'game' | 'clock'> & { isReadOnly: boolean }): ReactNode {
   const { t } = useTranslation('liveEntry');
   const { colors } = useTheme();
   const { getNow, playHaptic } = useServices();
@@ -120,6 +128,7 @@ const ClockButton = memo(function ClockButton({
     <Touchable
       role="button"
       aria-label={t(isRunning ? 'clock.stop' : 'clock.start', { time: clockText })}
+      disabled={isReadOnly}
       onPress={handlePress}
       style={[styles.clock, { backgroundColor: colors.scoreboardRaised }]}
     >

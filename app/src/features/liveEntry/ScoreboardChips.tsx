@@ -15,7 +15,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Shield from 'lucide-react-native/icons/shield';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import { useStableCallback } from '../../state/useStableCallback';
 import { Chip } from '../../ui/Chip';
@@ -27,13 +27,24 @@ import { useSetStep } from './entryStore';
 /** Three chips share one row, which leaves little room for larger text. */
 const MAX_FONT_SCALE = 1.1;
 
+/** In a narrower window, the icons would truncate the goalie's name during a power play. */
+const MIN_WIDTH_FOR_ICONS = 385;
+
 const MemoizedChip = memo(Chip);
 
 /** The goalie in net, the manpower countdown and the clock editor. */
-export function ScoreboardChips({ detail }: { detail: GameDetail }): ReactNode {
+export function ScoreboardChips({
+  detail,
+  isReadOnly,
+}: {
+  detail: GameDetail;
+  isReadOnly: boolean;
+}): ReactNode {
   const { t } = useTranslation(['liveEntry', 'events']);
   const setStep = useSetStep();
   const { getNow } = useServices();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width >= MIN_WIDTH_FOR_ICONS * Math.min(fontScale, MAX_FONT_SCALE);
   const getTime = (): GameTime => getClockTime(detail.game, detail.clock, getNow());
   const changeGoalie = useStableCallback(() => setStep({ name: 'goalie', time: getTime() }));
   const editClock = useStableCallback(() => setStep({ name: 'clock', time: getTime() }));
@@ -47,21 +58,23 @@ export function ScoreboardChips({ detail }: { detail: GameDetail }): ReactNode {
       <MemoizedChip
         label={goalieLabel}
         accessibilityLabel={t('goalie.change', { name: goalieLabel })}
-        icon={Shield}
+        icon={hasIcons ? Shield : undefined}
         tone={isEmptyNet ? 'opponent' : 'scoreboard'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        onPress={changeGoalie}
+        onPress={isReadOnly ? undefined : changeGoalie}
         style={layout.shrink}
       />
       {!detail.clock.isShootout && <SituationChip detail={detail} changeTime={changeTime} />}
-      <MemoizedChip
-        label={t('clock.chip')}
-        accessibilityLabel={t('clock.edit')}
-        icon={Pencil}
-        tone="scoreboard"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        onPress={editClock}
-      />
+      {!isReadOnly && (
+        <MemoizedChip
+          label={t('clock.chip')}
+          accessibilityLabel={t('clock.edit')}
+          icon={hasIcons ? Pencil : undefined}
+          tone="scoreboard"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          onPress={editClock}
+        />
+      )}
     </View>
   );
 }

@@ -17,6 +17,7 @@ import { undoLastEntry } from '../../data/undoEntries';
 import { useServices } from '../../services/ServicesContext';
 import { useWrite } from '../../state/useWrite';
 import { useOverlayStore, useShowToast } from '../../ui/overlayStore';
+import { getIntermissionTime } from '../events/defaultEventTime';
 import { useSetStep, type PendingEntry } from './entryStore';
 
 interface EntryActions {
@@ -54,7 +55,8 @@ export function useEntryActions(detail: GameDetail): EntryActions {
     const time = clock.isShootout
       ? { period: SHOOTOUT_PERIOD, clockSeconds: 0 }
       : getClockTime(game, clock, getNow());
-    const entry = { ...time, id: generateId(), actionTypeId };
+    const intermissionTime = getScoringSide(actionTypeId) && getIntermissionTime(detail);
+    const entry = { ...(intermissionTime ?? time), id: generateId(), actionTypeId };
     const { goalieId } = getNetState(detail, time);
     if (actionTypeId === 'assist' && countGoals(detail.events).scoreFor === 0) {
       showToast('error', t('assistRejections.noGoal'));

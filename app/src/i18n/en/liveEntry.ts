@@ -48,6 +48,7 @@ export const liveEntry = {
     penalty: 'Penalty recorded',
     tapLocation: 'tap where it came from',
   },
+  goalPeriod: 'Scored in',
   goalSteps: 'Goal details',
   next: { assists: 'Next: assists', onIce: 'Next: on ice' },
   assistRejections: {

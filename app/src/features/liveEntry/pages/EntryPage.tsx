@@ -18,6 +18,7 @@ import { getActionAppearance } from '../../events/getActionAppearance';
 import { PenaltyMinutesPicker } from '../../events/PenaltyMinutesPicker';
 import { PlayerPickerPage, type PlayerChoice } from '../../events/PlayerPickerPage';
 import type { PendingEntry } from '../entryStore';
+import { IntermissionField } from '../IntermissionField';
 import { useEntryActions } from '../useEntryActions';
 import { GoalPage } from './GoalPage';
 import { PenaltyPage, ShotPage } from './RecordedPages';
@@ -82,7 +83,9 @@ export function EntryPage({
       actionId={actionTypeId}
       time={entry}
       onChoose={choosePlayer}
-    />
+    >
+      <IntermissionField detail={detail} entry={entry} />
+    </PlayerPickerPage>
   );
 }
 

@@ -14,6 +14,7 @@ import { Button } from '../../../ui/Button';
 import { layout, Row } from '../../../ui/layout';
 import { useOverlayStore } from '../../../ui/overlayStore';
 import { SheetPage, useCloseSheet } from '../../../ui/Sheet';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { LocationPicker } from '../../events/LocationPicker';
 import { PenaltyMinutesPicker } from '../../events/PenaltyMinutesPicker';
 import { useEntryActions } from '../useEntryActions';
@@ -41,6 +42,7 @@ export function RecordedPage({
   children,
 }: RecordedPageProps): ReactNode {
   const { t } = useTranslation('liveEntry');
+  const hasLargeText = useHasLargeText();
   const { undoEntry } = useEntryActions(detail);
   return (
     <SheetPage
@@ -48,7 +50,7 @@ export function RecordedPage({
       subtitle={joinLabels([describeEventPlayer(event, detail.players, UI_TRANSLATOR), note])}
       leading={<IconBadge icon={Check} tone="positiveTint" size={42} />}
       footer={
-        <Row>
+        <Row style={hasLargeText && layout.wrap}>
           <Button label={t('undo')} icon={Undo2} tone="neutral" onPress={undoEntry} />
           {buttons}
         </Row>
