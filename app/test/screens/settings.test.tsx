@@ -144,6 +144,18 @@ describe('settings', () => {
 });
 
 describe('backup', () => {
+  test('Delete local data deletes an exported file', async () => {
+    const { importState } = await renderTeam();
+    importState.cacheFiles.set('/cache/Ice-Wolves.json', '{}');
+    await openSettings();
+
+    await press('Delete local data');
+    await screen.findByText('Delete local data?');
+    await press('Delete local data');
+
+    expect([...importState.cacheFiles.keys()]).toEqual([]);
+  });
+
   test('an exported file is restored as a second team', async () => {
     const { database, importState } = await renderTeam();
     await openTeamSettings();
