@@ -46,12 +46,52 @@ describe('requests', () => {
   test.each([
     ['malformed', '{"teamId":', 400],
     ['not an object', '[]', 400],
-    ['nested too deeply', `{"a":${'['.repeat(5000)}${']'.repeat(5000)}}`, 400],
+    ['arrays nested too deeply', `{"a":${'['.repeat(5000)}${']'.repeat(5000)}}`, 400],
+    ['null', 'null', 400],
+    ['not text', '\u0000\u001f\u008b', 400],
+    ['objects nested too deeply', `${'{"a":'.repeat(2000)}1${'}'.repeat(2000)}`, 400],
     ['an attempt to set a prototype', '{"__proto__":{"a":1}}', 400],
     ['too large', JSON.stringify({ text: 'x'.repeat(2_000_000) }), 413],
   ])('a body that is %s is refused on every route', async (_description, body, expectedStatus) => {
     for (const name of bodyRouteNames) {
       expect((await owner.send(getRoute(name), body)).status, name).toBe(expectedStatus);
+    }
+  });
+
+  test.each([
+    ['a string of NULs', '\u0000'.repeat(300)],
+    ['a huge number', 1e308],
+    ['an object', { toString: 1 }],
+  ])('%s in every parameter is refused on every route', async (_description, value) => {
+    const text = encodeURIComponent(JSON.stringify(value));
+    for (const [name, { method, path, input }] of Object.entries(ROUTES)) {
+      const keys = Object.keys(input.shape);
+      if (keys.length === 0) continue;
+      const url = `${path.replace(/:\w+/g, text)}?${keys.map((key) => `${key}=${text}`).join('&')}`;
+      const body =
+        method === 'GET' ? undefined : Object.fromEntries(keys.map((key) => [key, value]));
+
+      expect((await owner.send(`${method} ${url}`, body)).status, name).toBe(400);
+    }
+  });
+
+  test.each([
+    ['a million levels', `${'['.repeat(990_000)}${']'.repeat(990_000)}`, 'exceeds 16 levels'],
+    ['a million records', JSON.stringify(Array(990_000).fill(1)), 'at most 1000 records'],
+  ])('a push with %s is refused by the limit', async (_description, records, expectedMessage) => {
+    const response = await owner.send('POST /sync/records', `{"records":${records}}`);
+
+    expect(response).toMatchObject({
+      status: 400,
+      body: { message: expect.stringContaining(expectedMessage) },
+    });
+  });
+
+  test('every route outside /auth refuses the access token of an ended session', async () => {
+    await owner.send('POST /auth/logout', { refreshToken: owner.refreshToken });
+
+    for (const name of Object.keys(ROUTES).filter(requiresAccessToken)) {
+      expect((await owner.send(getRoute(name))).status, name).toBe(401);
     }
   });
 
@@ -215,6 +255,18 @@ describe('concurrency', () => {
     await connection.query('COMMIT');
 
     expect((await push).body.code).toBe('not_a_member');
+  });
+
+  test('a pull has no record that was stored after its access check', async () => {
+    await owner.pushRecords([buildPlayerRecord()]);
+    const connection = await beginTransaction('LOCK TABLE player');
+    const pull = owner.pullRecords(0);
+    await waitForBlockedQueries(1);
+
+    await connection.query('UPDATE player SET version = 2 WHERE "teamId" = $1', [owner.teamId]);
+    await connection.query('COMMIT');
+
+    expect((await pull).body).toEqual({ records: [], cursor: 1, hasMore: false });
   });
 
   test(

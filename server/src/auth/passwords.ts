@@ -2,6 +2,7 @@ import type { User } from '@hockey/core/sync/accounts';
 import { hash, verify } from '@node-rs/argon2';
 import type { Database } from '../database/schema';
 import { clearAttempts, countAttempt } from './throttle';
+import { USER_COLUMNS } from './users';
 
 /** Argon2id is the library's default. Keyboards differ in how they encode an accented letter. */
 export function hashPassword(password: string): Promise<string> {
@@ -18,7 +19,7 @@ export async function verifyCredentials(
   await countAttempt(database, 'password', username);
   const account = await database
     .selectFrom('account')
-    .selectAll()
+    .select([...USER_COLUMNS, 'passwordHash'])
     .where('username', '=', username)
     .executeTakeFirst();
   if (!account) {

@@ -14,15 +14,20 @@ import { z } from 'zod';
 import { assertActiveSession, getCaller } from '../auth/sessions';
 import type { ServerContext } from '../ServerContext';
 
+interface RouteOptions {
+  bodyLimit?: number;
+  isSessionCheckedByHandler?: boolean;
+}
+
 /** Serves a route of the protocol. The version and the session are checked before the body is read. */
 export function addRoute<Name extends RouteName>(
   { app, database }: ServerContext,
   name: Name,
   handleRequest: (input: RouteInput<Name>, request: FastifyRequest) => Promise<RouteOutput<Name>>,
-  options: { bodyLimit?: number } = {},
+  { bodyLimit, isSessionCheckedByHandler }: RouteOptions = {},
 ): void {
   app.route({
-    ...options,
+    bodyLimit,
     method: ROUTES[name].method,
     url: ROUTES[name].path,
     schema: getRequestSchema(name),
@@ -33,7 +38,9 @@ export function addRoute<Name extends RouteName>(
           `${PROTOCOL_VERSION_HEADER} must be ${PROTOCOL_VERSION}`,
         );
       }
-      if (requiresAccessToken(name)) await assertActiveSession(database, getCaller(request));
+      if (requiresAccessToken(name) && !isSessionCheckedByHandler) {
+        await assertActiveSession(database, getCaller(request));
+      }
     },
     async preValidation(request) {
       if (request.body === undefined) request.body = {};
