@@ -15,6 +15,7 @@ import {
   createSharedGame,
   describeGame,
   editRecord,
+  failRequest,
   interceptResponse,
   readAllRecords,
   recordEvent,
@@ -222,6 +223,20 @@ describe('deletion', () => {
     );
     expect(await isTeamReadOnly(member.database, team.teamId)).toBe(true);
   });
+
+  test.each(['deleteRemoteData', 'deleteAccount'])(
+    '%s erases nothing when the download before it fails',
+    async (methodName) => {
+      const newPhone = await signIn(await createPhone(server.url), owner.user.username);
+      newPhone.handleRequest = (route, send) => (route === 'GET /sync' ? failRequest() : send());
+
+      await expect(newPhone.client[methodName](PASSWORD)).rejects.toMatchObject({
+        code: 'unreachable',
+      });
+
+      expect(await server.countRows('player', team)).toBe(5);
+    },
+  );
 
   test('a purged team is uploaded again at its owner’s request', async () => {
     await owner.client.deleteRemoteData(PASSWORD);

@@ -126,10 +126,17 @@ export async function openSyncClient(dependencies: SyncDependencies): Promise<Sy
     });
   }
 
-  // Both deletions sync first, so that this phone has what teammates have recorded.
+  /** A deletion erases the server's copy, which is the only one of a record not yet downloaded. */
+  async function syncBeforeDeletion(): Promise<void> {
+    await sync();
+    if (store.getState().outcome === 'failed') {
+      throw new ApiError('unreachable', 'The sync before the deletion failed');
+    }
+  }
+
   async function deleteRemoteData(password: string): Promise<void> {
     const { account, api } = getSession();
-    await sync();
+    await syncBeforeDeletion();
     await api.authApi.deleteRemoteData({ password });
     await runWriteTransaction(database, (transaction) =>
       markOwnedTeamsPurged(transaction, account.id),
@@ -138,7 +145,7 @@ export async function openSyncClient(dependencies: SyncDependencies): Promise<Sy
 
   async function deleteAccount(password: string): Promise<void> {
     const { api } = getSession();
-    await sync();
+    await syncBeforeDeletion();
     await api.authApi.deleteAccount({ password });
     await signOut(keepAccountTeamsAsOwnCopies);
   }
