@@ -26,6 +26,8 @@ export async function openDatabase(
   await sql`PRAGMA journal_mode = WAL`.execute(kysely);
   // FULL syncs every commit, so that an event also survives a battery that fails in a cold rink.
   await sql`PRAGMA synchronous = FULL`.execute(kysely);
+  // A temporary table must not need disk space.
+  await sql`PRAGMA temp_store = MEMORY`.execute(kysely);
   await migrateDatabase(kysely);
 
   const device =
