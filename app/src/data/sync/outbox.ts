@@ -134,13 +134,16 @@ export function countOutboxEntries(database: Database, userId: string): Promise<
     .where('userId', '=', userId)
     .where('state', 'in', ['pending', 'active'])
     .where('isSample', '=', false);
-  return database.sql
+  const selectCount = database.sql
     .selectFrom('outbox')
-    .select(({ fn }) => [
-      fn.countAll<number>().as('unsentCount'),
-      fn.count<number>('rejectionCode').as('rejectedCount'),
+    .select(({ fn }) => fn.countAll<number>().as('rowCount'))
+    .where('teamId', 'in', teamIds);
+  // This runs after every commit. As separate subqueries, both counts read only an index.
+  return database.sql
+    .selectNoFrom([
+      selectCount.$asScalar().as('unsentCount'),
+      selectCount.where('rejectionCode', 'is not', null).$asScalar().as('rejectedCount'),
     ])
-    .where('teamId', 'in', teamIds)
     .executeTakeFirstOrThrow();
 }
 
