@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { buildPlayerRecord, PASSWORD, registerOwner } from './support/httpClient';
-import { spawnServerCommand } from './support/spawnServerCommand';
+import { spawnServerCommand, startServerProcess } from './support/spawnServerCommand';
 import { createTestDatabase, runSql } from './support/testDatabase';
 
 const TOKEN_SECRET = 'x'.repeat(32);
@@ -12,14 +12,12 @@ beforeAll(async () => {
 afterAll(() => database?.drop());
 
 async function startProcess() {
-  const command = spawnServerCommand('main.ts', {
+  const { command, url } = await startServerProcess({
     DATABASE_URL: database.url,
     TOKEN_SECRET,
-    PORT: '0',
     LOG_LEVEL: 'debug',
   });
-  onTestFinished(() => void command.child.kill());
-  const [url] = await vi.waitUntil(() => command.output.match(/http:\/\/127\.0\.0\.1:\d+/), 40_000);
+  onTestFinished(() => command.stop());
   return { command, url };
 }
 

@@ -15,13 +15,13 @@ function getAdminUrl() {
   return `postgresql:///postgres?${new URLSearchParams({ host, user: userInfo().username })}`;
 }
 
-export async function connectToDatabase(connectionString) {
+export async function connectToDatabase(connectionString: string) {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
   await client.connect();
   return client;
 }
 
-export async function runSql(connectionString, text, values = []) {
+export async function runSql(connectionString: string, text: string, values: unknown[] = []) {
   const client = await connectToDatabase(connectionString);
   try {
     return (await client.query(text, values)).rows;
@@ -37,8 +37,9 @@ export async function createTestDatabase(template = { name: 'template0' }) {
     getAdminUrl(),
     `CREATE DATABASE ${name} TEMPLATE ${template.name} ENCODING 'UTF8'`,
   ).catch((error) => {
-    const message = `Cannot create a test database (${error.message || error.code}). Start PostgreSQL, or set DATABASE_URL to one where you may create databases.`;
-    throw Object.assign(new Error(message), { stack: message });
+    throw new Error(
+      `Cannot create a test database (${error.message || error.code}). Start PostgreSQL, or set DATABASE_URL to one where you may create databases.`,
+    );
   });
   const url = new URL(getAdminUrl());
   url.pathname = name;
