@@ -124,6 +124,32 @@ describe('transfer', () => {
     expect(owner.requests).toEqual(['GET /teams', 'POST /sync/records', 'GET /teams']);
   });
 
+  test('a following phone pulls only when the team has changed', async () => {
+    await recordEvent(owner, gameKey, 'goal');
+    member.requests = [];
+
+    await syncPhones(owner, member, member);
+
+    expect(member.requests).toEqual(['GET /teams', 'GET /sync', 'GET /teams']);
+  });
+
+  test('a download holds at most two pages that are not stored yet', async () => {
+    await recordShots(owner, gameKey, 50);
+    await syncPhones(owner);
+    let pageCount = 0;
+    let maxPageCount = 0;
+    subscribeToCommits(member.database, () => (pageCount -= 1));
+    member.handleRequest = (route, send) => {
+      if (route === 'GET /sync') pageCount += 1;
+      maxPageCount = Math.max(maxPageCount, pageCount);
+      return send();
+    };
+
+    await member.client.sync(10);
+
+    expect(maxPageCount).toBe(2);
+  });
+
   test('neither a push nor an idle poll notifies the commit listeners', async () => {
     await recordEvent(owner, gameKey, 'goal');
     const listener = vi.fn();

@@ -55,7 +55,7 @@ export function createRouteLink({ serverUrl, fetch }: HttpOptions): ApolloLink {
   return new ApolloLink((operation) => defer(() => sendOperation(operation)));
 }
 
-function encodeInput(
+export function encodeInput(
   name: RouteName,
   input: Record<string, unknown>,
 ): { path: string; body?: string } {

@@ -1,10 +1,10 @@
 import { subscribeToCommits, type Database } from '../data/database/database';
 import { SMALL_PAGE_RECORDS, type SyncClient } from './openSyncClient';
 
-const WRITE_DELAY_MS = 500;
+export const WRITE_DELAY_MS = 500;
 const FIRST_BACKOFF_MS = 2000;
 const IDLE_POLICY = { pollIntervalMs: 30_000, maxBackoffMs: 300_000 };
-const LIVE_POLICY = { pollIntervalMs: 2000, maxBackoffMs: 30_000 };
+export const LIVE_POLICY = { pollIntervalMs: 2000, maxBackoffMs: 30_000 };
 
 export interface SyncScheduler {
   /** Syncs at once and then on schedule. Returns the function that stops it. */

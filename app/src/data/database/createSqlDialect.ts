@@ -11,7 +11,7 @@ import {
 import type { SqlConnection, SqlRow, SqlValue } from '../../services/SqlConnection';
 
 /** SQLite has no boolean or array type, so these columns are recognized by name. */
-const BOOLEAN_COLUMN_PATTERN = /^(deleted|active|home|enabled|(is|has|should)[A-Z].*)$/;
+export const BOOLEAN_COLUMN_PATTERN = /^(deleted|active|home|enabled|(is|has|should)[A-Z].*)$/;
 const ARRAY_COLUMN_PATTERN = /Ids$/;
 
 export function createSqlDialect(connection: SqlConnection): Dialect {
