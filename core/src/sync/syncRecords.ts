@@ -30,13 +30,15 @@ export type Rejection = z.infer<typeof rejectionSchema>;
 /** Leaves room above every accepted `updatedAt`, so that a later edit can exceed it. */
 const MAX_CLOCK_SKEW_MS = 100 * 365 * 24 * 3600 * 1000;
 
-const envelopeSchema = z.object({
-  type: z.enum(RECORD_TYPES),
-  id: z.string(),
-  updatedAt: z.number(),
-  deleted: z.boolean(),
-  fields: z.custom<object>((value) => typeof value === 'object' && !Array.isArray(value)),
-});
+const envelopeSchema = z.compile(
+  z.object({
+    type: z.enum(RECORD_TYPES),
+    id: z.string(),
+    updatedAt: z.number(),
+    deleted: z.boolean(),
+    fields: z.custom<object>((value) => typeof value === 'object' && !Array.isArray(value)),
+  }),
+);
 
 export function toSyncRecord(type: RecordType, record: AnyRecord): SyncRecord {
   const { teamId, id, updatedAt, deleted, ...fields } = record;
