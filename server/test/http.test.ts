@@ -257,6 +257,16 @@ describe('concurrency', () => {
     expect((await push).body.code).toBe('not_a_member');
   });
 
+  test('a sign-in with the old password during a password change gets no session', async () => {
+    const connection = await beginTransaction(`UPDATE account SET "passwordHash" = 'changed'`);
+    const signIn = logIn(PASSWORD);
+    await waitForBlockedQueries(1);
+
+    await connection.query('DELETE FROM session; COMMIT');
+
+    expect((await signIn).body.code).toBe('invalid_credentials');
+  });
+
   test('a pull has no record that was stored after its access check', async () => {
     await owner.pushRecords([buildPlayerRecord()]);
     const connection = await beginTransaction('LOCK TABLE player');

@@ -14,7 +14,7 @@ export async function verifyCredentials(
   database: Database,
   { username, password }: { username: string; password: string },
   address: string,
-): Promise<User | null> {
+): Promise<(User & { passwordHash: string }) | null> {
   await countAttempt(database, 'passwordFromAddress', `${username}@${address}`);
   await countAttempt(database, 'password', username);
   const account = await database
@@ -27,10 +27,24 @@ export async function verifyCredentials(
     await hashPassword(password);
     return null;
   }
-  const { passwordHash, ...user } = account;
-  if (!(await verify(passwordHash, password.normalize('NFKC')))) return null;
+  if (!(await verify(account.passwordHash, password.normalize('NFKC')))) return null;
   await clearPasswordAttempts(database, username, address);
-  return user;
+  return account;
+}
+
+/** Waits for a password change in progress. */
+export async function isCurrentPasswordHash(
+  database: Database,
+  userId: string,
+  passwordHash: string,
+): Promise<boolean> {
+  const account = await database
+    .selectFrom('account')
+    .select('passwordHash')
+    .where('id', '=', userId)
+    .forShare()
+    .executeTakeFirst();
+  return account?.passwordHash === passwordHash;
 }
 
 export async function clearPasswordAttempts(

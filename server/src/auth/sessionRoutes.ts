@@ -2,7 +2,7 @@ import { ApiError } from '@hockey/core/sync/ApiError';
 import { v7 as createUuidV7 } from 'uuid';
 import { addRoute } from '../http/addRoute';
 import type { ServerContext } from '../ServerContext';
-import { hashPassword, verifyCredentials } from './passwords';
+import { hashPassword, isCurrentPasswordHash, verifyCredentials } from './passwords';
 import { createSession, deleteSession, refreshSession } from './sessions';
 import { USER_COLUMNS } from './users';
 
@@ -21,9 +21,17 @@ export function addSessionRoutes(context: ServerContext): void {
   });
 
   addRoute(context, 'login', async (credentials, request) => {
-    const user = await verifyCredentials(database, credentials, request.ip);
-    if (!user) throw new ApiError('invalid_credentials', 'username or password is incorrect');
-    return createSession(context, user);
+    const credentialsError = new ApiError(
+      'invalid_credentials',
+      'username or password is incorrect',
+    );
+    const account = await verifyCredentials(database, credentials, request.ip);
+    if (!account) throw credentialsError;
+    const { passwordHash, ...user } = account;
+    const session = await createSession(context, user);
+    // A password change during the verification ends only the sessions that existed by then.
+    if (!(await isCurrentPasswordHash(database, user.id, passwordHash))) throw credentialsError;
+    return session;
   });
 
   addRoute(context, 'refreshSession', ({ refreshToken }) => refreshSession(context, refreshToken));
