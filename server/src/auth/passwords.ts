@@ -2,6 +2,7 @@ import type { User } from '@hockey/core/sync/accounts';
 import { hash, verify } from '@node-rs/argon2';
 import type { Database } from '../database/schema';
 import { clearAttempts, countAttempt } from './throttle';
+import { USER_COLUMNS } from './users';
 
 /** Argon2id is the library's default. Keyboards differ in how they encode an accented letter. */
 export function hashPassword(password: string): Promise<string> {
@@ -13,12 +14,12 @@ export async function verifyCredentials(
   database: Database,
   { username, password }: { username: string; password: string },
   address: string,
-): Promise<User | null> {
+): Promise<(User & { passwordHash: string }) | null> {
   await countAttempt(database, 'passwordFromAddress', `${username}@${address}`);
   await countAttempt(database, 'password', username);
   const account = await database
     .selectFrom('account')
-    .selectAll()
+    .select([...USER_COLUMNS, 'passwordHash'])
     .where('username', '=', username)
     .executeTakeFirst();
   if (!account) {
@@ -26,10 +27,24 @@ export async function verifyCredentials(
     await hashPassword(password);
     return null;
   }
-  const { passwordHash, ...user } = account;
-  if (!(await verify(passwordHash, password.normalize('NFKC')))) return null;
+  if (!(await verify(account.passwordHash, password.normalize('NFKC')))) return null;
   await clearPasswordAttempts(database, username, address);
-  return user;
+  return account;
+}
+
+/** Waits for a password change in progress. */
+export async function isCurrentPasswordHash(
+  database: Database,
+  userId: string,
+  passwordHash: string,
+): Promise<boolean> {
+  const account = await database
+    .selectFrom('account')
+    .select('passwordHash')
+    .where('id', '=', userId)
+    .forShare()
+    .executeTakeFirst();
+  return account?.passwordHash === passwordHash;
 }
 
 export async function clearPasswordAttempts(
