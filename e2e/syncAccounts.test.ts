@@ -264,3 +264,12 @@ describe('deletion', () => {
     expect(await server.countRows('player', team)).toBe(0);
   });
 });
+
+test('a database restored onto another phone gets its own device id at sign-in', async () => {
+  const phone = await createPhone(server.url);
+  phone.database.deviceId = owner.database.deviceId;
+
+  await signIn(phone, owner.user.username);
+
+  expect(phone.database.deviceId).not.toBe(owner.database.deviceId);
+});

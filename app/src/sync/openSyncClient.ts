@@ -3,7 +3,7 @@ import { ApiError } from '@hockey/core/sync/ApiError';
 import { MAX_PAGE_RECORDS } from '@hockey/core/sync/syncRecords';
 import { createStore } from 'zustand/vanilla';
 import type { ServerApi, TokenStore } from '../api/ServerApi';
-import { runWriteTransaction, type Database } from '../data/database/database';
+import { renewDeviceId, runWriteTransaction, type Database } from '../data/database/database';
 import type { Account } from '../data/database/schema';
 import { findAccount, setAccount } from '../data/sync/account';
 import { hasUnsentChanges, requeueRejectedRecords } from '../data/sync/outbox';
@@ -92,6 +92,8 @@ export async function openSyncClient(dependencies: SyncDependencies): Promise<Sy
 
   function signIn({ user: { id, username }, ...tokens }: Session): Promise<void> {
     return replaceSession(async () => {
+      // A system backup copies the database and its device id to another phone, but no tokens.
+      if (!(await tokenStore.readTokens().catch(() => null))) await renewDeviceId(database);
       await tokenStore.writeTokens({ ...tokens, userId: id });
       await setAccount(database, { id, username, lastSyncAt: null });
     });

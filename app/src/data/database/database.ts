@@ -40,6 +40,13 @@ export async function openDatabase(
   return { sql: kysely, deviceId: device.id, getNow, generateId, commitListeners: new Set() };
 }
 
+/** Clocks and events with the previous id then count as another device's. */
+export async function renewDeviceId(database: Database): Promise<void> {
+  const id = database.generateId();
+  await database.sql.updateTable('device').set({ id }).execute();
+  database.deviceId = id;
+}
+
 /** Runs `work` on one consistent state without notifying listeners. Joins an open transaction. */
 export function runReadTransaction<Result>(
   database: Database,
