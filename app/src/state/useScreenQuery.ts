@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { runRestartableRead } from '../data/boxScoreCache';
 import type { Database } from '../data/database/database';
+import { retryReadOnFullStorage } from '../data/database/fullStorage';
 import { useDatabase } from './DatabaseProvider';
 
 /**
@@ -24,7 +25,10 @@ export function useScreenQuery<Data>(
   return useQuery({
     // The route key keeps a form from taking its initial values from a covered screen's stale data.
     queryKey: [route.key, ...queryKey],
-    queryFn: ({ signal }) => runRestartableRead(database, read, signal),
+    queryFn: ({ signal }) =>
+      runRestartableRead(database, read, signal).catch((error: unknown) =>
+        retryReadOnFullStorage(error, database, read),
+      ),
     enabled: isFocused,
     placeholderData: keepPreviousData,
   });

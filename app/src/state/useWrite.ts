@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { runWriteTransaction, type Database } from '../data/database/database';
+import { isStorageFullError } from '../data/database/fullStorage';
 import { NotTeamOwnerError, ReadOnlyTeamError } from '../data/sync/teamLinks';
 import { useServices } from '../services/ServicesContext';
 import { useShowToast } from '../ui/overlayStore';
@@ -40,6 +41,5 @@ export function useShowWriteError(): (error: unknown) => void {
 function getWriteErrorKind(error: unknown): 'readOnly' | 'notOwner' | 'storageFull' | 'other' {
   if (error instanceof ReadOnlyTeamError) return 'readOnly';
   if (error instanceof NotTeamOwnerError) return 'notOwner';
-  // This is SQLite's own text for SQLITE_FULL, which every driver passes on.
-  return String(error).includes('database or disk is full') ? 'storageFull' : 'other';
+  return isStorageFullError(error) ? 'storageFull' : 'other';
 }

@@ -1,4 +1,4 @@
-import { computeChecksum } from '@hockey/core/backup/backupFile';
+import { INITIAL_CHECKSUM, updateChecksum } from '@hockey/core/backup/backupFile';
 import { parseBackup } from '@hockey/core/backup/parseBackup';
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
@@ -9,6 +9,7 @@ import { listFinishedGames, listGameSummaries } from '../../src/data/gameSummari
 import { listPlayers } from '../../src/data/players';
 import { deleteTeam, listTeams } from '../../src/data/teams';
 import { createSampleTeam } from '../../src/data/sampleTeam';
+import { yieldToEventLoop } from '../../src/data/yieldToEventLoop';
 import { buildFileName } from '../../src/services/buildFileName';
 import { createEventArbitrary } from '../support/eventArbitrary';
 import { seedGame, seedTeam } from '../support/seed';
@@ -27,7 +28,7 @@ beforeEach(async () => {
 
 async function restoreText(text) {
   const teamId = database.generateId();
-  await restoreBackup(database, parseBackup(text, teamId));
+  await restoreBackup(database, await parseBackup(text, teamId, yieldToEventLoop));
   return teamId;
 }
 
@@ -130,15 +131,21 @@ test.each([
     '{"format": "hockey-stats-backup", "version": 999}',
     'newerVersion',
   ],
-])('%s is refused', (_, text, refusal) => {
-  expect(parseBackup(text, database.generateId())).toEqual({ refusal });
+])('%s is refused', async (_, text, refusal) => {
+  expect(await parseBackup(text, database.generateId(), yieldToEventLoop)).toEqual({ refusal });
 });
 
-test('an invalid record is refused even when the checksum matches', () => {
+test('an invalid record is refused even when the checksum matches', async () => {
   const file = JSON.parse(VERSION_1_TEXT.replace('River Hawks', ''));
-  const text = JSON.stringify({ ...file, checksum: computeChecksum(file.tables) });
+  const checksum = file.tables
+    .flatMap(({ type, columns, rows }) => [[type, ...columns], ...rows])
+    .map((row) => JSON.stringify(row))
+    .reduce(updateChecksum, INITIAL_CHECKSUM);
+  const text = JSON.stringify({ ...file, checksum });
 
-  expect(parseBackup(text, database.generateId())).toEqual({ refusal: 'damaged' });
+  expect(await parseBackup(text, database.generateId(), yieldToEventLoop)).toEqual({
+    refusal: 'damaged',
+  });
 });
 
 test('a file name keeps the letters of a team name and no path characters', () => {

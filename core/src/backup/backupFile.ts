@@ -29,7 +29,10 @@ export interface RecordSet {
 
 export const INITIAL_CHECKSUM = 0x811c9dc5;
 
-/** Continues a 32-bit FNV-1a hash with the UTF-16 code units of `json`. */
+/**
+ * Continues a 32-bit FNV-1a hash with the UTF-16 code units of `json`. A file's checksum covers the
+ * compact JSON of each table's `[type, ...columns]`, and then of each of its rows.
+ */
 export function updateChecksum(checksum: number, json: string): number {
   // Hermes has no JIT, so it would look up these properties for every character.
   const { imul } = Math;
@@ -39,11 +42,4 @@ export function updateChecksum(checksum: number, json: string): number {
     hash = imul(hash ^ json.charCodeAt(index), 0x01000193);
   }
   return hash >>> 0;
-}
-
-/** Hashes the compact JSON of each table's `[type, ...columns]`, and then of each of its rows. */
-export function computeChecksum(tables: BackupTable[]): number {
-  return tables
-    .flatMap(({ type, columns, rows }) => [[type, ...columns], ...rows])
-    .reduce((checksum, row) => updateChecksum(checksum, JSON.stringify(row)), INITIAL_CHECKSUM);
 }

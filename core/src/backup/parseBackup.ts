@@ -1,18 +1,21 @@
 import { z } from 'zod';
 import { timestampSchema } from '../records/fields';
-import { RECORD_SCHEMAS } from '../records/recordSchemas';
+import { RECORD_SCHEMAS, type AnyRecord } from '../records/recordSchemas';
 import { teamSchema, type Team } from '../records/team';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
   backupTableSchema,
-  computeChecksum,
+  INITIAL_CHECKSUM,
+  updateChecksum,
   type BackupTable,
   type RecordSet,
 } from './backupFile';
 
 /** `format` is the first property, so a truncated file still has it within this many characters. */
 const SIGNATURE_LENGTH = 100;
+
+const ROWS_PER_YIELD = 1000;
 
 const versionSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
 const contentSchema = z.object({
@@ -31,13 +34,31 @@ export interface Backup {
 }
 
 /** Validates every record and assigns it to `teamId`. All other ids are kept. */
-export function parseBackup(text: string, teamId: string): Backup | { refusal: BackupRefusal } {
+export async function parseBackup(
+  text: string,
+  teamId: string,
+  yieldToEventLoop: () => Promise<void>,
+): Promise<Backup | { refusal: BackupRefusal }> {
   try {
     const json: unknown = JSON.parse(text.trimStart());
     if (versionSchema.parse(json).version > BACKUP_VERSION) return { refusal: 'newerVersion' };
     const { exportedAt, checksum, tables } = contentSchema.parse(json);
-    if (checksum !== computeChecksum(tables)) return { refusal: 'damaged' };
-    const recordSets = tables.map((table) => parseTable(table, teamId));
+    let actualChecksum = INITIAL_CHECKSUM;
+    const recordSets: RecordSet[] = [];
+    for (const table of tables) {
+      actualChecksum = updateChecksum(
+        actualChecksum,
+        JSON.stringify([table.type, ...table.columns]),
+      );
+      const records: AnyRecord[] = [];
+      for (const row of table.rows) {
+        actualChecksum = updateChecksum(actualChecksum, JSON.stringify(row));
+        records.push(parseRow(table, row, teamId));
+        if (records.length % ROWS_PER_YIELD === 0) await yieldToEventLoop();
+      }
+      recordSets.push({ type: table.type, records });
+    }
+    if (actualChecksum !== checksum) return { refusal: 'damaged' };
     const team = teamSchema.parse(recordSets.find(({ type }) => type === 'team')?.records[0]);
     return team.deleted ? { refusal: 'damaged' } : { team, exportedAt, recordSets };
   } catch (error) {
@@ -48,15 +69,12 @@ export function parseBackup(text: string, teamId: string): Backup | { refusal: B
   }
 }
 
-function parseTable({ type, columns, rows }: BackupTable, teamId: string): RecordSet {
-  const records = rows.map((row) => {
-    const fields: Record<string, unknown> = {};
-    columns.forEach((column, index) => {
-      fields[column] = row[index];
-    });
-    fields.teamId = teamId;
-    if (type === 'team') fields.id = teamId;
-    return RECORD_SCHEMAS[type].parse(fields);
+function parseRow({ type, columns }: BackupTable, row: unknown[], teamId: string): AnyRecord {
+  const fields: Record<string, unknown> = {};
+  columns.forEach((column, index) => {
+    fields[column] = row[index];
   });
-  return { type, records };
+  fields.teamId = teamId;
+  if (type === 'team') fields.id = teamId;
+  return RECORD_SCHEMAS[type].parse(fields);
 }

@@ -5,6 +5,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { restoreBackup } from '../../data/backups';
+import { yieldToEventLoop } from '../../data/yieldToEventLoop';
 import { UI_TRANSLATOR } from '../../i18n/i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
@@ -33,7 +34,7 @@ export function RestoreBackupButton({ isLink }: { isLink?: boolean }): ReactNode
       const file = await pickFile();
       if (!file) return;
       if (file.byteCount > MAX_BACKUP_BYTES) setResult({ refusal: 'tooLarge' });
-      else setResult(parseBackup(await file.readText(), generateId()));
+      else setResult(await parseBackup(await file.readText(), generateId(), yieldToEventLoop));
     } catch (error) {
       reportError(error);
       setResult({ refusal: 'unreadable' });

@@ -45,7 +45,7 @@ export function GameStatisticsScreen({
   if (!query.data) return <QueryFallbackScreen query={query} isScoreboard />;
   const detail = query.data;
   const analysis = analyzeGame(detail);
-  const boxScore = computeBoxScore(detail);
+  const boxScore = computeBoxScore(detail, analysis);
   const hasOnlyScore = boxScore.ending === 'score_only' && detail.events.length === 0;
   const buildReport = hasOnlyScore ? null : () => buildGameReport(tab, detail, translator);
 
