@@ -1,5 +1,5 @@
 import { joinLabels } from '@hockey/core/locales/gameLabels';
-import { getFullName } from '@hockey/core/records/player';
+import { getFullName, getNumberedName } from '@hockey/core/records/player';
 import type { InvalidLine, Roster, RosterPlayer, ValidLine } from '@hockey/core/roster/roster';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -26,6 +26,8 @@ interface RosterPreviewProps {
   guard: LeaveGuard;
   hasDefaultPosition: boolean;
   onDefaultPositionChange: (hasDefaultPosition: boolean) => void;
+  isLastNameFirst: boolean;
+  onLastNameFirstChange: (isLastNameFirst: boolean) => void;
   onChangeSource: () => void;
   onConfirm: (players: RosterPlayer[]) => Promise<void>;
 }
@@ -36,6 +38,8 @@ export function RosterPreview({
   guard,
   hasDefaultPosition,
   onDefaultPositionChange,
+  isLastNameFirst,
+  onLastNameFirstChange,
   onChangeSource,
   onConfirm,
 }: RosterPreviewProps): ReactNode {
@@ -74,6 +78,16 @@ export function RosterPreview({
                 />
               }
             />
+            {validLines[0] && (
+              <SwitchRow
+                title={t('preview.lastNameFirst')}
+                subtitle={t('preview.lastNameFirstHint', {
+                  name: getNumberedName(validLines[0].player),
+                })}
+                value={isLastNameFirst}
+                onChange={onLastNameFirstChange}
+              />
+            )}
             {(hasMissingPosition || hasDefaultPosition) && (
               <SwitchRow
                 title={t('preview.includeWithoutPosition')}

@@ -39,18 +39,23 @@ function TextImport({ teamId, teamPlayers }: { teamId: string; teamPlayers: Play
   const [source, setSource] = useState<{ name: string; text: string } | null>(null);
   const [fileRefusal, setFileRefusal] = useState<RosterRefusal | 'unreadable' | null>(null);
   const [hasDefaultPosition, setHasDefaultPosition] = useState(false);
+  const [isLastNameFirst, setIsLastNameFirst] = useState(false);
   const guard = useLeaveGuard(pastedText.trim() !== '');
   const importPlayers = useImportPlayers(teamId, guard);
 
   const result = useMemo(() => {
     const defaultPosition = hasDefaultPosition ? 'F' : undefined;
-    return source && parseRoster(source.text, { reportLanguage, teamPlayers, defaultPosition });
-  }, [source, reportLanguage, teamPlayers, hasDefaultPosition]);
+    return (
+      source &&
+      parseRoster(source.text, { reportLanguage, teamPlayers, defaultPosition, isLastNameFirst })
+    );
+  }, [source, reportLanguage, teamPlayers, hasDefaultPosition, isLastNameFirst]);
 
   function clearSource(): void {
     setSource(null);
     setFileRefusal(null);
     setHasDefaultPosition(false);
+    setIsLastNameFirst(false);
   }
 
   async function chooseFile(): Promise<void> {
@@ -78,6 +83,8 @@ function TextImport({ teamId, teamPlayers }: { teamId: string; teamPlayers: Play
         guard={guard}
         hasDefaultPosition={hasDefaultPosition}
         onDefaultPositionChange={setHasDefaultPosition}
+        isLastNameFirst={isLastNameFirst}
+        onLastNameFirstChange={setIsLastNameFirst}
         onChangeSource={clearSource}
         onConfirm={confirmImport}
       />

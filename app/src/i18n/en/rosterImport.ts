@@ -26,6 +26,8 @@ export const rosterImport = {
     skippedCount: '{{skippedCount}} will be skipped',
     line: 'Line {{lineNumber}}: {{reason}}',
     nothingToImport: 'No players to import',
+    lastNameFirst: 'Last name comes first',
+    lastNameFirstHint: 'Shown in games as “{{name}}”',
     includeWithoutPosition: 'Include players without a position',
     includeWithoutPositionHint: 'They start as forwards. You can change that next.',
   },
