@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { getNetState, listReassignableEvents } from '../src/game/goalies';
+import { getNetState, listReassignedShots } from '../src/game/goalies';
 import { computeGoalsAgainstAverage, computeSavePercentage } from '../src/statistics/rates';
 import { sumBoxScores } from '../src/statistics/sumBoxScores';
 import { buildBoxScore, buildEvent, buildLog, getTotals } from './builders';
@@ -57,7 +57,25 @@ describe('the goalie in net', () => {
       buildEvent('save', '4:00', starter),
     ];
 
-    expect(listReassignableEvents(events, change)).toEqual([goalAgainst]);
+    expect(listReassignedShots(buildLog({ events }))).toEqual([{ ...goalAgainst, ...backup }]);
+  });
+
+  test('a corrected starting goalie can take over the shots', () => {
+    const log = buildLog({ events: [save], game: { startingGoalieId: 'backup' } });
+
+    expect(listReassignedShots(log)).toEqual([{ ...save, ...backup }]);
+  });
+
+  test('a goal entered as an empty-net goal is not reassigned', () => {
+    const log = buildLog({ events: [buildEvent('goal_against', '2:00', { isEmptyNet: true })] });
+
+    expect(listReassignedShots(log)).toEqual([]);
+  });
+
+  test('a pulled goalie is back in net from the next save', () => {
+    const events = [buildEvent('goalie_change', '5:00'), buildEvent('save', '6:00', starter)];
+
+    expect(getTotals(buildBoxScore(events), 'starter').secondsInNet).toBe(3540);
   });
 });
 

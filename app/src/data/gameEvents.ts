@@ -5,7 +5,7 @@ import {
 } from '@hockey/core/game/eventPlayers';
 import { getPeriodSeconds, type GameTime } from '@hockey/core/game/gameTime';
 import { findLinkedShot, getDefaultShotEventId } from '@hockey/core/game/linkedShots';
-import { normalizeEvent } from '@hockey/core/game/normalizeEvent';
+import { applyEventUpdate, normalizeEvent } from '@hockey/core/game/normalizeEvent';
 import type { RecordKey } from '@hockey/core/records/fields';
 import type { GameKey } from '@hockey/core/records/game';
 import {
@@ -83,7 +83,7 @@ export function updateGameEvent(
       .where('id', '=', id)
       .where('deleted', '=', false)
       .executeTakeFirstOrThrow();
-    const event = normalizeEvent({ ...storedEvent, ...update(storedEvent) });
+    const event = applyEventUpdate(storedEvent, update);
     await saveGameEvent(transaction, event);
 
     // A goal and its linked shot are one shot, so a corrected scorer applies to both.

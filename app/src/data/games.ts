@@ -1,10 +1,16 @@
-import { INITIAL_CLOCK, stopClock, type ClockState } from '@hockey/core/game/clockState';
+import {
+  createStoppedClock,
+  INITIAL_CLOCK,
+  stopClock,
+  type ClockState,
+} from '@hockey/core/game/clockState';
+import { getPeriodEnd, isOvertime } from '@hockey/core/game/gameTime';
 import type { Score } from '@hockey/core/game/score';
-import type { GameKey } from '@hockey/core/records/game';
+import { getGameKey, type Game, type GameFormat, type GameKey } from '@hockey/core/records/game';
 import { getGameClockId } from '@hockey/core/records/gameClock';
 import type { GameResult } from '@hockey/core/records/gameResult';
 import { runWriteTransaction, type Database } from './database/database';
-import { findGameClock, getGame } from './gameLogs';
+import { findGame, findGameClock, getGame, getGameLog } from './gameLogs';
 import { setLineup } from './lineups';
 import { deleteRecord, saveRecord, type RecordInput } from './records/saveRecord';
 
@@ -16,9 +22,35 @@ export function saveGame(
   playerIds: string[],
 ): Promise<void> {
   return runWriteTransaction(database, async (transaction) => {
+    const storedGame = await findGame(transaction, { teamId: game.teamId, gameId: game.id });
+    if (storedGame && game.periods < storedGame.periods)
+      await leaveRemovedPeriods(transaction, storedGame, game);
     await saveRecord(transaction, 'game', game);
     await setLineup(transaction, { teamId: game.teamId, gameId: game.id }, playerIds);
   });
+}
+
+/** Moves a clock or a result out of a period that `format` removes, which would read as overtime. */
+async function leaveRemovedPeriods(
+  database: Database,
+  storedGame: Game,
+  format: GameFormat,
+): Promise<void> {
+  const { clock, result } = await getGameLog(database, storedGame);
+  const isRemoved = (period: number): boolean =>
+    isOvertime(format, period) && !isOvertime(storedGame, period);
+  if (isRemoved(clock.period)) {
+    await updateGameClock(database, getGameKey(storedGame), () =>
+      createStoppedClock(getPeriodEnd(format, format.periods)),
+    );
+  }
+  if (result && isRemoved(result.endPeriod)) {
+    await saveRecord(database, 'game_result', {
+      ...result,
+      endPeriod: format.periods,
+      endClockSeconds: null,
+    });
+  }
 }
 
 /** Applies `update` to the clock that this device follows, and stores it as this device's own. */

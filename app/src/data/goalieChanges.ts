@@ -1,5 +1,5 @@
 import type { GameTime } from '@hockey/core/game/gameTime';
-import { getNetState, listReassignableEvents } from '@hockey/core/game/goalies';
+import { getNetState, listReassignedShots } from '@hockey/core/game/goalies';
 import type { GameKey } from '@hockey/core/records/game';
 import type { GameEvent } from '@hockey/core/records/gameEvent';
 import { runWriteTransaction, type Database } from './database/database';
@@ -34,15 +34,11 @@ export function changeGoalie(
   });
 }
 
-/** Gives the saves and goals against that follow `change` to the goalie whom it put in net. */
-export function reassignGoalieEvents(database: Database, change: GameEvent): Promise<void> {
+/** Gives each save and goal against to the goalie who was in net at its time. */
+export function reassignShots(database: Database, gameKey: GameKey): Promise<void> {
   return runWriteTransaction(database, async (transaction) => {
-    const events = listReassignableEvents(await listGameEvents(transaction, change), change);
-    const { playerId } = change;
-    await saveRecords(
-      transaction,
-      'event',
-      events.map((event) => ({ ...event, playerId, isEmptyNet: playerId === null })),
-    );
+    const game = await getGame(transaction, gameKey);
+    const events = await listGameEvents(transaction, gameKey);
+    await saveRecords(transaction, 'event', listReassignedShots({ game, events }));
   });
 }

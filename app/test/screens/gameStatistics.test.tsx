@@ -150,6 +150,72 @@ describe('corrections', () => {
     expect(await screen.findByLabelText('10:00, Save, 35 Aalto, 0–0')).toBeOnTheScreen();
   });
 
+  test('a corrected starting goalie can take over the saves', async () => {
+    await renderGame({
+      status: 'finished',
+      getEvents: (ids) => [{ actionTypeId: 'save', playerId: ids[30] }],
+    });
+    await press('More');
+    await press(/^Game details/);
+    await press('35 Aalto', 'radio');
+    await press('Save');
+
+    await press('1 shot is not with the goalie who was in net');
+    await press('Move to 35 Aalto');
+    await press('Goalies', 'radio');
+
+    expect(await screen.findByLabelText('Aalto, Saves: 1')).toBeOnTheScreen();
+  });
+
+  test('a goal added right after its scorer’s shot is the same shot by default', async () => {
+    await renderGame({ getEvents: (ids) => [{ actionTypeId: 'shot_on_goal', playerId: ids[9] }] });
+    await press('More');
+    await press(/^Add an earlier event/);
+
+    await press('Player, No player yet');
+    await press('9 Novak');
+
+    expect(screen.getByRole('radio', { name: 'Same shot' })).toBeChecked();
+  });
+
+  test('removing the last period does not turn it into overtime', async () => {
+    await renderGame({ status: 'finished' });
+    await press('More');
+    await press(/^Game details/);
+
+    await press('Decrease Periods');
+    await press('Save');
+
+    expect(await screen.findByText('0–0 · 0–0')).toBeOnTheScreen();
+  });
+
+  test('shorter periods can keep the time that was left', async () => {
+    await renderGame({
+      status: 'finished',
+      getEvents: () => [{ actionTypeId: 'goal', clockSeconds: 1190 }],
+    });
+    await press('More');
+    await press(/^Game details/);
+    await press('Decrease Period length');
+    await press('Save');
+
+    await press('Keep the time left');
+    await press('Score sheet', 'tab');
+
+    expect(await screen.findByText('18:50')).toBeOnTheScreen();
+  });
+
+  test('a game that was ended without events can get a final score', async () => {
+    await renderGame({ status: 'finished' });
+    await press('More');
+
+    await press(/^Final score/);
+    await fillField('Ice Wolves', '5');
+    await press('Save final score');
+
+    expect(await screen.findByLabelText('Ice Wolves 5')).toBeOnTheScreen();
+  });
+
   test('a reopened game is back in Live entry', async () => {
     await renderGame({ status: 'finished' });
     await press('More');

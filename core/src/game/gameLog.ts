@@ -5,6 +5,7 @@ import type { LineupEntry } from '../records/lineup';
 import { getScoringSide } from './builtInActions';
 import {
   compareGameTimes,
+  getPeriodEnd,
   getPeriodSeconds,
   isOvertime,
   SHOOTOUT_PERIOD,
@@ -53,13 +54,21 @@ export function getEndTime(log: GameLog): GameTime {
   return { period, clockSeconds };
 }
 
-function getRecordedEndTime({ game, result, clockTime }: GameLog): GameTime {
+function getRecordedEndTime({ game, events, result, clockTime }: GameLog): GameTime {
   if (!result) return clockTime ?? OPENING_TIME;
+  // A correction can break the tie that led to overtime.
+  if (isOvertime(game, result.endPeriod) && !isTied(events))
+    return getPeriodEnd(game, game.periods);
   const periodSeconds = getPeriodSeconds(game, result.endPeriod);
   return {
     period: result.endPeriod,
     clockSeconds: Math.min(result.endClockSeconds ?? periodSeconds, periodSeconds),
   };
+}
+
+function isTied(events: GameEvent[]): boolean {
+  const scoringSides = events.flatMap((event) => getScoringSide(event.actionTypeId) ?? []);
+  return scoringSides.filter((side) => side === 'us').length === scoringSides.length / 2;
 }
 
 function getLaterTime(first: GameTime, second: GameTime): GameTime {

@@ -2,7 +2,6 @@ import type { GameEvent } from '../records/gameEvent';
 import { isGoalieAction } from './builtInActions';
 import type { GameLog } from './gameLog';
 import { compareGameTimes, type GameTime } from './gameTime';
-import { compareEvents } from './sortEvents';
 
 type GoalieLog = Pick<GameLog, 'game' | 'events'>;
 
@@ -16,8 +15,15 @@ export function getStartingGoalieId({ game, events }: GoalieLog): string | null 
   return null;
 }
 
-export function listGoalieChanges(events: GameEvent[]): GameEvent[] {
-  return events.filter((event) => event.actionTypeId === 'goalie_change');
+/** A save while the net is recorded as empty counts as that goalie's return. */
+export function listGoalieChanges(sortedEvents: GameEvent[]): GameEvent[] {
+  const changes: GameEvent[] = [];
+  for (const event of sortedEvents) {
+    const isReturn =
+      event.actionTypeId === 'save' && event.playerId !== null && changes.at(-1)?.playerId === null;
+    if (event.actionTypeId === 'goalie_change' || isReturn) changes.push(event);
+  }
+  return changes;
 }
 
 /** `goalieId` is null when the net is empty, and also while no goalie has been named. */
@@ -33,17 +39,22 @@ export function getNetState(
     : { goalieId: getStartingGoalieId(log), isEmptyNet: false };
 }
 
-/** Returns the shots between `change` and the next change that are stored with another goalie. */
-export function listReassignableEvents(sortedEvents: GameEvent[], change: GameEvent): GameEvent[] {
-  const reassignableEvents: GameEvent[] = [];
-  for (const event of sortedEvents) {
-    if (compareEvents(event, change) <= 0) continue;
-    if (event.actionTypeId === 'goalie_change') break;
-    // An empty net can concede a goal but cannot make a save.
-    const canBeReassigned = change.playerId
-      ? isGoalieAction(event.actionTypeId)
-      : event.actionTypeId === 'goal_against';
-    if (canBeReassigned && event.playerId !== change.playerId) reassignableEvents.push(event);
+/** Returns a corrected copy of each shot that is not stored with the goalie in net at its time. */
+export function listReassignedShots(log: GoalieLog): GameEvent[] {
+  const changes = new Set(listGoalieChanges(log.events));
+  let net = { playerId: getStartingGoalieId(log), isEmptyNet: false };
+  const reassignedShots: GameEvent[] = [];
+  for (const event of log.events) {
+    if (changes.has(event)) net = { playerId: event.playerId, isEmptyNet: event.playerId === null };
+    // An empty-net goal is the recorder's own choice, with or without a goalie change before it.
+    if (
+      isGoalieAction(event.actionTypeId) &&
+      !event.isEmptyNet &&
+      event.playerId !== net.playerId
+    ) {
+      if (net.playerId || event.actionTypeId === 'goal_against')
+        reassignedShots.push({ ...event, ...net });
+    }
   }
-  return reassignableEvents;
+  return reassignedShots;
 }

@@ -1,4 +1,4 @@
-import { EMPTY_EVENT_DETAILS, type GameEvent } from '../records/gameEvent';
+import { EMPTY_EVENT_DETAILS, type EventUpdate, type GameEvent } from '../records/gameEvent';
 import { getPenalizedSide, getShootingSide, isGoalieAction } from './builtInActions';
 import { removeAssist } from './eventPlayers';
 
@@ -36,4 +36,16 @@ export function changeEventAction(event: GameEvent, actionTypeId: string): GameE
     x: hasSameNet ? event.x : null,
     y: hasSameNet ? event.y : null,
   });
+}
+
+/** Applies a user's edit. A corrected scorer replaces the previous one among the on-ice players. */
+export function applyEventUpdate(event: GameEvent, update: EventUpdate): GameEvent {
+  const updatedEvent = normalizeEvent({ ...event, ...update(event) });
+  const { actionTypeId, playerId, onIceIds } = updatedEvent;
+  const hasNewScorer = actionTypeId === 'goal' && playerId !== null && playerId !== event.playerId;
+  if (!hasNewScorer || onIceIds.length === 0 || onIceIds.includes(playerId)) return updatedEvent;
+  return {
+    ...updatedEvent,
+    onIceIds: [playerId, ...onIceIds.filter((id) => id !== event.playerId)],
+  };
 }

@@ -13,3 +13,8 @@ export function compareEvents(first: GameEvent, second: GameEvent): number {
 export function sortEvents(events: GameEvent[]): GameEvent[] {
   return [...events].sort(compareEvents);
 }
+
+/** Returns the sorted events with `event` added, or in place of its stored version. */
+export function upsertEvent(events: GameEvent[], event: GameEvent): GameEvent[] {
+  return sortEvents([...events.filter(({ id }) => id !== event.id), event]);
+}

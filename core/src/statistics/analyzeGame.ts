@@ -48,8 +48,9 @@ export function isPlusMinusGoal(event: GameEvent, { manpower }: GameAnalysis): b
   );
 }
 
+/** Nobody else is on the ice for a penalty shot. */
 export function isMissingOnIce(event: GameEvent, analysis: GameAnalysis): boolean {
-  return isPlusMinusGoal(event, analysis) && event.onIceIds.length === 0;
+  return isPlusMinusGoal(event, analysis) && !event.isPenaltyShot && event.onIceIds.length === 0;
 }
 
 /** Returns the winner's goal number (loser's total + 1). A tie or a shootout has none. */

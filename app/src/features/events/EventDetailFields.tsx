@@ -13,7 +13,7 @@ import { Field } from '../../ui/forms/Field';
 import { ListRow } from '../../ui/ListRow';
 import type { EventPickerName } from './EventPickerPage';
 import { getPlayerLabelKey } from './getPlayerLabelKey';
-import { ShotLinkField, StrengthFields, type EventFieldProps } from './GoalFields';
+import { StrengthFields, type EventFieldProps } from './GoalFields';
 import { PenaltyMinutesPicker } from './PenaltyMinutesPicker';
 
 /** The event editor's fields that depend on the action. */
@@ -29,7 +29,6 @@ export function EventDetailFields({
     joinPlayerNames(ids, detail.players) || t('none');
   return (
     <>
-      <ShotLinkField {...fieldProps} />
       {actionTypeId !== 'opponent_penalty' && (
         <RowCard>
           <ListRow

@@ -3,8 +3,10 @@ import { isMissingPlayer } from '@hockey/core/game/eventPlayers';
 import type { GameDetail } from '@hockey/core/game/gameDetail';
 import { getEndTime } from '@hockey/core/game/gameLog';
 import { compareGameTimes, SHOOTOUT_PERIOD } from '@hockey/core/game/gameTime';
-import { getNetState, listReassignableEvents } from '@hockey/core/game/goalies';
-import { normalizeEvent } from '@hockey/core/game/normalizeEvent';
+import { getNetState, listReassignedShots } from '@hockey/core/game/goalies';
+import { getDefaultShotEventId } from '@hockey/core/game/linkedShots';
+import { applyEventUpdate } from '@hockey/core/game/normalizeEvent';
+import { upsertEvent } from '@hockey/core/game/sortEvents';
 import { getActionName } from '@hockey/core/locales/gameLabels';
 import { getGameKey } from '@hockey/core/records/game';
 import type { EventUpdate, GameEvent } from '@hockey/core/records/gameEvent';
@@ -32,6 +34,7 @@ import { getDefaultEventTime } from './defaultEventTime';
 import { EventDetailFields } from './EventDetailFields';
 import { EventPickerPage, type EventPickerName } from './EventPickerPage';
 import { GameTimeFields, useGameTimeInput } from './GameTimeFields';
+import { ShotLinkField } from './GoalFields';
 import { ReassignPage } from './ReassignPage';
 
 export function EventEditScreen({ route }: ScreenProps<'EventEdit'>): ReactNode {
@@ -68,14 +71,25 @@ function EventForm({
   const [draft, setDraft] = useState(initialEvent);
   const [sheetName, setSheetName] = useState<EventPickerName | 'reassign' | null>(null);
   const timeInput = useGameTimeInput(game, initialEvent);
+  const [isShotLinkChosen, setIsShotLinkChosen] = useState(storedEvent !== null);
   const timedDraft = { ...draft, ...timeInput.time };
+  if (!isShotLinkChosen) timedDraft.shotEventId = getDefaultShotEventId(detail.events, timedDraft);
   const event = storedEvent ? timedDraft : applyGoalieInNet(detail, timedDraft);
   const guard = useLeaveGuard(
     draft !== initialEvent || !timeInput.time || compareGameTimes(event, initialEvent) !== 0,
   );
 
   function updateDraft(update: EventUpdate): void {
-    setDraft((current) => normalizeEvent({ ...current, ...update(current) }));
+    setDraft((current) => applyEventUpdate(current, update));
+  }
+
+  function chooseShotLink(update: EventUpdate): void {
+    setIsShotLinkChosen(true);
+    updateDraft(update);
+  }
+
+  function listShotsToReassign(): GameEvent[] {
+    return listReassignedShots({ game, events: upsertEvent(detail.events, event) });
   }
 
   async function submitForm(): Promise<void> {
@@ -87,8 +101,7 @@ function EventForm({
     );
     if (!isSaved) return;
     const isLateGoalieChange =
-      event.actionTypeId === 'goalie_change' &&
-      listReassignableEvents(detail.events, event).length > 0;
+      event.actionTypeId === 'goalie_change' && listShotsToReassign().length > 0;
     if (isLateGoalieChange) setSheetName('reassign');
     else guard.leaveScreen();
   }
@@ -133,11 +146,12 @@ function EventForm({
           lastPeriod={detail.result ? Math.max(endTime.period, game.periods) : endTime.period}
         />
       )}
+      <ShotLinkField detail={detail} event={event} onUpdate={chooseShotLink} />
       <EventDetailFields {...fieldProps} onOpenPicker={setSheetName} />
       {sheetName && (
         <Sheet onClose={closeSheet}>
           {sheetName === 'reassign' ? (
-            <ReassignPage detail={detail} change={event} />
+            <ReassignPage detail={detail} shots={listShotsToReassign()} />
           ) : (
             <EventPickerPage name={sheetName} {...fieldProps} />
           )}

@@ -1,8 +1,9 @@
 import type { GameDetail } from '@hockey/core/game/gameDetail';
-import { computeScore, type Score } from '@hockey/core/game/score';
+import { computeScore, formatScore, type Score } from '@hockey/core/game/score';
 import { getGameKey } from '@hockey/core/records/game';
 import type { Report } from '@hockey/core/reports/report';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Flag from 'lucide-react-native/icons/flag';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
@@ -43,6 +44,7 @@ export function GameSheet({
   const { t } = useTranslation(['games', 'reports']);
   const navigation = useAppNavigation();
   const runWrite = useWrite();
+  const currentScore = computeScore(detail);
 
   function openDetails(): void {
     onPageChange(null);
@@ -80,6 +82,14 @@ export function GameSheet({
                 onPress={openDetails}
               />
             )}
+            {detail.events.length === 0 && !isReadOnly && (
+              <ListRow
+                title={t('finalScore.title')}
+                subtitle={t('finalScore.subtitle')}
+                leading={<IconBadge icon={Flag} />}
+                onPress={() => onPageChange('finalScore')}
+              />
+            )}
             {detail.result && !isReadOnly && (
               <ListRow
                 title={t('menu.reopen')}
@@ -96,7 +106,11 @@ export function GameSheet({
         <ConfirmationPage
           icon={RotateCcw}
           title={t('editFinished.title')}
-          message={t('editFinished.reopenMessage')}
+          message={
+            currentScore.ending === 'score_only'
+              ? t('scoreOnly.reopenMessage', { score: formatScore(currentScore) })
+              : t('editFinished.reopenMessage')
+          }
           confirmLabel={t('menu.reopen')}
           onConfirm={confirmReopening}
         />
@@ -105,7 +119,7 @@ export function GameSheet({
         <FinalScorePage
           teamName={detail.team.name}
           opponent={detail.game.opponent}
-          score={computeScore(detail)}
+          score={currentScore}
           onSave={saveScore}
         />
       )}

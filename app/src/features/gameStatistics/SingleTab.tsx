@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
 import { Notice } from '../../ui/Notice';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { ReassignNotice } from '../events/ReassignPage';
 import { PlayerTable } from '../statistics/PlayerTable';
 
 interface SingleTabProps {
@@ -17,11 +18,8 @@ interface SingleTabProps {
   onShowIncomplete: () => void;
 }
 
-export function SingleTab({
-  detail: { events, players, actions, tournament },
-  boxScore,
-  onShowIncomplete,
-}: SingleTabProps): ReactNode {
+export function SingleTab({ detail, boxScore, onShowIncomplete }: SingleTabProps): ReactNode {
+  const { events, players, actions, tournament } = detail;
   const translator = useReportTranslator();
   const { t } = translator;
   const navigation = useAppNavigation();
@@ -56,6 +54,7 @@ export function SingleTab({
               onPress={onShowIncomplete}
             />
           )}
+          <ReassignNotice detail={detail} />
           <SegmentedControl
             label={t('table.player')}
             options={PLAYER_GROUPS.map((value) => ({ value, label: t(`table.${value}`) }))}

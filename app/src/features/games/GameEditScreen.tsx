@@ -1,7 +1,8 @@
-import { findFormatConflict } from '@hockey/core/game/findFormatConflict';
+import { findFormatConflict, keepCountdownTimes } from '@hockey/core/game/findFormatConflict';
 import { getGameStatus } from '@hockey/core/game/gameLog';
 import type { Score } from '@hockey/core/game/score';
 import { gameFormatSchema } from '@hockey/core/records/game';
+import type { GameEvent } from '@hockey/core/records/gameEvent';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useRef, useState, type ReactNode } from 'react';
@@ -11,13 +12,14 @@ import type { ScrollView } from 'react-native';
 import type { Database } from '../../data/database/database';
 import { saveFinalScore, saveGame, startGame } from '../../data/games';
 import { findGameSetup, type GameSetup } from '../../data/gameSetup';
-import { deleteRecord } from '../../data/records/saveRecord';
+import { deleteRecord, saveRecords } from '../../data/records/saveRecord';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useWrite } from '../../state/useWrite';
 import { Button } from '../../ui/Button';
+import { ConfirmationPage } from '../../ui/ConfirmationPage';
 import { EmptyState } from '../../ui/EmptyState';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { useLeaveGuard } from '../../ui/forms/useLeaveGuard';
@@ -69,6 +71,11 @@ function GameForm({ setup }: { setup: GameSetup }): ReactNode {
   const [gameKey] = useState(() => ({ teamId: team.id, gameId: detail?.game.id ?? generateId() }));
   // The validated values while the final-score sheet is open.
   const [finalScoreValues, setFinalScoreValues] = useState<GameFormValues | null>(null);
+  // The validated values and the corrected events while the shorter-periods question is open.
+  const [retimedGame, setRetimedGame] = useState<{
+    values: GameFormValues;
+    events: GameEvent[];
+  } | null>(null);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(gameFormSchema),
     defaultValues: { ...initialValues, format: gameFormatSchema.parse(initialValues) },
@@ -76,26 +83,32 @@ function GameForm({ setup }: { setup: GameSetup }): ReactNode {
   const guard = useLeaveGuard(formState.isDirty);
   const isDraft = !detail || getGameStatus(detail) === 'draft';
 
-  /** Saves the game, and runs `writeStatus` in the same transaction. */
-  async function writeGame(
+  /** Saves the game, and runs `writeRelated` in the same transaction. */
+  function writeGame(
     { format, playerIds, ...values }: GameFormValues,
-    writeStatus?: (database: Database) => Promise<void>,
+    writeRelated?: (database: Database) => Promise<void>,
   ): Promise<boolean> {
-    const conflict = detail && findFormatConflict(detail, format);
-    if (conflict) {
-      setError('format', { message: t(`form.conflicts.${conflict}`) });
-      return false;
-    }
     const startingGoalieId = playerIds.find((id) => id === values.startingGoalieId) ?? null;
     const game = { ...values, ...format, teamId: team.id, id: gameKey.gameId, startingGoalieId };
     return runWrite(async (database) => {
       await saveGame(database, game, playerIds);
-      await writeStatus?.(database);
+      await writeRelated?.(database);
     });
   }
 
   async function saveAndLeave(values: GameFormValues): Promise<void> {
-    if (await writeGame(values)) guard.leaveScreen();
+    const conflict = detail && findFormatConflict(detail, values.format);
+    const events =
+      detail && conflict === 'periodMinutes' && keepCountdownTimes(detail, values.format);
+    if (events) setRetimedGame({ values, events });
+    else if (conflict) setError('format', { message: t(`form.conflicts.${conflict}`) });
+    else if (await writeGame(values)) guard.leaveScreen();
+  }
+
+  async function saveWithEvents(values: GameFormValues, events: GameEvent[]): Promise<void> {
+    if (!(await writeGame(values, (database) => saveRecords(database, 'event', events)))) return;
+    setRetimedGame(null);
+    guard.leaveScreen();
   }
 
   async function saveAndStart(values: GameFormValues): Promise<void> {
@@ -166,6 +179,16 @@ function GameForm({ setup }: { setup: GameSetup }): ReactNode {
         setup={setup}
         onErrorLayout={(offset) => scrollRef.current?.scrollTo({ y: offset - SPACING.xl })}
       />
+      {retimedGame && (
+        <Sheet onClose={() => setRetimedGame(null)}>
+          <ConfirmationPage
+            title={t('shorterPeriods.title')}
+            message={t('shorterPeriods.message')}
+            confirmLabel={t('shorterPeriods.confirm')}
+            onConfirm={() => saveWithEvents(retimedGame.values, retimedGame.events)}
+          />
+        </Sheet>
+      )}
       {finalScoreValues && (
         <Sheet onClose={() => setFinalScoreValues(null)}>
           <FinalScorePage

@@ -48,7 +48,7 @@ function StepPage({ detail, analysis, step }: EntrySheetProps & { step: EntrySte
     case 'goalie':
       return <GoaliePage detail={detail} time={step.time} />;
     case 'reassign':
-      return <ReassignPage detail={detail} change={step.change} />;
+      return <ReassignPage detail={detail} shots={step.shots} />;
     case 'clock':
       return <ClockPage detail={detail} time={step.time} />;
     case 'menu':

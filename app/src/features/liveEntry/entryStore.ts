@@ -13,7 +13,7 @@ export interface PendingEntry extends GameTime {
 export type EntryStep =
   | { name: 'entry'; entry: PendingEntry }
   | { name: 'goalie' | 'clock' | 'endGame'; time: GameTime }
-  | { name: 'reassign'; change: GameEvent }
+  | { name: 'reassign'; shots: GameEvent[] }
   | { name: 'menu' | 'latePlayer' | 'newPlayer' | 'endPeriod' | 'overtime' };
 
 interface EntryState {

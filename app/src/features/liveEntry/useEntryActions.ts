@@ -1,7 +1,8 @@
-import { getScoringSide } from '@hockey/core/game/builtInActions';
+import { getPenalizedSide, getScoringSide } from '@hockey/core/game/builtInActions';
 import { createStoppedClock, getClockTime } from '@hockey/core/game/clockState';
 import type { GameDetail } from '@hockey/core/game/gameDetail';
-import { isOvertime, SHOOTOUT_PERIOD } from '@hockey/core/game/gameTime';
+import { isOvertime, SHOOTOUT_PERIOD, type GameTime } from '@hockey/core/game/gameTime';
+import { getPenaltyTime } from '@hockey/core/game/getPenaltyTime';
 import { getNetState } from '@hockey/core/game/goalies';
 import { countGoals } from '@hockey/core/game/score';
 import { hasLocationStep } from '@hockey/core/game/teamActions';
@@ -50,13 +51,17 @@ export function useEntryActions(detail: GameDetail): EntryActions {
     return isSaved;
   }
 
+  function getEntryTime(actionTypeId: string): GameTime {
+    if (clock.isShootout) return { period: SHOOTOUT_PERIOD, clockSeconds: 0 };
+    const time = getClockTime(game, clock, getNow());
+    if (getScoringSide(actionTypeId)) return getIntermissionTime(detail) ?? time;
+    return getPenalizedSide(actionTypeId) ? getPenaltyTime(detail.events, clock, time) : time;
+  }
+
   function chooseAction(actionTypeId: string): void {
     playHaptic('selection');
-    const time = clock.isShootout
-      ? { period: SHOOTOUT_PERIOD, clockSeconds: 0 }
-      : getClockTime(game, clock, getNow());
-    const intermissionTime = getScoringSide(actionTypeId) && getIntermissionTime(detail);
-    const entry = { ...(intermissionTime ?? time), id: generateId(), actionTypeId };
+    const time = getEntryTime(actionTypeId);
+    const entry = { ...time, id: generateId(), actionTypeId };
     const { goalieId } = getNetState(detail, time);
     if (actionTypeId === 'assist' && countGoals(detail.events).scoreFor === 0) {
       showToast('error', t('assistRejections.noGoal'));

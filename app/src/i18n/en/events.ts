@@ -46,9 +46,13 @@ export const events = {
     confirm: 'Delete event',
   },
   reassign: {
-    title: 'Move later shots?',
-    message_one: '{{count}} shot after this change is stored with another goalie.',
-    message_other: '{{count}} shots after this change are stored with another goalie.',
+    title: 'Move these shots?',
+    notice_one: '{{count}} shot is not with the goalie who was in net',
+    notice_other: '{{count}} shots are not with the goalie who was in net',
+    message_one:
+      '{{count}} shot is not with the goalie who was in net. If a goalie change is missing, add that instead.',
+    message_other:
+      '{{count}} shots are not with the goalie who was in net. If a goalie change is missing, add that instead.',
     confirm: 'Move to {{name}}',
     cancel: 'Leave as entered',
   },

@@ -77,7 +77,15 @@ export const games = {
     reopenMessage: 'The game becomes live again. It leaves the season statistics until you end it.',
     confirm: 'Edit finished game',
   },
+  shorterPeriods: {
+    title: 'Keep the scoreboard times?',
+    message:
+      'Some entries do not fit the shorter periods. If you set the clock to the rink’s countdown, each entry can keep the time that was left.',
+    confirm: 'Keep the time left',
+  },
   scoreOnly: {
+    reopenMessage:
+      'The final score of {{score}} is removed, and the game becomes live so that you can record its plays.',
     title: 'Final score only',
     message:
       'This game counts in the team’s record and as a game played. It has no other statistics.',

@@ -28,6 +28,7 @@ export const liveEntry = {
     choose: 'Goalie?',
     change: 'Change goalie, {{name}}',
     title: 'Who is in goal?',
+    starterTitle: 'Who started in goal?',
     inNet: 'In net',
     skaters: 'Or a skater in goal',
   },

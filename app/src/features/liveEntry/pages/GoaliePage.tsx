@@ -1,7 +1,8 @@
 import { formatClock } from '@hockey/core/game/clockText';
 import type { GameDetail } from '@hockey/core/game/gameDetail';
 import type { GameTime } from '@hockey/core/game/gameTime';
-import { listReassignableEvents } from '@hockey/core/game/goalies';
+import { getNetState, listReassignedShots } from '@hockey/core/game/goalies';
+import { upsertEvent } from '@hockey/core/game/sortEvents';
 import { getPeriodName } from '@hockey/core/locales/gameLabels';
 import { getGameKey } from '@hockey/core/records/game';
 import type { ReactNode } from 'react';
@@ -24,16 +25,17 @@ export function GoaliePage({ detail, time }: { detail: GameDetail; time: GameTim
     let nextStep: EntryStep | null = null;
     const isSaved = await runWrite(async (database) => {
       const change = await changeGoalie(database, getGameKey(detail.game), time, playerId);
-      if (change && listReassignableEvents(detail.events, change).length > 0) {
-        nextStep = { name: 'reassign', change };
-      }
+      if (!change) return;
+      const shots = listReassignedShots({ ...detail, events: upsertEvent(detail.events, change) });
+      if (shots.length > 0) nextStep = { name: 'reassign', shots };
     });
     if (isSaved) setStep(nextStep);
   }
 
+  const { goalieId, isEmptyNet } = getNetState(detail, time);
   return (
     <PlayerPickerPage
-      title={t('goalie.title')}
+      title={t(goalieId || isEmptyNet ? 'goalie.title' : 'goalie.starterTitle')}
       subtitle={`${getPeriodName(detail.game, time.period, UI_TRANSLATOR)} ${formatClock(time.clockSeconds)}`}
       detail={detail}
       actionId="goalie_change"
