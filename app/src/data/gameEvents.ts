@@ -53,16 +53,13 @@ export function recordGameEvent(
 ): Promise<GameEvent> {
   return runWriteTransaction(database, async (transaction) => {
     const event = createGameEvent(transaction, gameKey, input);
+    const precedingEvent = await findPrecedingEvent(transaction, event);
     // Entries of one game second keep their entry order even when the device's clock moves back.
-    event.createdAt = Math.max(
-      event.createdAt,
-      (await getLatestCreatedAt(transaction, gameKey)) + 1,
-    );
-    if (event.actionTypeId === 'goal' && input.shotEventId === undefined) {
-      event.shotEventId = getDefaultShotEventId(
-        await listPrecedingEvent(transaction, event),
-        event,
-      );
+    if (precedingEvent?.clockSeconds === event.clockSeconds) {
+      event.createdAt = Math.max(event.createdAt, precedingEvent.createdAt + 1);
+    }
+    if (precedingEvent && input.shotEventId === undefined) {
+      event.shotEventId = getDefaultShotEventId([precedingEvent], event);
     }
     await saveGameEvent(transaction, event);
     await addUndoEntry(transaction, event);
@@ -123,23 +120,8 @@ async function saveGameEvent(transaction: Transaction, event: GameEvent): Promis
   await saveRecord(transaction, 'event', event);
 }
 
-async function getLatestCreatedAt(
-  database: Database,
-  { teamId, gameId }: GameKey,
-): Promise<number> {
-  const latestEvent = await database.sql
-    .selectFrom('event')
-    .select('createdAt')
-    .where('teamId', '=', teamId)
-    .where('gameId', '=', gameId)
-    .orderBy('createdAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return latestEvent?.createdAt ?? 0;
-}
-
-/** Returns at most one event: the last one up to the time of `event` in its period. */
-function listPrecedingEvent(database: Database, event: GameEvent): Promise<GameEvent[]> {
+/** Returns the last event up to the time of `event` in its period. */
+function findPrecedingEvent(database: Database, event: GameEvent): Promise<GameEvent | undefined> {
   return database.sql
     .selectFrom('event')
     .selectAll()
@@ -152,5 +134,5 @@ function listPrecedingEvent(database: Database, event: GameEvent): Promise<GameE
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(1)
-    .execute();
+    .executeTakeFirst();
 }

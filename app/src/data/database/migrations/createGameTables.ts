@@ -63,7 +63,7 @@ export const CREATE_GAME_TABLES = [
   'CREATE INDEX game_by_tournament ON game (teamId, tournamentId)',
   'CREATE INDEX game_clock_by_game ON game_clock (teamId, gameId)',
   'CREATE INDEX lineup_by_game ON lineup (teamId, gameId)',
-  'CREATE INDEX event_by_game ON event (teamId, gameId, createdAt)',
+  'CREATE INDEX event_by_game ON event (teamId, gameId, period, clockSeconds)',
 
   `CREATE TABLE outbox (
      sequence INTEGER PRIMARY KEY AUTOINCREMENT, teamId TEXT NOT NULL, recordType TEXT NOT NULL,
