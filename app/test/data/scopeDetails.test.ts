@@ -1,11 +1,13 @@
 import { computeBoxScore } from '@hockey/core/statistics/computeBoxScore';
 import { sumBoxScores } from '@hockey/core/statistics/sumBoxScores';
 import fc from 'fast-check';
-import { v7 as createUuidV7 } from 'uuid';
 import { beforeEach, expect, test } from 'vitest';
-import { openMemoryConnection, openMemoryDatabase } from '../../dev/standIns/openMemoryDatabase';
+import {
+  openMemoryConnection,
+  openMemoryDatabase,
+  openNodeDatabase,
+} from '../../dev/standIns/openMemoryDatabase';
 import { listTeamActions, saveTeamActions } from '../../src/data/actionTypes';
-import { openDatabase } from '../../src/data/database/database';
 import { findGameDetail } from '../../src/data/gameDetails';
 import { recordGameEvent, updateGameEvent } from '../../src/data/gameEvents';
 import { finishGame, reopenGame, saveFinalScore, saveGame } from '../../src/data/games';
@@ -157,10 +159,7 @@ test('opening a season reads one more row for each more game', async () => {
     rowCount += rows.length;
     return rows;
   }
-  const countingDatabase = await openDatabase(
-    { execute },
-    { getNow: Date.now, generateId: () => createUuidV7() },
-  );
+  const countingDatabase = await openNodeDatabase({ execute });
   async function countRowsRead(gamesPerSeason) {
     const teamId = await createSampleTeam(countingDatabase, { gamesPerSeason });
     await findScopeDetail(countingDatabase, teamId);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { RECORD_SCHEMAS, type AnyRecord, type RecordType } from '../records/recordSchemas';
+import type { AnyRecord, RecordType } from '../records/recordSchemas';
+import { RECORD_TYPES } from '../sync/syncRecords';
 
 export const BACKUP_FORMAT = 'hockey-stats-backup';
 
@@ -9,12 +10,9 @@ export const BACKUP_VERSION = 1;
 /** About 35 seasons of 60 games. */
 export const MAX_BACKUP_BYTES = 150 * 1024 * 1024;
 
-/** Parents precede their children. */
-export const BACKUP_RECORD_TYPES = Object.keys(RECORD_SCHEMAS) as RecordType[];
-
 /** Field names are stored once for each type, to keep the file small. */
 export const backupTableSchema = z.object({
-  type: z.enum(BACKUP_RECORD_TYPES),
+  type: z.enum(RECORD_TYPES),
   columns: z.array(z.string()),
   rows: z.array(z.custom<unknown[]>(Array.isArray)),
 });

@@ -1,11 +1,6 @@
 import type { AnyRecord, RecordType } from '../records/recordSchemas';
-import {
-  BACKUP_FORMAT,
-  BACKUP_RECORD_TYPES,
-  BACKUP_VERSION,
-  INITIAL_CHECKSUM,
-  updateChecksum,
-} from './backupFile';
+import { RECORD_TYPES } from '../sync/syncRecords';
+import { BACKUP_FORMAT, BACKUP_VERSION, INITIAL_CHECKSUM, updateChecksum } from './backupFile';
 
 /** Returns the next records of `type` in id order, or none after the last. `afterId` starts as ''. */
 type PageReader = (type: RecordType, afterId: string) => Promise<AnyRecord[]>;
@@ -14,7 +9,7 @@ type PageReader = (type: RecordType, afterId: string) => Promise<AnyRecord[]>;
 export async function serializeBackup(readPage: PageReader, exportedAt: number): Promise<string> {
   let checksum = INITIAL_CHECKSUM;
   const tableTexts: string[] = [];
-  for (const type of BACKUP_RECORD_TYPES) {
+  for (const type of RECORD_TYPES) {
     let records = await readPage(type, '');
     // A restore assigns a new `teamId`.
     const columns = Object.keys(records[0] ?? {}).filter((column) => column !== 'teamId');

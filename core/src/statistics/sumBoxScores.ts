@@ -2,6 +2,7 @@ import { computeWinLossRecord, type Score, type WinLossRecord } from '../game/sc
 import { SIDES, type Side } from '../game/side';
 import { EMPTY_SIDE_TOTALS, type BoxScore, type PlayerRow, type SideTotals } from './boxScore';
 import { getOrCreatePlayerRow, type PlayerRowsById } from './playerRows';
+import { sumValues } from './sumValues';
 
 export interface SummedBoxScores extends Score {
   gameCount: number;
@@ -21,8 +22,8 @@ export function sumBoxScores(boxScores: BoxScore[]): SummedBoxScores {
   return {
     gameCount: finishedGames.length,
     record: computeWinLossRecord(finishedGames),
-    scoreFor: finishedGames.reduce((sum, game) => sum + game.scoreFor, 0),
-    scoreAgainst: finishedGames.reduce((sum, game) => sum + game.scoreAgainst, 0),
+    scoreFor: sumValues(finishedGames, (game) => game.scoreFor),
+    scoreAgainst: sumValues(finishedGames, (game) => game.scoreAgainst),
     sides: sumSides(finishedGames),
     players: [...rows.values()].filter((row) => row.totals.gamesPlayed > 0),
   };

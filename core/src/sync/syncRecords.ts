@@ -4,6 +4,7 @@ import { RECORD_SCHEMAS, type AnyRecord, type RecordType } from '../records/reco
 export const MAX_PAGE_RECORDS = 1000;
 export const MAX_PAGE_BYTES = 2_000_000;
 
+/** Parents precede their children. */
 export const RECORD_TYPES = Object.keys(RECORD_SCHEMAS) as RecordType[];
 
 /** A record as it is transmitted. Its team is that of the request. */
