@@ -4,7 +4,7 @@ import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { readConfig } from '../server/src/config';
+import { readConfig } from '../server/src/readConfig';
 import { exitWithError } from '../server/src/exitWithError';
 import { startServer } from '../server/src/startServer';
 

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { z } from 'zod';
 import { openMemoryDatabase } from '../app/dev/standIns/openMemoryDatabase';
 import { compareValues, type ComparedValue } from './replay/compareValues';
-import { readGameFile } from './replay/gameFile';
+import { readGameFile } from './replay/readGameFile';
 import { readOfficialValues } from './replay/readOfficialValues';
 import { recordGameFile } from './replay/recordGameFile';
 

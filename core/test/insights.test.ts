@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { createTranslator } from '../src/locales/translator';
 import { compareRates } from '../src/statistics/insights/compareRates';
-import { computePlayerInsights } from '../src/statistics/insights/playerInsights';
-import { computeTeamInsights } from '../src/statistics/insights/teamInsights';
+import { computePlayerInsights } from '../src/statistics/insights/computePlayerInsights';
+import { computeTeamInsights } from '../src/statistics/insights/computeTeamInsights';
 import { listScopeShots } from '../src/statistics/shotZones';
 import { buildEvents, buildLog, buildSampleTeam, buildScope } from './builders';
 

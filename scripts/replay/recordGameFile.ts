@@ -8,7 +8,7 @@ import { getGame, listGameEvents } from '../../app/src/data/gameLogs';
 import { finishGame, saveGame, startGame } from '../../app/src/data/games';
 import { savePlayer } from '../../app/src/data/players';
 import { createTeam } from '../../app/src/data/teams';
-import type { GameFile } from './gameFile';
+import type { GameFile } from './readGameFile';
 
 const SHOOTOUT_ACTIONS = {
   us: { goal: 'shootout_goal', noGoal: 'shootout_miss' },

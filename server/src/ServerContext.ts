@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import type { Config } from './config';
+import type { Config } from './readConfig';
 import type { Database } from './database/schema';
 import type { SendMail } from './mail/createMailer';
 

@@ -1,4 +1,4 @@
-import { readConfig } from './config';
+import { readConfig } from './readConfig';
 import { exitWithError } from './exitWithError';
 import { startServer } from './startServer';
 

@@ -1,4 +1,4 @@
-import { readConfig } from './config';
+import { readConfig } from './readConfig';
 import { openDatabase } from './database/openDatabase';
 import { exitWithError } from './exitWithError';
 import { replaceEpochs } from './teams/teamLifecycle';

@@ -1,5 +1,5 @@
 import { buildApp } from './buildApp';
-import type { Config } from './config';
+import type { Config } from './readConfig';
 import { openDatabase } from './database/openDatabase';
 import type { Database } from './database/schema';
 

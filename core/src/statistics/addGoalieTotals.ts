@@ -3,7 +3,7 @@ import { getStartingGoalieId, listGoalieChanges } from '../game/goalies';
 import { countGoals, getOutcome } from '../game/score';
 import { compareEvents } from '../game/sortEvents';
 import type { GameAnalysis } from './analyzeGame';
-import { getOrCreatePlayerRow, type PlayerRowsById } from './playerRows';
+import { getOrCreatePlayerRow, type PlayerRowsById } from './getOrCreatePlayerRow';
 
 const DECISION_FIELDS = { win: 'wins', loss: 'losses', tie: 'ties' } as const;
 

@@ -2,7 +2,7 @@ import { listAssistIds } from '../game/eventPlayers';
 import type { GameEvent } from '../records/gameEvent';
 import { isPlusMinusGoal, type GameAnalysis } from './analyzeGame';
 import { addActionCount, type PlayerRow } from './boxScore';
-import { getOrCreatePlayerRow, type PlayerRowsById } from './playerRows';
+import { getOrCreatePlayerRow, type PlayerRowsById } from './getOrCreatePlayerRow';
 
 export function addSkaterTotals(rows: PlayerRowsById, analysis: GameAnalysis): void {
   for (const event of analysis.countedEvents) {

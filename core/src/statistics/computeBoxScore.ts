@@ -5,7 +5,7 @@ import { addSkaterTotals } from './addSkaterTotals';
 import { analyzeGame, isMissingOnIce, isPlusMinusGoal, type GameAnalysis } from './analyzeGame';
 import { addActionCount, type ActionCounts, type BoxScore } from './boxScore';
 import { encodeShots } from './boxScoreEncoding';
-import { getOrCreatePlayerRow, type PlayerRowsById } from './playerRows';
+import { getOrCreatePlayerRow, type PlayerRowsById } from './getOrCreatePlayerRow';
 import { listShotMarkers } from './shotMap';
 import { computePeriodTotals, computeSideTotals } from './teamTotals';
 

@@ -8,9 +8,9 @@ import { listColumns, type PlayerGroup, type StatisticColumn } from './columnDef
 import { describeOpponent } from './describeGame';
 import { listEntryNotes, type EntryNote } from './entryNotes';
 import { formatStatistic, NO_VALUE } from './formatStatistic';
-import { buildGameChart } from './gameChart';
+import { buildGameChart } from './buildGameChart';
 import type { Insights } from './insights/buildInsights';
-import { computePlayerInsights } from './insights/playerInsights';
+import { computePlayerInsights } from './insights/computePlayerInsights';
 import { isRecorded, type GameWithBoxScore, type ScopeDetail } from './scope';
 import type { ShotMarker } from './shotMap';
 import { buildGoalieZoneTable, listScopeShots } from './shotZones';

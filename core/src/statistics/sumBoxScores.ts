@@ -1,7 +1,7 @@
 import { computeWinLossRecord, type Score, type WinLossRecord } from '../game/score';
 import { SIDES, type Side } from '../game/side';
 import { EMPTY_SIDE_TOTALS, type BoxScore, type PlayerRow, type SideTotals } from './boxScore';
-import { getOrCreatePlayerRow, type PlayerRowsById } from './playerRows';
+import { getOrCreatePlayerRow, type PlayerRowsById } from './getOrCreatePlayerRow';
 import { sumValues } from './sumValues';
 
 export interface SummedBoxScores extends Score {

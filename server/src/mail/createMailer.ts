@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { createTransport } from 'nodemailer';
-import type { Config } from '../config';
+import type { Config } from '../readConfig';
 
 const SMTP_TIMEOUT_MS = 10_000;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-import { readConfig } from '../../src/config';
+import { readConfig } from '../../src/readConfig';
 import { startServer } from '../../src/startServer';
 import { createTestDatabase, runSql } from './testDatabase';
 
