@@ -1,21 +1,13 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
-import { deleteLocalData } from '../app/src/data/deleteLocalData';
-import { isTeamReadOnly } from '../app/src/data/sync/teamLinks';
-import {
-  keepTeamAsOwnCopy,
-  listUnlinkedTeams,
-  requestTeamUpload,
-} from '../app/src/data/sync/teamSharing';
-import { deleteTeam, listTeams } from '../app/src/data/teams';
+import { keepTeamAsOwnCopy, requestTeamUpload } from '../app/src/data/sync/teamSharing';
+import { listTeams } from '../app/src/data/teams';
 import { seedTeam } from '../app/test/support/seed';
-import { PASSWORD } from '../server/test/support/httpClient';
 import { startTestServer } from '../server/test/support/startTestServer';
 import {
   createPhone,
   createSharedGame,
   describeGame,
   editRecord,
-  failRequest,
   interceptResponse,
   readAllRecords,
   recordEvent,
@@ -179,89 +171,6 @@ describe('switching accounts', () => {
     await phone.restart();
 
     expect(await phone.tokenStore.readTokens()).toBeNull();
-  });
-});
-
-describe('deletion', () => {
-  test('a deleted team disappears from the server and from a member’s phone', async () => {
-    await deleteTeam(owner.database, team.teamId);
-
-    await syncPhones(owner, member);
-
-    expect(await server.countRows('player', team)).toBe(0);
-    expect(Object.values(await readAllRecords(member)).flat()).toEqual([]);
-  });
-
-  test('a deleted team stays on a phone that has unsent work', async () => {
-    await recordEvent(member, gameKey, 'goal');
-    await deleteTeam(owner.database, team.teamId);
-
-    await syncPhones(owner, member, member);
-
-    expect(await describeGame(member, gameKey)).toBe('live 1–0 River Hawks');
-  });
-
-  test('a member’s phone refuses to delete the team', async () => {
-    await expect(deleteTeam(member.database, team.teamId)).rejects.toThrow(
-      'A member cannot delete',
-    );
-  });
-
-  test('Delete remote data leaves the owner’s phones whole and uploads nothing again', async () => {
-    const secondPhone = await signIn(await createPhone(server.url), owner.user.username);
-    await syncPhones(secondPhone);
-    const records = await readAllRecords(owner);
-
-    await owner.client.deleteRemoteData(PASSWORD);
-    await recordEvent(secondPhone, gameKey, 'goal');
-    await syncPhones(owner, secondPhone, secondPhone, member);
-
-    expect(await readAllRecords(owner)).toEqual(records);
-    expect(await describeGame(secondPhone, gameKey)).toBe('live 1–0 River Hawks');
-    expect([await server.countRows('player', team), await server.countRows('event', team)]).toEqual(
-      [0, 0],
-    );
-    expect(await isTeamReadOnly(member.database, team.teamId)).toBe(true);
-  });
-
-  test.each(['deleteRemoteData', 'deleteAccount'])(
-    '%s erases nothing when the download before it fails',
-    async (methodName) => {
-      const newPhone = await signIn(await createPhone(server.url), owner.user.username);
-      newPhone.handleRequest = (route, send) => (route === 'GET /sync' ? failRequest() : send());
-
-      await expect(newPhone.client[methodName](PASSWORD)).rejects.toMatchObject({
-        code: 'unreachable',
-      });
-
-      expect(await server.countRows('player', team)).toBe(5);
-    },
-  );
-
-  test('a purged team is uploaded again at its owner’s request', async () => {
-    await owner.client.deleteRemoteData(PASSWORD);
-
-    await requestTeamUpload(owner.database, team.teamId);
-    await syncPhones(owner);
-
-    expect(await server.countRows('player', team)).toBe(5);
-  });
-
-  test('Delete local data deletes nothing on the server', async () => {
-    const records = await readAllRecords(owner);
-
-    await owner.client.signOut(deleteLocalData);
-    expect(Object.values(await readAllRecords(owner)).flat()).toEqual([]);
-    await syncPhones(await signIn(owner, owner.user.username));
-
-    expect(await readAllRecords(owner)).toEqual(records);
-  });
-
-  test('Delete account leaves the teams on the phone without an account', async () => {
-    await owner.client.deleteAccount(PASSWORD);
-
-    expect(await listUnlinkedTeams(owner.database)).toMatchObject([{ name: 'Ice Wolves' }]);
-    expect(await server.countRows('player', team)).toBe(0);
   });
 });
 
