@@ -1,6 +1,7 @@
 import type { Language } from '../locales/languages';
 import { getFullName, jerseyNumberSchema } from '../records/player';
-import type { Columns, Header } from './columnLayout';
+import type { Columns } from './columnLayout';
+import type { Header } from './headers';
 import { findNameCause, removeNameMarks, splitFullName } from './parseName';
 import { isPlaceholder, parseNumber } from './parseNumber';
 import { isPositionText, parsePosition } from './parsePosition';

@@ -1,6 +1,7 @@
 import type { Language } from '../locales/languages';
 import type { Player, Position } from '../records/player';
-import { inferColumns, matchesColumns, parseHeaders, type Header } from './columnLayout';
+import { inferColumns, matchesColumns } from './columnLayout';
+import { parseHeaders, type Header } from './headers';
 import { startsWithUppercaseName } from './parseName';
 import { parsePlayerRow } from './parsePlayerRow';
 import { isPositionText } from './parsePosition';

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { findHeaderTerm } from './columnLayout';
+import { findHeaderTerm } from './headers';
 import { parseNumber } from './parseNumber';
 import { isPositionText } from './parsePosition';
 

@@ -2,6 +2,7 @@ import type { TeamAction } from '../game/teamActions';
 import { getActionPluralName } from '../locales/gameLabels';
 import type { Translator } from '../locales/translator';
 import type { PeriodTotals } from './boxScore';
+import { sumValues } from './sumValues';
 
 export interface PeriodTableRow {
   actionId: string;
@@ -27,7 +28,7 @@ export function buildPeriodTable(
         actionId: action.id,
         label: getActionPluralName(action, translator),
         counts,
-        total: counts.reduce((sum, count) => sum + count, 0),
+        total: sumValues(counts, (count) => count),
       };
     });
 }

@@ -9,11 +9,12 @@ import { describeOpponent } from './describeGame';
 import { listEntryNotes, type EntryNote } from './entryNotes';
 import { formatStatistic, NO_VALUE } from './formatStatistic';
 import { buildGameChart } from './buildGameChart';
+import { buildGoalieZoneTable } from './buildGoalieZoneTable';
 import type { Insights } from './insights/buildInsights';
 import { computePlayerInsights } from './insights/computePlayerInsights';
 import { isRecorded, type GameWithBoxScore, type ScopeDetail } from './scope';
 import type { ShotMarker } from './shotMap';
-import { buildGoalieZoneTable, listScopeShots } from './shotZones';
+import { listScopeShots } from './shotZones';
 import { sumPlayerRows } from './sumBoxScores';
 import type { Figure, GameChartModel, SummaryTableModel } from './summaryModels';
 

@@ -2,7 +2,7 @@ import { sumValues } from '../../statistics/sumValues';
 import type { ReportColumn, TableSection } from '../report';
 import type { PageLayout } from './markup';
 
-// Widths are in em, and generous enough for the widest of the fallback fonts.
+// Widths are in em, and large enough for the widest of the fallback fonts.
 const CHARACTER_WIDTH = 0.6;
 const HEADING_CHARACTER_WIDTH = 0.66;
 const CELL_PADDING = 0.7;
@@ -14,8 +14,8 @@ const MAX_WORD_LENGTH = 14;
 
 const BALANCING_STEP = 0.02;
 
-/** Value columns grow by at most this factor into spare width. Text columns take the rest. */
-const MAX_VALUE_GROWTH = 1.8;
+/** Value columns grow by at most this factor into unused width. Text columns take the rest. */
+const MAX_VALUE_SCALE = 1.8;
 
 export interface SizedColumn extends ReportColumn {
   /** The index of the column's cell in each row. */
@@ -29,37 +29,28 @@ export interface SizedColumn extends ReportColumn {
  * `layout.width`. Every part repeats the key and text columns.
  */
 export function splitTable(table: TableSection, layout: PageLayout): SizedColumn[][] {
-  const columns = table.columns.map((column, cellIndex) => ({
-    ...column,
-    cellIndex,
-    width:
-      (estimateWidth(
-        column,
-        table.rows.map(({ cells }) => cells[cellIndex]?.text ?? ''),
-        layout,
-      ) *
-        layout.tableFontSize) /
-      layout.width,
-  }));
-  const repeatedColumns = columns.filter(({ kind }) => kind !== 'value');
-  const availableWidth = 1 - sumWidths(repeatedColumns);
-  return groupColumns(
-    columns.filter(({ kind }) => kind === 'value'),
-    availableWidth,
-  ).map((group) => {
-    const spareWidth = Math.max(0, availableWidth - sumWidths(group));
-    const growth = Math.min(MAX_VALUE_GROWTH, 1 + spareWidth / 2 / sumWidths(group));
-    return [
-      ...repeatedColumns,
-      ...group.map((column) => ({
-        ...column,
-        width: column.width * (group.length > 1 ? growth : 1),
-      })),
-    ];
+  const columns = table.columns.map((column, cellIndex) => {
+    const texts = table.rows.map(({ cells }) => cells[cellIndex]?.text ?? '');
+    const pixelWidth = estimateWidth(column, texts, layout) * layout.tableFontSize;
+    return { ...column, cellIndex, width: pixelWidth / layout.width };
   });
+  const repeatedColumns = columns.filter(({ kind }) => kind !== 'value');
+  const valueColumns = columns.filter(({ kind }) => kind === 'value');
+  const availableWidth = 1 - sumWidths(repeatedColumns);
+  return groupColumns(valueColumns, availableWidth).map((group) => [
+    ...repeatedColumns,
+    ...widenColumns(group, availableWidth),
+  ]);
 }
 
-/** Returns the fewest groups that fit, made as even as possible so that no column is left alone. */
+function widenColumns(columns: SizedColumn[], availableWidth: number): SizedColumn[] {
+  if (columns.length === 1) return columns;
+  const unusedWidth = Math.max(0, availableWidth - sumWidths(columns));
+  const scale = Math.min(MAX_VALUE_SCALE, 1 + unusedWidth / 2 / sumWidths(columns));
+  return columns.map((column) => ({ ...column, width: column.width * scale }));
+}
+
+/** Returns the fewest groups that fit, made as even as possible to avoid a group of one column. */
 function groupColumns(columns: SizedColumn[], availableWidth: number): SizedColumn[][] {
   let groups = fillGroups(columns, availableWidth);
   for (let width = availableWidth; width > 0; width -= BALANCING_STEP) {
