@@ -64,15 +64,15 @@ test('an event is paired with its nearest match only', () => {
 });
 
 test('merging adds the other entry’s location, and no assist by the chosen scorer', () => {
-  const chosen = buildEvent('goal', '5:00', { playerId: 'centre' });
-  const other = buildEvent('goal', '5:02', {
+  const selectedEvent = buildEvent('goal', '5:00', { playerId: 'centre' });
+  const otherEvent = buildEvent('goal', '5:02', {
     playerId: 'winger',
     assist1Id: 'centre',
     x: 0.9,
     y: 0.5,
   });
 
-  expect(mergeEvents(chosen, other)).toMatchObject({
+  expect(mergeEvents(selectedEvent, otherEvent)).toMatchObject({
     playerId: 'centre',
     assist1Id: null,
     x: 0.9,

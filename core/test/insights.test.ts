@@ -110,7 +110,7 @@ describe('a player', () => {
     ]);
   });
 
-  test('only the three clearest strengths are listed', () => {
+  test('only the three strengths with the highest z-score are listed', () => {
     const events = ['hit', 'takeaway', 'blocked_shot', 'shot_on_goal'].flatMap((actionId, index) =>
       buildEvents(4 + index, actionId, { playerId: 'centre' }),
     );

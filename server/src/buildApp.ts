@@ -19,7 +19,7 @@ import { addMemberRoutes } from './members/addMemberRoutes';
 import { addSyncRoutes } from './sync/addSyncRoutes';
 import { addTeamRoutes } from './teams/addTeamRoutes';
 
-const DEFAULT_BODY_BYTES = 16_000;
+const DEFAULT_BODY_LIMIT_BYTES = 16_000;
 const REQUEST_TIMEOUT_MS = 60_000;
 const SESSION_REQUESTS_PER_MINUTE = 1200;
 /** A whole arena can share one address, so this applies only to requests without a valid token. */
@@ -29,7 +29,7 @@ export async function buildApp(config: Config, database: Database): Promise<Fast
   const app = Fastify({
     logger: { level: config.LOG_LEVEL, serializers: { err: serializeError } },
     logController: new LogController({ disableRequestLogging: config.LOG_LEVEL !== 'debug' }),
-    bodyLimit: DEFAULT_BODY_BYTES,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES ?? false,
     frameworkErrors: sendError,

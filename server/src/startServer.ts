@@ -14,7 +14,7 @@ export async function startServer(
   const cleanupInterval = setInterval(() => {
     deleteExpiredRows(database).catch((err) => app.log.error({ err }, 'Cleanup failed'));
   }, CLEANUP_INTERVAL_MS);
-  // A connection that was busy when `stop` was called would otherwise stay open until it idles out.
+  // A connection that was busy when `stop` was called would otherwise stay open until its idle timeout.
   app.addHook('onSend', async (_request, reply) => {
     if (!app.server.listening) void reply.header('connection', 'close');
   });

@@ -14,12 +14,12 @@ export interface SyncProgress {
   fraction: number;
 }
 
-/** What one run of `syncTeams` works with. */
+/** The dependencies and callbacks of one `syncTeams` call. */
 export interface SyncRun {
   database: Database;
   syncApi: SyncApi;
   account: Account;
-  /** The most records in the next request, and so in its transaction. */
+  /** The maximum record count of the next request, and so of its transaction. */
   getPageSize: () => number;
   /** After it aborts, the run commits nothing. */
   signal: AbortSignal;

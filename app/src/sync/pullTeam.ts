@@ -36,7 +36,7 @@ export async function pullTeam(
   while (nextPage) {
     const page: Page = await nextPage;
     nextPage = page.hasMore ? requestPage(page.cursor) : null;
-    // Lets the request leave, and a waiting tap run, before this page occupies the thread.
+    // Yields, so that the request is sent and input is handled before this page blocks the thread.
     if (nextPage) await new Promise<void>((resolve) => setTimeout(resolve, 0));
     if (!(await storePage(run, teamId, page))) return;
   }

@@ -56,7 +56,7 @@ async function createRemoteTeam(run: SyncRun, { teamId, state }: TeamLink): Prom
   return { teamId, epoch, role: 'owner', teamState: 'active', version: 0 };
 }
 
-/** Starts over when the server's history is not the one that the cursor refers to. */
+/** Resets the cursor and queues every record when `epoch` differs or the cursor exceeds `version`. */
 async function activateLink(
   run: SyncRun,
   link: TeamLink,
@@ -81,7 +81,7 @@ async function deactivateLink(
 ): Promise<void> {
   const { teamId } = link;
   const state = reason === 'purged' && link.role === 'member' ? 'revoked' : reason;
-  // Nothing that happens on the server later takes away a copy that the phone has kept.
+  // An inactive link keeps its local copy, whatever the later state of the remote team.
   if (link.state !== 'active' && link.state !== 'pending') return;
   await commitChange(run, async (transaction) => {
     const shouldKeepCopy =

@@ -8,7 +8,7 @@ import { commitChange, type SyncRun } from './SyncRun';
 import { syncTeam } from './syncTeam';
 
 export interface SyncResult {
-  /** Other accounts whose unsent work on this phone holds back a team that both accounts share. */
+  /** Other accounts whose unsent records on this phone block the sync of a shared team. */
   blockingUsernames: string[];
   /** One for each team that failed. */
   errors: unknown[];

@@ -16,8 +16,8 @@ const LETTER_PATTERN = /[a-z\u00c0-\u1fff\u3040-\ud7ff]/i;
 /** A formula, a spreadsheet error, or a delimiter that was not split. */
 const NON_NAME_PATTERN = /^[=#@+]|[;|<>]|^NULL$/;
 
-/** What an earlier conversion between encodings leaves behind: "Kova?", "MÃ¼ller", "РђРЅРЅР°". */
-const GARBLED_PATTERN =
+/** Text that was decoded with the wrong encoding: "Kova?", "MÃ¼ller", "РђРЅРЅР°". */
+const MOJIBAKE_PATTERN =
   /[?\u0080-\u00a9\u00ac-\u00b3µ¶¸¹¼-¿€‚ƒ†‡ˆ‰˜™ˇ˘˝]|[ÃÄÅĂĹÐÑ][ŒœšŸžŤľĽ‘’“”–—„…‹›«»ªº´·]|[РС][ђѓєѕіїјљњћќўџЂЃЅЊЏ]/;
 
 export interface NameFormat {
@@ -57,7 +57,7 @@ export function splitFullName(text: string, format: NameFormat): PlayerName {
 export function findNameCause(name: PlayerName): LineCause | null {
   if (!hasName(name)) return 'missingName';
   const parts = [name.firstName, name.lastName];
-  if (parts.some((part) => GARBLED_PATTERN.test(part))) return 'garbledName';
+  if (parts.some((part) => MOJIBAKE_PATTERN.test(part))) return 'garbledName';
   const isValid =
     parts.some(hasLetter) &&
     parts.every(

@@ -77,8 +77,8 @@ function readName(
 }
 
 /**
- * True when an unquoted delimiter may have cut the name short. A position after the name would
- * reveal the shift, so surplus cells are harmless there.
+ * True when an unquoted delimiter may have truncated the name. A position after the name would
+ * reveal the shift, so extra cells are accepted there.
  */
 function hasSplitName(cells: string[], { columns, columnCount }: Header): boolean {
   const { position = -1, fullName = -1, firstName = -1, lastName = -1 } = columns;

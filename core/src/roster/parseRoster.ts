@@ -23,7 +23,7 @@ const WORKBOOK_SIGNATURES = ['PK\u0003\u0004', '\ufffd\ufffd\u0011'];
 const DOCUMENT_PATTERN = /^\s*(%PDF|\{\\rtf|<(\?xml|!doctype|html|table))/i;
 
 /** An empty row, a horizontal rule, a Markdown fence, or Excel's "sep=;" directive. */
-const FILLER_PATTERN = /^([-=_:+ ]*|sep=.?|```\w*)$/i;
+const IGNORED_LINE_PATTERN = /^([-=_:+ ]*|sep=.?|```\w*)$/i;
 
 interface RosterOptions {
   reportLanguage: Language;
@@ -95,7 +95,7 @@ function parseRows(
       sectionHeading = removePlayerCount(rowText);
       hasSectionPlayers = false;
       roster.ignoredLineNumbers.push(row.lineNumber);
-    } else if (isTitle || FILLER_PATTERN.test(rowText)) {
+    } else if (isTitle || IGNORED_LINE_PATTERN.test(rowText)) {
       roster.ignoredLineNumbers.push(row.lineNumber);
     } else {
       // Any other heading, such as "Coaches", ends the section of a position.

@@ -10,20 +10,23 @@ import {
 /** Moves each line whose player or number is on the team, or on an earlier line, to `invalidLines`. */
 export function rejectConflicts(roster: Roster, teamPlayers: Player[]): Roster {
   const teamNameKeys = new Set(teamPlayers.map(getNameKey));
-  const numberHolders: RosterPlayer[] = teamPlayers.filter((player) => player.active);
+  const activePlayers: RosterPlayer[] = teamPlayers.filter((player) => player.active);
   const numbersByNameKey = new Map<string, (number | null)[]>();
   const validLines: ValidLine[] = [];
   const invalidLines = [...roster.invalidLines];
 
   function findConflict(nameKey: string, number: number | null): LineProblem | null {
     if (teamNameKeys.has(nameKey)) return { cause: 'alreadyOnTeam' };
-    // Namesakes are two players only when both have a number and the numbers differ.
+    // Equal names are two players only when both have a number and the numbers differ.
     const isRepeated = numbersByNameKey
       .get(nameKey)
       ?.some((other) => other === number || other === null || number === null);
     if (isRepeated) return { cause: 'repeatedPlayer' };
-    const holder = number !== null && numberHolders.find((other) => other.number === number);
-    return holder ? { cause: 'numberTaken', detail: getFullName(holder) } : null;
+    const conflictingPlayer =
+      number !== null && activePlayers.find((other) => other.number === number);
+    return conflictingPlayer
+      ? { cause: 'numberTaken', detail: getFullName(conflictingPlayer) }
+      : null;
   }
 
   for (const { lineNumber, player } of roster.validLines) {
@@ -38,7 +41,7 @@ export function rejectConflicts(roster: Roster, teamPlayers: Player[]): Roster {
       });
     } else {
       validLines.push({ lineNumber, player });
-      numberHolders.push(player);
+      activePlayers.push(player);
       numbersByNameKey.set(nameKey, [...(numbersByNameKey.get(nameKey) ?? []), player.number]);
     }
   }

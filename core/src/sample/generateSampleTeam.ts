@@ -30,7 +30,7 @@ const OPPONENTS = [
   'Iron Ravens',
   'Lake Otters',
 ];
-const COUNTER_ACTION_IDS = ['hit', 'takeaway', 'giveaway'];
+const OPTIONAL_ACTION_IDS = ['hit', 'takeaway', 'giveaway'];
 const CUSTOM_ACTIONS = [
   { label: 'Zone entry', isInverse: false },
   { label: 'Failed clear', isInverse: true },
@@ -48,7 +48,7 @@ const CUSTOM_ACTIONS = [
 const MIN_SEASON_AGE_DAYS = 120;
 
 /** The first players of the roster never miss a game, so that every game has a full line. */
-const EVER_PRESENT_COUNT = 6;
+const ALWAYS_DRESSED_PLAYER_COUNT = 6;
 
 export interface SampleOptions {
   seed: number;
@@ -62,7 +62,7 @@ export interface SampleOptions {
   /** `{}` gives all players of a position the same ability. */
   abilities: AbilitiesByNumber;
   /** A factor on the opponents' scoring in the last period. */
-  fatigue: number;
+  lastPeriodConcedingFactor: number;
 }
 
 const DEFAULT_OPTIONS: SampleOptions = {
@@ -73,7 +73,7 @@ const DEFAULT_OPTIONS: SampleOptions = {
   playerCount: 20,
   customActionCount: 0,
   abilities: SAMPLE_ABILITIES,
-  fatigue: 3,
+  lastPeriodConcedingFactor: 3,
 };
 
 type SampleGame = GameLog & { result: GameResult };
@@ -88,7 +88,7 @@ export interface SampleTeam {
   games: SampleGame[];
 }
 
-interface Generator {
+interface GenerationContext {
   options: SampleOptions;
   random: Random;
   now: number;
@@ -105,7 +105,7 @@ export function generateSampleTeam(
 ): SampleTeam {
   const options = { ...DEFAULT_OPTIONS, ...overrides };
   const teamId = generateId();
-  const createRecord: Generator['createRecord'] = () => ({
+  const createRecord: GenerationContext['createRecord'] = () => ({
     teamId,
     id: generateId(),
     updatedAt: now,
@@ -118,7 +118,7 @@ export function generateSampleTeam(
     ability: { ...AVERAGE_ABILITY, ...options.abilities[entry.number] },
   }));
   const actionTypes = generateActionTypes(createRecord, options.customActionCount);
-  const generator = {
+  const context = {
     options,
     random: createRandom(options.seed),
     now,
@@ -127,7 +127,7 @@ export function generateSampleTeam(
     actionTypes,
   };
   const seasons = Array.from({ length: options.seasonCount }, (_, index) =>
-    generateSeason(generator, options.seasonCount - 1 - index),
+    generateSeason(context, options.seasonCount - 1 - index),
   );
   return {
     team: {
@@ -147,13 +147,13 @@ export function generateSampleTeam(
 }
 
 function generateActionTypes(
-  createRecord: Generator['createRecord'],
+  createRecord: GenerationContext['createRecord'],
   customActionCount: number,
 ): ActionType[] {
   const builtInActions = resolveTeamActions([]);
   return [
     ...builtInActions
-      .filter(({ id }) => COUNTER_ACTION_IDS.includes(id))
+      .filter(({ id }) => OPTIONAL_ACTION_IDS.includes(id))
       .map(({ builtIn, ...action }) => ({ ...createRecord(), ...action, enabled: true })),
     ...CUSTOM_ACTIONS.slice(0, customActionCount).map((action, index) => ({
       ...createRecord(),
@@ -166,10 +166,10 @@ function generateActionTypes(
 }
 
 function generateSeason(
-  generator: Generator,
+  context: GenerationContext,
   yearOffset: number,
 ): { season: Season } & Pick<SampleTeam, 'tournaments' | 'games'> {
-  const { options, now, createRecord } = generator;
+  const { options, now, createRecord } = context;
   const dayInSeason = dayjs(now).subtract(MIN_SEASON_AGE_DAYS, 'day').subtract(yearOffset, 'year');
   const season = { ...createRecord(), ...getDefaultSeason(dayInSeason.valueOf()) };
   const league = {
@@ -187,7 +187,7 @@ function generateSeason(
       Math.floor(((gameIndex + 1) * dayCount) / options.gamesPerSeason),
       'day',
     );
-    return generateGame(generator, gameIndex, {
+    return generateGame(context, gameIndex, {
       tournamentId: gameIndex % 6 === 4 ? cup.id : league.id,
       opponent: getCyclicItem(OPPONENTS, gameIndex),
       home: gameIndex % 2 === 0,
@@ -198,13 +198,13 @@ function generateSeason(
 }
 
 function generateGame(
-  { options, random, createRecord, roster, actionTypes }: Generator,
+  { options, random, createRecord, roster, actionTypes }: GenerationContext,
   gameIndex: number,
-  fixture: Pick<Game, 'tournamentId' | 'opponent' | 'home' | 'startsAt'>,
+  scheduleFields: Pick<Game, 'tournamentId' | 'opponent' | 'home' | 'startsAt'>,
 ): SampleGame {
   const dressedPlayers = roster.filter(
     ({ position }, index) =>
-      index < EVER_PRESENT_COUNT || position === 'G' || random.drawBoolean(0.9),
+      index < ALWAYS_DRESSED_PLAYER_COUNT || position === 'G' || random.drawBoolean(0.9),
   );
   const goalies = dressedPlayers.filter(({ position }) => position === 'G');
   const backupGoalies = goalies.slice(1);
@@ -215,7 +215,7 @@ function generateGame(
   const game = {
     ...createRecord(),
     ...DEFAULT_GAME_FORMAT,
-    ...fixture,
+    ...scheduleFields,
     startingGoalieId: goalie.id,
   };
   const { id: gameId, teamId, updatedAt, deleted } = game;
@@ -226,7 +226,7 @@ function generateGame(
     skaters: dressedPlayers.filter(({ position }) => position !== 'G'),
     eventCount: options.eventsPerGame,
     counterActionIds: actionTypes.map(({ id }) => id),
-    fatigue: options.fatigue,
+    lastPeriodConcedingFactor: options.lastPeriodConcedingFactor,
   });
   return {
     game,

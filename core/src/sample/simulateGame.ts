@@ -26,6 +26,8 @@ const PLAY_COUNTS = {
 };
 const BASE_EVENT_COUNT = 147;
 const CENTRE_COUNT = 4;
+const FACEOFF_WIN_PROBABILITY = 0.51;
+const OPPONENT_FINISHING_FACTOR = 0.65;
 
 export type SimulatedPlayer = Pick<Player, 'id' | 'position'> & { ability: Ability };
 type Play = Partial<EventDetails> & { actionTypeId: string };
@@ -39,7 +41,7 @@ interface GameSetup {
   eventCount: number;
   counterActionIds: string[];
   /** A factor on the opponent's scoring in the last period. */
-  fatigue: number;
+  lastPeriodConcedingFactor: number;
 }
 
 interface Simulation extends GameSetup {
@@ -108,7 +110,7 @@ function getManpowerFactor({ format, time, penaltyExpiries }: Simulation, side: 
 function simulateFaceoff({ random, skaters }: Simulation): Play {
   const centres = skaters.filter(({ position }) => position === 'F').slice(0, CENTRE_COUNT);
   const { id, ability } = random.pickItem(centres);
-  const isWon = random.drawBoolean(0.51 * ability.faceoffWinRate);
+  const isWon = random.drawBoolean(FACEOFF_WIN_PROBABILITY * ability.faceoffWinRate);
   return { actionTypeId: isWon ? 'faceoff_won' : 'faceoff_lost', playerId: id };
 }
 
@@ -124,8 +126,8 @@ function simulatePenalty(simulation: Simulation, side: Side): Play {
   const { random, skaters, format, time } = simulation;
   simulation.penaltyExpiries[side] = getGameSeconds(format, time) + format.minorPenaltySeconds;
   if (side === 'opponent') return { actionTypeId: 'opponent_penalty', penaltyMinutes: 2 };
-  const offender = random.pickItem(skaters, ({ ability }) => ability.penaltyRate);
-  return { actionTypeId: 'penalty', penaltyMinutes: 2, playerId: offender.id };
+  const penalizedSkater = random.pickItem(skaters, ({ ability }) => ability.penaltyRate);
+  return { actionTypeId: 'penalty', penaltyMinutes: 2, playerId: penalizedSkater.id };
 }
 
 function drawAttempt({ random, skaters }: Simulation): {
@@ -165,13 +167,18 @@ function simulateOwnShot(simulation: Simulation): Play {
   addGoal(simulation, 'us');
   const teammates = skaters.filter((skater) => skater !== shooter);
   const assistCount = random.pickItem([0, 1, 1, 2, 2, 2, 2, 2]);
-  const assistants = pickItems(random, teammates, assistCount, ({ ability }) => ability.assistRate);
+  const assistingSkaters = pickItems(
+    random,
+    teammates,
+    assistCount,
+    ({ ability }) => ability.assistRate,
+  );
   return {
     actionTypeId: 'goal',
     ...shot,
-    assist1Id: assistants[0]?.id ?? null,
-    assist2Id: assistants[1]?.id ?? null,
-    onIceIds: drawOnIceIds(simulation, [shooter, ...assistants]),
+    assist1Id: assistingSkaters[0]?.id ?? null,
+    assist2Id: assistingSkaters[1]?.id ?? null,
+    onIceIds: drawOnIceIds(simulation, [shooter, ...assistingSkaters]),
   };
 }
 
@@ -179,14 +186,13 @@ function simulateOpponentShot(simulation: Simulation): Play {
   const { random, goalie, time, format } = simulation;
   const zone = random.pickItem(SHOT_ZONES, (candidate) => ZONE_MODELS[candidate].share);
   const shot = { playerId: goalie.id, ...drawLocation(random, zone, 'opponent') };
-  const fatigue = time.period === format.periods ? simulation.fatigue : 1;
-  if (
-    !random.drawBoolean(
-      0.65 * ZONE_MODELS[zone].goalProbability * goalie.ability.concedingRate * fatigue,
-    )
-  ) {
-    return { actionTypeId: 'save', ...shot };
-  }
+  const periodFactor = time.period === format.periods ? simulation.lastPeriodConcedingFactor : 1;
+  const goalProbability =
+    OPPONENT_FINISHING_FACTOR *
+    ZONE_MODELS[zone].goalProbability *
+    goalie.ability.concedingRate *
+    periodFactor;
+  if (!random.drawBoolean(goalProbability)) return { actionTypeId: 'save', ...shot };
   addGoal(simulation, 'opponent');
   return { actionTypeId: 'goal_against', ...shot, onIceIds: drawOnIceIds(simulation, []) };
 }

@@ -66,7 +66,7 @@ export function listGapEntries(gap: EntryGap, detail: GameDetail): ScoreSheetEnt
   );
 }
 
-/** Says which figures of `view` rest on incomplete entry. */
+/** Returns a note for each gap that affects the figures of `view`. */
 export function listEntryNotes(
   { games, actions }: ScopeGames,
   view: PlayerGroup | 'team',

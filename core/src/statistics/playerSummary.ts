@@ -179,9 +179,9 @@ function buildGameLogEntry(
     return group === 'goalies' && row.totals.gamesInNet === 0 ? t('player.notInNet') : null;
   }
 
-  const absence = describeAbsence();
+  const absenceText = describeAbsence();
   const values = columns.map((column) =>
-    absence ? NO_VALUE : formatCell(column, row, translator),
+    absenceText ? NO_VALUE : formatCell(column, row, translator),
   );
   const outcome = getOutcome(boxScore);
   return {
@@ -194,7 +194,7 @@ function buildGameLogEntry(
     outcomeLetter: t(`columns.${OUTCOME_COLUMN_IDS[outcome]}.heading`),
     values,
     detail:
-      absence ?? joinLabels(columns.map(({ heading }, index) => `${heading} ${values[index]}`)),
+      absenceText ?? joinLabels(columns.map(({ heading }, index) => `${heading} ${values[index]}`)),
   };
 }
 

@@ -30,13 +30,13 @@ export function findDuplicatePairs(events: GameEvent[]): DuplicatePair[] {
   return pairs;
 }
 
-/** Returns `chosen`, completed with the details that only `other` has. */
-export function mergeEvents(chosen: GameEvent, other: GameEvent): GameEvent {
-  const playerId = chosen.playerId ?? other.playerId;
-  const { x, y } = chosen.x === null ? other : chosen;
-  const { assist1Id, assist2Id } = chosen.assist1Id === null ? other : chosen;
-  const { onIceIds } = chosen.onIceIds.length === 0 ? other : chosen;
-  return normalizeEvent({ ...chosen, playerId, x, y, assist1Id, assist2Id, onIceIds });
+/** Returns `selectedEvent`, completed with the details that only `otherEvent` has. */
+export function mergeEvents(selectedEvent: GameEvent, otherEvent: GameEvent): GameEvent {
+  const playerId = selectedEvent.playerId ?? otherEvent.playerId;
+  const { x, y } = selectedEvent.x === null ? otherEvent : selectedEvent;
+  const { assist1Id, assist2Id } = selectedEvent.assist1Id === null ? otherEvent : selectedEvent;
+  const { onIceIds } = selectedEvent.onIceIds.length === 0 ? otherEvent : selectedEvent;
+  return normalizeEvent({ ...selectedEvent, playerId, x, y, assist1Id, assist2Id, onIceIds });
 }
 
 function isSimilar(first: GameEvent, second: GameEvent): boolean {

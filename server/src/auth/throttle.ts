@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/schema';
 
 const THROTTLES = {
-  /** For one username at one address, so that a stranger's guesses do not lock out the user. */
+  /** For one username at one address, so that attempts from elsewhere do not lock out the user. */
   passwordFromAddress: { maxAttempts: 10, windowMinutes: 15 },
   password: { maxAttempts: 100, windowMinutes: 15 },
   resetRequest: { maxAttempts: 5, windowMinutes: 60 },

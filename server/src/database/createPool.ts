@@ -22,7 +22,7 @@ export function createPool(connectionString: string): PostgresPool {
     idle_in_transaction_session_timeout: 30_000,
     options: PLANNER_OPTIONS,
   });
-  // A cut connection emits 'error', which ends the process without a listener. Its query fails
+  // A terminated connection emits 'error', which ends the process without a listener. Its query fails
   // by itself, and the pool replaces the connection.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));

@@ -12,7 +12,7 @@ interface TeamAccess {
   version: number;
 }
 
-/** Throws unless the user is a member of an active team. A stranger cannot tell whether it exists. */
+/** Throws unless the user is a member of an active team. A non-member cannot tell whether it exists. */
 export async function getTeamAccess(
   database: Database,
   { teamId, userId }: TeamCaller,

@@ -8,7 +8,7 @@ import { compareRates, MIN_GAME_COUNT, type RateComparison, type Sample } from '
 
 const MAX_CLAIM_COUNT = 3;
 
-/** A topic that needs more games than this is not worth waiting for, and is not listed as pending. */
+/** A topic that needs more games than this is not listed as pending. */
 const MAX_PENDING_GAME_COUNT = 30;
 
 /** The unit in which each kind of evidence is tested. */
@@ -29,7 +29,7 @@ const EVIDENCE_UNITS = {
 type ClaimKind = 'strength' | 'weakness';
 type ReferenceGroup = Position | 'opponents';
 
-/** One thing that a player or the team can be strong or weak at. */
+/** A rate that is compared between a subject and its reference group. */
 export interface Topic extends Omit<RateComparison, 'unit'> {
   id: string;
   title: string;
@@ -50,7 +50,7 @@ export interface Claim {
 }
 
 export interface Insights {
-  /** Each list has at most three entries, the clearest first. */
+  /** Each list has at most three entries, in descending order of absolute z-score. */
   strengths: Claim[];
   weaknesses: Claim[];
   /** The topics closest to their minimum sample. `detail` says how much more is needed. */
@@ -83,11 +83,11 @@ export function buildInsights(topics: Topic[], options: InsightOptions): Insight
   if (!results.some(({ status }) => status === 'significant' || status === 'notSignificant')) {
     const gameCount = Math.max(0, ...results.map(({ topic }) => topic.gameCount));
     const count = pendingResults[0]?.missingGameCount ?? Math.max(1, MIN_GAME_COUNT - gameCount);
-    const lacksTeammates =
+    const isReferenceEmpty =
       options.referenceGroup !== 'opponents' &&
       gameCount > 0 &&
       results.every(({ topic }) => topic.reference.size === 0);
-    const notice = lacksTeammates ? t('insights.noTeammates') : t('insights.tooEarly', { count });
+    const notice = isReferenceEmpty ? t('insights.noTeammates') : t('insights.tooEarly', { count });
     return { strengths: [], weaknesses: [], pending: [], notice };
   }
 
