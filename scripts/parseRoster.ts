@@ -2,6 +2,7 @@ import { parseRoster } from '@hockey/core/roster/parseRoster';
 import { MAX_ROSTER_BYTES, type RosterResult } from '@hockey/core/roster/roster';
 import { readFileSync, statSync } from 'node:fs';
 import { rosterImport } from '../app/src/i18n/en/rosterImport';
+import { resolvePathArgument } from './resolvePathArgument';
 
 function parseRosterFile(filePath: string): RosterResult {
   if (statSync(filePath).size > MAX_ROSTER_BYTES) return { refusal: 'tooLarge' };
@@ -10,7 +11,7 @@ function parseRosterFile(filePath: string): RosterResult {
 
 function printRoster(filePath: string | undefined): void {
   if (!filePath) throw new Error('Usage: npm run --silent parse-roster -- FILE');
-  const result = parseRosterFile(filePath);
+  const result = parseRosterFile(resolvePathArgument(filePath));
   if ('refusal' in result) throw new Error(rosterImport.refusals[result.refusal]);
   const players = result.validLines.map((line) => line.player);
   const invalidLines = result.invalidLines.map(

@@ -6,6 +6,7 @@ import { compareValues, type ComparedValue } from './replay/compareValues';
 import { readGameFile } from './replay/readGameFile';
 import { readOfficialValues } from './replay/readOfficialValues';
 import { recordGameFile } from './replay/recordGameFile';
+import { resolvePathArgument } from './resolvePathArgument';
 
 function reportFailure(message: string): void {
   console.error(message);
@@ -18,8 +19,7 @@ function describeError(error: unknown): string {
 }
 
 async function listGameFiles(argument: string): Promise<string[]> {
-  // npm runs scripts in the package root and keeps the caller's directory in INIT_CWD.
-  const inputPath = path.resolve(process.env.INIT_CWD ?? '.', argument);
+  const inputPath = resolvePathArgument(argument);
   if (!(await stat(inputPath)).isDirectory()) return [inputPath];
   const fileNames = (await readdir(inputPath)).filter((name) => name.endsWith('.json')).sort();
   if (fileNames.length === 0) throw new Error(`Directory ${argument} has no .json file`);
