@@ -1,5 +1,5 @@
 import { buildApp } from './buildApp';
-import type { Config } from './config';
+import type { Config } from './readConfig';
 import { openDatabase } from './database/openDatabase';
 import type { Database } from './database/schema';
 
@@ -14,7 +14,7 @@ export async function startServer(
   const cleanupInterval = setInterval(() => {
     deleteExpiredRows(database).catch((err) => app.log.error({ err }, 'Cleanup failed'));
   }, CLEANUP_INTERVAL_MS);
-  // A connection that was busy when `stop` was called would otherwise stay open until it idles out.
+  // A connection that was busy when `stop` was called would otherwise stay open until its idle timeout.
   app.addHook('onSend', async (_request, reply) => {
     if (!app.server.listening) void reply.header('connection', 'close');
   });

@@ -1,6 +1,7 @@
 import type { Language } from '../locales/languages';
 import type { Player, Position } from '../records/player';
-import { inferColumns, matchesColumns, parseHeaders, type Header } from './columnLayout';
+import { inferColumns, matchesColumns } from './columnLayout';
+import { parseHeaders, type Header } from './headers';
 import { startsWithUppercaseName } from './parseName';
 import { parsePlayerRow } from './parsePlayerRow';
 import { isPositionText } from './parsePosition';
@@ -22,7 +23,7 @@ const WORKBOOK_SIGNATURES = ['PK\u0003\u0004', '\ufffd\ufffd\u0011'];
 const DOCUMENT_PATTERN = /^\s*(%PDF|\{\\rtf|<(\?xml|!doctype|html|table))/i;
 
 /** An empty row, a horizontal rule, a Markdown fence, or Excel's "sep=;" directive. */
-const FILLER_PATTERN = /^([-=_:+ ]*|sep=.?|```\w*)$/i;
+const IGNORED_LINE_PATTERN = /^([-=_:+ ]*|sep=.?|```\w*)$/i;
 
 interface RosterOptions {
   reportLanguage: Language;
@@ -94,7 +95,7 @@ function parseRows(
       sectionHeading = removePlayerCount(rowText);
       hasSectionPlayers = false;
       roster.ignoredLineNumbers.push(row.lineNumber);
-    } else if (isTitle || FILLER_PATTERN.test(rowText)) {
+    } else if (isTitle || IGNORED_LINE_PATTERN.test(rowText)) {
       roster.ignoredLineNumbers.push(row.lineNumber);
     } else {
       // Any other heading, such as "Coaches", ends the section of a position.

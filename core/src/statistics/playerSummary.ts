@@ -8,12 +8,13 @@ import { listColumns, type PlayerGroup, type StatisticColumn } from './columnDef
 import { describeOpponent } from './describeGame';
 import { listEntryNotes, type EntryNote } from './entryNotes';
 import { formatStatistic, NO_VALUE } from './formatStatistic';
-import { buildGameChart } from './gameChart';
+import { buildGameChart } from './buildGameChart';
+import { buildGoalieZoneTable } from './buildGoalieZoneTable';
 import type { Insights } from './insights/buildInsights';
-import { computePlayerInsights } from './insights/playerInsights';
+import { computePlayerInsights } from './insights/computePlayerInsights';
 import { isRecorded, type GameWithBoxScore, type ScopeDetail } from './scope';
 import type { ShotMarker } from './shotMap';
-import { buildGoalieZoneTable, listScopeShots } from './shotZones';
+import { listScopeShots } from './shotZones';
 import { sumPlayerRows } from './sumBoxScores';
 import type { Figure, GameChartModel, SummaryTableModel } from './summaryModels';
 
@@ -178,9 +179,9 @@ function buildGameLogEntry(
     return group === 'goalies' && row.totals.gamesInNet === 0 ? t('player.notInNet') : null;
   }
 
-  const absence = describeAbsence();
+  const absenceText = describeAbsence();
   const values = columns.map((column) =>
-    absence ? NO_VALUE : formatCell(column, row, translator),
+    absenceText ? NO_VALUE : formatCell(column, row, translator),
   );
   const outcome = getOutcome(boxScore);
   return {
@@ -193,7 +194,7 @@ function buildGameLogEntry(
     outcomeLetter: t(`columns.${OUTCOME_COLUMN_IDS[outcome]}.heading`),
     values,
     detail:
-      absence ?? joinLabels(columns.map(({ heading }, index) => `${heading} ${values[index]}`)),
+      absenceText ?? joinLabels(columns.map(({ heading }, index) => `${heading} ${values[index]}`)),
   };
 }
 
