@@ -4,12 +4,16 @@ import { browserCacheFiles, downloadFile, pickBrowserFile } from './standIns/bro
 import { createContactsStandIn } from './standIns/createContactsStandIn';
 import { createFileSharingStandIn } from './standIns/createFileSharingStandIn';
 import { generateContacts } from './standIns/generateContacts';
+import { showSharedPdf } from './standIns/reportDialogs';
 
 const LIMITED_CONTACT_COUNT = 4;
 
 export function createPreviewImportServices(): ImportServices {
   return {
-    ...createFileSharingStandIn(browserCacheFiles, downloadFile),
+    // The stand-in's PDF holds HTML, so the share sheet shows it instead of downloading it.
+    ...createFileSharingStandIn(browserCacheFiles, (file) =>
+      file.mimeType === 'application/pdf' ? showSharedPdf(file) : downloadFile(file),
+    ),
     ...createContactsStandIn(getContactsAccess, () =>
       getContactsAccess() === 'limited'
         ? generateContacts().slice(0, LIMITED_CONTACT_COUNT)

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import type Mailer from 'react-native-mail';
 import type { ReportServices } from '../services/ReportServices';
 
-/** Android calls back at once on failure and never on success, so silence this long is success. */
+/** Android calls back only on failure, so no callback within this timeout means success. */
 const ANDROID_ERROR_TIMEOUT_MS = 2000;
 
 export function createMailComposer(mailer: typeof Mailer): ReportServices['composeMail'] {

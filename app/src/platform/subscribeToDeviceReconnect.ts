@@ -1,6 +1,6 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
 
-// By default NetInfo polls a Google address on iOS. Sync finds out by itself what it can reach.
+// By default NetInfo polls a Google address on iOS. Sync detects an unreachable server itself.
 configure({ reachabilityShouldRun: () => false });
 
 /** Also fires on a change between Wi-Fi and cellular, which may leave a Wi-Fi login page behind. */

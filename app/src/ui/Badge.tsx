@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getBadgeStyle } from './getBadgeStyle';
 import { layout } from './layout';
 import { Text } from './Text';
 import { GRID_FONT_SCALE, RADII, SPACING, TONES, useTheme, type Tone } from './theme';
@@ -17,18 +18,7 @@ export function IconBadge({
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
   return (
-    <View
-      aria-hidden
-      style={[
-        layout.center,
-        {
-          width: size,
-          height: size,
-          borderRadius: size * 0.28,
-          backgroundColor: colors[background],
-        },
-      ]}
-    >
+    <View aria-hidden style={[getBadgeStyle(size), { backgroundColor: colors[background] }]}>
       <Icon size={size * 0.53} color={colors[foreground]} />
     </View>
   );

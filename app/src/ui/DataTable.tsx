@@ -58,7 +58,7 @@ interface DataTableProps {
   footer: ReactNode;
 }
 
-/** A table that fills the screen. Its heading row and name column stay in place while it scrolls. */
+/** A table that fills the screen. Its heading row and name column stay fixed while it scrolls. */
 export function DataTable({
   nameHeading,
   columns,
@@ -71,11 +71,11 @@ export function DataTable({
 }: DataTableProps): ReactNode {
   const { colors } = useTheme();
   const contentStyle = useContentStyle();
-  const window = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const [scrollX] = useState(() => new Animated.Value(0));
-  const scale = Math.min(Math.max(window.fontScale, 1), GRID_FONT_SCALE);
+  const scale = Math.min(Math.max(fontScale, 1), GRID_FONT_SCALE);
   const nameWidth = NAME_COLUMN_WIDTH * scale;
-  const widths = computeColumnWidths(columns, rows, scale, window.width - nameWidth);
+  const widths = computeColumnWidths(columns, rows, scale, windowWidth - nameWidth);
   const rowStyle = [styles.row, { borderColor: colors.border }];
   const nameColumnStyle = [styles.nameColumn, { width: nameWidth, borderColor: colors.border }];
 

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
+import { CardCell } from './CardCell';
 import { useContentStyle } from './Screen';
 import { SectionHeading } from './SectionHeading';
-import { RADII, SPACING, useTheme } from './theme';
+import { SPACING } from './theme';
 
 export interface ListSection<Item> {
   key: string;
@@ -30,9 +31,7 @@ export function GroupedList<Item>({
   footer,
   empty,
 }: GroupedListProps<Item>): ReactNode {
-  const { colors } = useTheme();
   const contentStyle = useContentStyle();
-  const cellColors = { backgroundColor: colors.surface, borderColor: colors.border };
   return (
     <SectionList
       sections={sections.filter((section) => section.data.length > 0)}
@@ -53,18 +52,14 @@ export function GroupedList<Item>({
           </View>
         ) : null
       }
-      renderItem={({ item, index, section }) => (
-        <View
-          style={[
-            styles.cell,
-            cellColors,
-            index === 0 && styles.firstCell,
-            index === section.data.length - 1 && styles.lastCell,
-          ]}
-        >
-          {renderItem(item)}
-        </View>
-      )}
+      renderItem={({ item, index, section }) => {
+        const isLast = index === section.data.length - 1;
+        return (
+          <CardCell isFirst={index === 0} isLast={isLast} style={isLast && styles.lastCell}>
+            {renderItem(item)}
+          </CardCell>
+        );
+      }}
     />
   );
 }
@@ -72,15 +67,5 @@ export function GroupedList<Item>({
 const styles = StyleSheet.create({
   header: { marginBottom: SPACING.md },
   sectionHeading: { marginBottom: SPACING.sm },
-  cell: { borderWidth: 1, borderTopWidth: 0 },
-  firstCell: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADII.card,
-    borderTopRightRadius: RADII.card,
-  },
-  lastCell: {
-    marginBottom: SPACING.md,
-    borderBottomLeftRadius: RADII.card,
-    borderBottomRightRadius: RADII.card,
-  },
+  lastCell: { marginBottom: SPACING.md },
 });

@@ -17,8 +17,9 @@ import { Notice } from '../../ui/Notice';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { DeleteFromServerRow } from './DeleteFromServerRow';
+import { DetachAccountRow } from './DetachAccountRow';
 import { AccountTeams } from './sharing/AccountTeams';
-import { DetachAccountRow, SignOutRow } from './SignOutRows';
+import { SignOutRow } from './SignOutRow';
 import { SyncProgressCard } from './SyncProgressCard';
 import { SyncStatusCard } from './SyncStatusCard';
 

@@ -6,7 +6,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryFallback } from '../../ui/QueryFallback';
 import { ScrollContent } from '../../ui/Screen';
-import { describeRequestError } from './useServerRequest';
+import { describeRequestError } from './describeRequestError';
 
 export function ServerQueryFallback({ query }: { query: UseQueryResult }): ReactNode {
   const { t } = useTranslation('common');

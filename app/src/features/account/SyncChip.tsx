@@ -7,7 +7,7 @@ import { getSyncStatus } from '../../sync/syncStore';
 import { Chip } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
 import { layout } from '../../ui/layout';
-import { SYNC_STATUS_APPEARANCES } from './syncStatusAppearance';
+import { SYNC_STATUS_APPEARANCES } from './syncStatusAppearances';
 
 /** The sync status for a header. It renders nothing without an account. */
 export function SyncChip(): ReactNode {

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSyncState } from '../../state/SyncProvider';
 import { Card } from '../../ui/Card';
 import { layout, Row } from '../../ui/layout';
+import { PercentageBar } from '../../ui/PercentageBar';
 import { Text } from '../../ui/Text';
-import { RADII, useTheme } from '../../ui/theme';
 
 /** Visible only during a transfer of several pages, such as a first sync. */
 export function SyncProgressCard(): ReactNode {
   const { t } = useTranslation('sync');
-  const { colors } = useTheme();
   const progress = useSyncState((state) => state.progress);
   if (!progress) return null;
   const label = t(`progress.${progress.direction}`);
@@ -32,11 +30,7 @@ export function SyncProgressCard(): ReactNode {
           {t('progress.percent', { percent })}
         </Text>
       </Row>
-      <View style={[styles.bar, { backgroundColor: colors.surfaceRaised }]}>
-        <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
-      </View>
+      <PercentageBar percentage={percent} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ bar: { height: 6, borderRadius: RADII.pill } });

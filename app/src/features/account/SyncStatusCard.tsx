@@ -12,7 +12,7 @@ import { Button } from '../../ui/Button';
 import { Card, Divider } from '../../ui/Card';
 import { layout, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { SYNC_STATUS_APPEARANCES } from './syncStatusAppearance';
+import { SYNC_STATUS_APPEARANCES } from './syncStatusAppearances';
 
 export function SyncStatusCard(): ReactNode {
   const { t } = useTranslation(['sync', 'account']);

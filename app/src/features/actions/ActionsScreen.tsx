@@ -18,7 +18,8 @@ import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { ReadOnlyTeamScreen } from '../account/sharing/ReadOnlyTeamScreen';
-import { ActionOrderRow, ActionSwitchRow } from './ActionRows';
+import { ActionOrderRow } from './ActionOrderRow';
+import { ActionSwitchRow } from './ActionSwitchRow';
 import { CustomActionsSection } from './CustomActionsSection';
 
 export function ActionsScreen({ route }: ScreenProps<'Actions'>): ReactNode {

@@ -1,18 +1,15 @@
 import type { GameDetail } from '@hockey/core/game/gameDetail';
-import { listReassignedShots } from '@hockey/core/game/goalies';
 import { getGameKey } from '@hockey/core/records/game';
 import type { GameEvent } from '@hockey/core/records/gameEvent';
 import { describeEventPlayer } from '@hockey/core/statistics/describeEvent';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reassignShots } from '../../data/goalieChanges';
 import { UI_TRANSLATOR } from '../../i18n/i18n';
-import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useWrite } from '../../state/useWrite';
 import { ConfirmationPage } from '../../ui/ConfirmationPage';
-import { Notice } from '../../ui/Notice';
-import { Sheet, useCloseSheet } from '../../ui/Sheet';
+import { useCloseSheet } from '../../ui/Sheet';
 
 /** Offers to store `shots`, the result of `listReassignedShots`. */
 export function ReassignPage({
@@ -43,28 +40,5 @@ export function ReassignPage({
       cancelLabel={t('reassign.cancel')}
       onConfirm={confirmReassignment}
     />
-  );
-}
-
-/** Appears when an edit of the starting goalie or of a change left shots with the wrong goalie. */
-export function ReassignNotice({ detail }: { detail: GameDetail }): ReactNode {
-  const { t } = useTranslation('events');
-  const isReadOnly = useIsTeamReadOnly(detail.team.id);
-  const [isOpen, setIsOpen] = useState(false);
-  const shots = listReassignedShots(detail);
-  if (shots.length === 0) return null;
-  return (
-    <>
-      <Notice
-        tone="warningTint"
-        message={t('reassign.notice', { count: shots.length })}
-        onPress={isReadOnly ? undefined : () => setIsOpen(true)}
-      />
-      {isOpen && (
-        <Sheet onClose={() => setIsOpen(false)}>
-          <ReassignPage detail={detail} shots={shots} />
-        </Sheet>
-      )}
-    </>
   );
 }

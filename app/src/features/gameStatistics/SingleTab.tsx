@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
 import { Notice } from '../../ui/Notice';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { ReassignNotice } from '../events/ReassignPage';
+import { ReassignNotice } from '../events/ReassignNotice';
 import { PlayerTable } from '../statistics/PlayerTable';
 
 interface SingleTabProps {

@@ -2,9 +2,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, type Routes } from '../../navigation/routes';
-import { ConfirmationPage } from '../../ui/ConfirmationPage';
+import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { useShowToast } from '../../ui/overlayStore';
-import { Sheet } from '../../ui/Sheet';
 
 interface EventEditor {
   editEvent: (params: Routes['EventEdit']) => void;
@@ -39,15 +38,14 @@ export function useEventEditor({
   }
 
   const confirmationSheet = unconfirmedEdit && (
-    <Sheet onClose={() => setUnconfirmedEdit(null)}>
-      <ConfirmationPage
-        icon={Pencil}
-        title={t('editFinished.title')}
-        message={t('editFinished.message')}
-        confirmLabel={t('editFinished.confirm')}
-        onConfirm={() => confirmEdit(unconfirmedEdit)}
-      />
-    </Sheet>
+    <ConfirmationSheet
+      icon={Pencil}
+      title={t('editFinished.title')}
+      message={t('editFinished.message')}
+      confirmLabel={t('editFinished.confirm')}
+      onConfirm={() => confirmEdit(unconfirmedEdit)}
+      onClose={() => setUnconfirmedEdit(null)}
+    />
   );
   return { editEvent, confirmationSheet };
 }

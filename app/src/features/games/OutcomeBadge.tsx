@@ -2,7 +2,7 @@ import type { Outcome } from '@hockey/core/game/score';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { layout } from '../../ui/layout';
+import { getBadgeStyle } from '../../ui/getBadgeStyle';
 import { Text } from '../../ui/Text';
 import { GRID_FONT_SCALE, TONES, useTheme } from '../../ui/theme';
 
@@ -25,15 +25,7 @@ export function OutcomeBadge({ outcome, size, letter }: OutcomeBadgeProps): Reac
       accessible
       role="img"
       aria-label={t(`outcomes.${outcome}`)}
-      style={[
-        layout.center,
-        {
-          width: size,
-          height: size,
-          borderRadius: size * 0.28,
-          backgroundColor: colors[background],
-        },
-      ]}
+      style={[getBadgeStyle(size), { backgroundColor: colors[background] }]}
     >
       <Text
         variant={size < MIN_LARGE_SIZE ? 'captionStrong' : 'heading'}

@@ -1,12 +1,11 @@
-import { POSITIONS } from '@hockey/core/records/player';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { UI_TRANSLATOR } from '../../i18n/i18n';
 import { Field } from '../../ui/forms/Field';
-import { FormTextField } from '../../ui/forms/TextField';
+import { FormTextField, NEXT_FIELD_PROPS } from '../../ui/forms/TextField';
 import { layout, Row } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { listPositionOptions } from './listPositionOptions';
 import type { PlayerForm } from './usePlayerForm';
 
 export function PlayerFields({
@@ -20,8 +19,7 @@ export function PlayerFields({
   const nameProps = {
     control,
     autoCapitalize: 'words',
-    returnKeyType: 'next',
-    submitBehavior: 'submit',
+    ...NEXT_FIELD_PROPS,
     style: layout.fill,
   } as const;
   return (
@@ -58,10 +56,7 @@ export function PlayerFields({
           render={({ field }) => (
             <SegmentedControl
               label={t('form.position')}
-              options={POSITIONS.map((value) => ({
-                value,
-                label: UI_TRANSLATOR.t(`positions.${value}`),
-              }))}
+              options={listPositionOptions()}
               value={field.value}
               onChange={field.onChange}
             />

@@ -13,13 +13,12 @@ import { useServices } from '../../services/ServicesContext';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { useWrite } from '../../state/useWrite';
 import { Button } from '../../ui/Button';
-import { ConfirmationPage } from '../../ui/ConfirmationPage';
+import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { layout, Row } from '../../ui/layout';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
-import { Sheet } from '../../ui/Sheet';
 import { useExclusiveTask } from './useExclusiveTask';
 import { useReportDelivery } from './useReportDelivery';
 
@@ -85,16 +84,15 @@ export function SentReportScreen({ route, navigation }: ScreenProps<'SentReport'
         html={applyContentPolicy(splitReportHtml(report.bodyHtml).mailHtml)}
       />
       {isConfirmingDeletion && (
-        <Sheet onClose={() => setIsConfirmingDeletion(false)}>
-          <ConfirmationPage
-            isDestructive
-            icon={Trash}
-            title={t('delete.title')}
-            message={t('delete.message')}
-            confirmLabel={t('delete.label')}
-            onConfirm={confirmDeletion}
-          />
-        </Sheet>
+        <ConfirmationSheet
+          isDestructive
+          icon={Trash}
+          title={t('delete.title')}
+          message={t('delete.message')}
+          confirmLabel={t('delete.label')}
+          onConfirm={confirmDeletion}
+          onClose={() => setIsConfirmingDeletion(false)}
+        />
       )}
     </Screen>
   );

@@ -8,11 +8,12 @@ import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconBadge } from '../../ui/Badge';
+import { CardCell } from '../../ui/CardCell';
 import { EmptyState } from '../../ui/EmptyState';
 import { TextBox } from '../../ui/forms/TextBox';
 import { Column } from '../../ui/layout';
 import { CheckboxRow } from '../../ui/ListRow';
-import { CONTENT_COLUMN, RADII, SPACING, useTheme } from '../../ui/theme';
+import { CONTENT_COLUMN, SPACING, useTheme } from '../../ui/theme';
 
 interface ContactListProps {
   contacts: IndexedContact[];
@@ -91,16 +92,9 @@ export function ContactList({
         }
         ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
         renderItem={({ item, index }) => (
-          <View
-            style={[
-              styles.cell,
-              { backgroundColor: colors.surface, borderColor: colors.border },
-              index === 0 && styles.firstCell,
-              index === matches.length - 1 && styles.lastCell,
-            ]}
-          >
+          <CardCell isFirst={index === 0} isLast={index === matches.length - 1}>
             {renderContact(item)}
-          </View>
+          </CardCell>
         )}
       />
     </View>
@@ -114,11 +108,4 @@ const styles = StyleSheet.create({
   searchIcon: { position: 'absolute', left: 14, pointerEvents: 'none' },
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   header: { paddingBottom: SPACING.md },
-  cell: { borderWidth: 1, borderTopWidth: 0 },
-  firstCell: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADII.card,
-    borderTopRightRadius: RADII.card,
-  },
-  lastCell: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
 });

@@ -1,10 +1,9 @@
-import { getFullName, POSITIONS, positionSchema, type Player } from '@hockey/core/records/player';
+import { getFullName, positionSchema, type Player } from '@hockey/core/records/player';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { UI_TRANSLATOR } from '../../i18n/i18n';
 import { FieldError } from '../../ui/forms/Field';
 import { TextBox } from '../../ui/forms/TextBox';
 import { Column, layout, Row } from '../../ui/layout';
@@ -12,6 +11,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useHasLargeText } from '../../ui/useHasLargeText';
+import { listPositionOptions } from '../players/listPositionOptions';
 import { numberFieldSchema } from '../players/usePlayerForm';
 
 /** Keyed by player id. */
@@ -61,10 +61,7 @@ export function PlayerNumberRow({ player, control, onNext }: PlayerNumberRowProp
         <View style={hasLargeText ? styles.fullWidth : layout.fill}>
           <SegmentedControl
             label={t('numbers.position', { name })}
-            options={POSITIONS.map((position) => ({
-              value: position,
-              label: UI_TRANSLATOR.t(`positions.${position}`),
-            }))}
+            options={listPositionOptions()}
             value={positionField.value}
             onChange={positionField.onChange}
           />

@@ -14,7 +14,7 @@ import { useScreenQuery } from '../../state/useScreenQuery';
 import { useWrite } from '../../state/useWrite';
 import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/forms/FormScreen';
-import { FormTextField } from '../../ui/forms/TextField';
+import { FormTextField, NEXT_FIELD_PROPS } from '../../ui/forms/TextField';
 import { useLeaveGuard } from '../../ui/forms/useLeaveGuard';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { ReadOnlyTeamScreen } from '../account/sharing/ReadOnlyTeamScreen';
@@ -98,8 +98,7 @@ function TournamentForm({ season, tournament, gameCount }: TournamentFormProps):
         invalidMessage={t('common:invalid.name')}
         autoFocus={!tournament}
         autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
+        {...NEXT_FIELD_PROPS}
         onSubmitEditing={() => setFocus('type')}
       />
       <FormTextField

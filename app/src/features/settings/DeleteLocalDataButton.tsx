@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDeleteLocalData } from '../../state/useDeleteLocalData';
 import { Button } from '../../ui/Button';
-import { ConfirmationPage } from '../../ui/ConfirmationPage';
+import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { useShowToast } from '../../ui/overlayStore';
-import { Sheet } from '../../ui/Sheet';
 
 export function DeleteLocalDataButton(): ReactNode {
   const { t } = useTranslation('settings');
@@ -31,16 +30,15 @@ export function DeleteLocalDataButton(): ReactNode {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Sheet onClose={() => setIsConfirming(false)}>
-          <ConfirmationPage
-            isDestructive
-            icon={Trash}
-            title={t('deletion.title')}
-            message={t('deletion.message')}
-            confirmLabel={t('deletion.confirm')}
-            onConfirm={confirmDeletion}
-          />
-        </Sheet>
+        <ConfirmationSheet
+          isDestructive
+          icon={Trash}
+          title={t('deletion.title')}
+          message={t('deletion.message')}
+          confirmLabel={t('deletion.confirm')}
+          onConfirm={confirmDeletion}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </>
   );

@@ -39,7 +39,7 @@ export function EntryGapsScreen({ route, navigation }: ScreenProps<'EntryGaps'>)
   const header = (
     <Header title={t(`gaps.titles.${gap}`)} subtitle={describeScope(scope, translator)} />
   );
-  const empty = (
+  const emptyState = (
     <EmptyState
       icon={CircleCheck}
       tone="positiveTint"
@@ -56,7 +56,7 @@ export function EntryGapsScreen({ route, navigation }: ScreenProps<'EntryGaps'>)
         <GroupedList
           sections={[{ key: 'games', data: games }]}
           getKey={({ game }) => game.id}
-          empty={empty}
+          empty={emptyState}
           renderItem={({ game, boxScore: { status, ending, scoreFor, scoreAgainst } }) => (
             <GameRow game={{ ...game, status, ending, scoreFor, scoreAgainst }} />
           )}
@@ -84,7 +84,7 @@ export function EntryGapsScreen({ route, navigation }: ScreenProps<'EntryGaps'>)
             onEdit={() => editEvent({ ...getGameKey(detail.game), eventId: entry.event.id })}
           />
         )}
-        empty={empty}
+        empty={emptyState}
         footer={
           details.length < games.length ? (
             <Button

@@ -1,14 +1,14 @@
 import type { RateFigure } from '@hockey/core/statistics/teamSummary';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
+import { PercentageBar } from '../../ui/PercentageBar';
 import { Text } from '../../ui/Text';
-import { SPACING, useTheme } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 
 /** Percentages in two columns, each with its counts and a bar. */
 export function RatesCard({ rates }: { rates: RateFigure[] }): ReactNode {
-  const { colors } = useTheme();
   if (rates.length === 0) return null;
   return (
     <Card style={styles.card}>
@@ -32,14 +32,7 @@ export function RatesCard({ rates }: { rates: RateFigure[] }): ReactNode {
               </Text>
             )}
           </Row>
-          <View style={[styles.bar, { backgroundColor: colors.surfaceRaised }]}>
-            <View
-              style={[
-                styles.bar,
-                { width: `${percentage ?? 0}%`, backgroundColor: colors.primary },
-              ]}
-            />
-          </View>
+          <PercentageBar percentage={percentage ?? 0} />
         </Column>
       ))}
     </Card>
@@ -51,5 +44,4 @@ const styles = StyleSheet.create({
   rate: { flexGrow: 1, flexBasis: '40%' },
   label: { flexGrow: 1 },
   values: { flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', rowGap: 0 },
-  bar: { height: 6, borderRadius: 3, overflow: 'hidden' },
 });

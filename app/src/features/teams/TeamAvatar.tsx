@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { layout } from '../../ui/layout';
+import { getBadgeStyle } from '../../ui/getBadgeStyle';
 import { Text } from '../../ui/Text';
 import { TEAM_COLORS } from '../../ui/theme';
 
@@ -19,13 +19,7 @@ export function TeamAvatar({ name, index, size }: TeamAvatarProps): ReactNode {
     .join('');
   const backgroundColor = TEAM_COLORS[index % TEAM_COLORS.length];
   return (
-    <View
-      aria-hidden
-      style={[
-        layout.center,
-        { width: size, height: size, borderRadius: size * 0.28, backgroundColor },
-      ]}
-    >
+    <View aria-hidden style={[getBadgeStyle(size), { backgroundColor }]}>
       <Text
         variant="title"
         color="onScoreboard"

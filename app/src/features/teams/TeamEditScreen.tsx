@@ -15,7 +15,7 @@ import { useScreenQuery } from '../../state/useScreenQuery';
 import { useWrite } from '../../state/useWrite';
 import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/forms/FormScreen';
-import { FormTextField } from '../../ui/forms/TextField';
+import { FormTextField, NEXT_FIELD_PROPS } from '../../ui/forms/TextField';
 import { useLeaveGuard } from '../../ui/forms/useLeaveGuard';
 import { Notice } from '../../ui/Notice';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
@@ -98,8 +98,7 @@ function TeamForm({ team, link, playerCount, gameCount }: TeamFormProps): ReactN
         invalidMessage={t('common:invalid.name')}
         autoFocus={!team}
         autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
+        {...NEXT_FIELD_PROPS}
         onSubmitEditing={() => setFocus('category')}
       />
       <FormTextField

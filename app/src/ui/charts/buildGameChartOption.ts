@@ -10,7 +10,7 @@ export function getSeriesColor({ kind }: GameChartModel, seriesIndex: number): C
   return kind === 'goals' ? 'opponent' : 'rinkBlue';
 }
 
-/** Points are stacked bars, goals against hang below goals for, and save% is a line. */
+/** Points are stacked bars, goals against are negative bars, and save% is a line. */
 export function buildGameChartOption(chart: GameChartModel, colors: Colors): EChartsCoreOption {
   const series = chart.series.map(({ values }, seriesIndex): BarSeriesOption | LineSeriesOption => {
     const color = colors[getSeriesColor(chart, seriesIndex)];

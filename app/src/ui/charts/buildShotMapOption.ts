@@ -48,9 +48,9 @@ export function buildShotMapOption(shots: MappedShot[], mapLayout: MapLayout): E
 
   const sideSeries = SIDES.flatMap((side) => {
     const color = getSideColor(side, colors);
-    const stoppedShots = markedShots.filter((shot) => shot.side === side && !shot.isGoal);
-    const missedShots = stoppedShots.filter((shot) => shot.actionId === 'shot_missed');
-    const savedShots = stoppedShots.filter((shot) => shot.actionId !== 'shot_missed');
+    const nonGoalShots = markedShots.filter((shot) => shot.side === side && !shot.isGoal);
+    const missedShots = nonGoalShots.filter((shot) => shot.actionId === 'shot_missed');
+    const savedShots = nonGoalShots.filter((shot) => shot.actionId !== 'shot_missed');
     return [
       buildDensitySeries(shots, side, mapLayout),
       buildMarkerSeries(missedShots, 4, { color: colors.ice, borderColor: color, borderWidth: 1 }),

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmationPage } from '../ConfirmationPage';
-import { Sheet } from '../Sheet';
+import { ConfirmationSheet } from '../ConfirmationSheet';
 import type { LeaveGuard } from './useLeaveGuard';
 
 /** Asks whether to discard the changes while `guard` blocks leaving the screen. */
@@ -9,16 +8,15 @@ export function DiscardSheet({ guard }: { guard: LeaveGuard }): ReactNode {
   const { t } = useTranslation('common');
   return (
     guard.isAsking && (
-      <Sheet onClose={guard.cancelLeaving}>
-        <ConfirmationPage
-          isDestructive
-          title={t('discard.title')}
-          message={t('discard.message')}
-          confirmLabel={t('discard.confirm')}
-          cancelLabel={t('discard.cancel')}
-          onConfirm={guard.confirmLeaving}
-        />
-      </Sheet>
+      <ConfirmationSheet
+        isDestructive
+        title={t('discard.title')}
+        message={t('discard.message')}
+        confirmLabel={t('discard.confirm')}
+        cancelLabel={t('discard.cancel')}
+        onConfirm={guard.confirmLeaving}
+        onClose={guard.cancelLeaving}
+      />
     )
   );
 }

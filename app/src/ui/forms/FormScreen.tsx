@@ -2,10 +2,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type ScrollView } from 'react-native';
 import { Button } from '../Button';
-import { ConfirmationPage, type Confirmation } from '../ConfirmationPage';
+import { type Confirmation } from '../ConfirmationPage';
+import { ConfirmationSheet } from '../ConfirmationSheet';
 import { Header } from '../Header';
 import { Screen, ScrollContent } from '../Screen';
-import { Sheet } from '../Sheet';
 import { SPACING } from '../theme';
 import { DiscardSheet } from './DiscardSheet';
 import type { LeaveGuard } from './useLeaveGuard';
@@ -52,9 +52,13 @@ export function FormScreen({
         )}
       </ScrollContent>
       {deletion && isConfirmingDeletion && (
-        <Sheet onClose={() => setIsConfirmingDeletion(false)}>
-          <ConfirmationPage isDestructive icon={Trash} {...deletion} onConfirm={confirmDeletion} />
-        </Sheet>
+        <ConfirmationSheet
+          isDestructive
+          icon={Trash}
+          {...deletion}
+          onConfirm={confirmDeletion}
+          onClose={() => setIsConfirmingDeletion(false)}
+        />
       )}
       <DiscardSheet guard={guard} />
     </Screen>

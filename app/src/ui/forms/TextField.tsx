@@ -5,6 +5,9 @@ import { MIN_TOUCH_SIZE, SPACING } from '../theme';
 import { Field, type FieldProps } from './Field';
 import { TextBox } from './TextBox';
 
+/** Makes the return key move to the next field without closing the keyboard. */
+export const NEXT_FIELD_PROPS = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
+
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   ref?: Ref<TextInput>;
   /** An icon button inside the box, at its end. */

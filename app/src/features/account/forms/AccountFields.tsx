@@ -18,9 +18,6 @@ export const optionalEmailSchema = z
   .transform((text) => text.trim() || null)
   .pipe(emailSchema.nullable());
 
-/** Makes the return key move to the next field without closing the keyboard. */
-export const NEXT_FIELD_PROPS = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
-
 export function UsernameField<Values extends FieldValues, Output>(
   props: AccountFieldProps<Values, Output>,
 ): ReactNode {

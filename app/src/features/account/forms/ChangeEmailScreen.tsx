@@ -6,13 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useSyncClient } from '../../../state/SyncProvider';
 import { FormScreen } from '../../../ui/forms/FormScreen';
+import { NEXT_FIELD_PROPS } from '../../../ui/forms/TextField';
 import { useLeaveGuard } from '../../../ui/forms/useLeaveGuard';
 import { Header } from '../../../ui/Header';
 import { useShowToast } from '../../../ui/overlayStore';
 import { Screen } from '../../../ui/Screen';
 import { ServerQueryFallback } from '../ServerQueryFallback';
-import { useServerQuery } from '../useServerRequest';
-import { EmailField, NEXT_FIELD_PROPS, optionalEmailSchema, PasswordField } from './AccountFields';
+import { useServerQuery } from '../useServerQuery';
+import { EmailField, optionalEmailSchema, PasswordField } from './AccountFields';
 import { SubmitButton } from './SubmitButton';
 import { useServerSubmit } from './useServerSubmit';
 

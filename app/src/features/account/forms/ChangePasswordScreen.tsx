@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useSyncClient } from '../../../state/SyncProvider';
 import { FormScreen } from '../../../ui/forms/FormScreen';
+import { NEXT_FIELD_PROPS } from '../../../ui/forms/TextField';
 import { useLeaveGuard } from '../../../ui/forms/useLeaveGuard';
 import { Notice } from '../../../ui/Notice';
 import { useShowToast } from '../../../ui/overlayStore';
-import { NEXT_FIELD_PROPS, PasswordField } from './AccountFields';
+import { PasswordField } from './AccountFields';
 import { SubmitButton } from './SubmitButton';
 import { useServerSubmit } from './useServerSubmit';
 

@@ -5,14 +5,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSyncClient } from '../../../state/SyncProvider';
 import { FormScreen } from '../../../ui/forms/FormScreen';
+import { NEXT_FIELD_PROPS } from '../../../ui/forms/TextField';
 import { useLeaveGuard } from '../../../ui/forms/useLeaveGuard';
-import {
-  EmailField,
-  NEXT_FIELD_PROPS,
-  optionalEmailSchema,
-  PasswordField,
-  UsernameField,
-} from './AccountFields';
+import { EmailField, optionalEmailSchema, PasswordField, UsernameField } from './AccountFields';
 import { SubmitButton } from './SubmitButton';
 import { useCompleteSignIn } from './useCompleteSignIn';
 import { useServerSubmit } from './useServerSubmit';

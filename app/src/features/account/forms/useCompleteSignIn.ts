@@ -16,9 +16,12 @@ export function useCompleteSignIn(guard: LeaveGuard): (session: Session) => Prom
     const shouldOfferUpload = !isRenewal && (await listUnlinkedTeams(database)).length > 0;
     // The user may have left during a slow request, and may be recording by now.
     if (!navigation.isFocused()) return;
-    const routes = shouldOfferUpload
-      ? ([{ name: 'Home' }, { name: 'UploadTeams' }] as const)
-      : ([{ name: 'Home' }] as const);
-    guard.leaveScreen(() => navigation.reset({ routes: [...routes] }));
+    guard.leaveScreen(() =>
+      navigation.reset({
+        routes: shouldOfferUpload
+          ? [{ name: 'Home' }, { name: 'UploadTeams' }]
+          : [{ name: 'Home' }],
+      }),
+    );
   };
 }

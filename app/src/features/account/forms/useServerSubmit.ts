@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../../services/ServicesContext';
-import { describeRequestError, type UnreachableKey } from '../useServerRequest';
+import { describeRequestError, type UnreachableKey } from '../describeRequestError';
 
 export interface ServerSubmission {
   submitForm: () => Promise<void>;

@@ -8,10 +8,9 @@ import { removeTeamCopy } from '../../../data/teams';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useWrite } from '../../../state/useWrite';
 import { Button } from '../../../ui/Button';
-import { ConfirmationPage } from '../../../ui/ConfirmationPage';
+import { ConfirmationSheet } from '../../../ui/ConfirmationSheet';
 import { Column, layout, Row } from '../../../ui/layout';
 import { useShowToast } from '../../../ui/overlayStore';
-import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { RADII, SPACING, useTheme } from '../../../ui/theme';
 
@@ -64,15 +63,14 @@ export function LostAccessCard({
         onPress={() => setIsConfirmingRemoval(true)}
       />
       {isConfirmingRemoval && (
-        <Sheet onClose={() => setIsConfirmingRemoval(false)}>
-          <ConfirmationPage
-            isDestructive
-            title={t('lostAccess.removeTitle', { name: team.name })}
-            message={t('lostAccess.removeMessage')}
-            confirmLabel={t('lostAccess.remove')}
-            onConfirm={removeCopy}
-          />
-        </Sheet>
+        <ConfirmationSheet
+          isDestructive
+          title={t('lostAccess.removeTitle', { name: team.name })}
+          message={t('lostAccess.removeMessage')}
+          confirmLabel={t('lostAccess.remove')}
+          onConfirm={removeCopy}
+          onClose={() => setIsConfirmingRemoval(false)}
+        />
       )}
     </Column>
   );

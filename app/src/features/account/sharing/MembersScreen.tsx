@@ -12,16 +12,16 @@ import { useSyncClient } from '../../../state/SyncProvider';
 import { IconBadge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { RowCard } from '../../../ui/Card';
-import { ConfirmationPage } from '../../../ui/ConfirmationPage';
+import { ConfirmationSheet } from '../../../ui/ConfirmationSheet';
 import { Header } from '../../../ui/Header';
 import { IconButton } from '../../../ui/IconButton';
 import { ListRow } from '../../../ui/ListRow';
 import { QueryFallbackScreen } from '../../../ui/QueryFallback';
 import { Screen, ScrollContent } from '../../../ui/Screen';
 import { SectionHeading } from '../../../ui/SectionHeading';
-import { Sheet } from '../../../ui/Sheet';
 import { ServerQueryFallback } from '../ServerQueryFallback';
-import { useServerQuery, useServerRequest } from '../useServerRequest';
+import { useServerQuery } from '../useServerQuery';
+import { useServerRequest } from '../useServerRequest';
 import { InviteForm } from './InviteForm';
 import { TeamNotice } from './TeamNotice';
 import { TeamSharingSection } from './TeamSharingSection';
@@ -121,16 +121,15 @@ function RemoveMemberButton({
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Sheet onClose={() => setIsConfirming(false)}>
-          <ConfirmationPage
-            isDestructive
-            icon={UserMinus}
-            title={t('members.removeTitle', { username })}
-            message={t(`members.removeMessages.${role === 'invited' ? 'invited' : 'member'}`)}
-            confirmLabel={t('members.remove')}
-            onConfirm={removeMember}
-          />
-        </Sheet>
+        <ConfirmationSheet
+          isDestructive
+          icon={UserMinus}
+          title={t('members.removeTitle', { username })}
+          message={t(`members.removeMessages.${role === 'invited' ? 'invited' : 'member'}`)}
+          confirmLabel={t('members.remove')}
+          onConfirm={removeMember}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </>
   );
@@ -157,16 +156,15 @@ function LeaveTeamButton({ team }: { team: Team }): ReactNode {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Sheet onClose={() => setIsConfirming(false)}>
-          <ConfirmationPage
-            isDestructive
-            icon={LogOut}
-            title={t('members.leaveTitle', { name: team.name })}
-            message={t('members.leaveMessage')}
-            confirmLabel={t('members.leave')}
-            onConfirm={leaveTeam}
-          />
-        </Sheet>
+        <ConfirmationSheet
+          isDestructive
+          icon={LogOut}
+          title={t('members.leaveTitle', { name: team.name })}
+          message={t('members.leaveMessage')}
+          confirmLabel={t('members.leave')}
+          onConfirm={leaveTeam}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </>
   );

@@ -40,13 +40,13 @@ export function TeamNotice({
       </Column>
     );
   }
-  const showsDuplicateNumbers =
+  const shouldShowDuplicateNumbers =
     duplicateNumbers.length > 0 && onDuplicateNumbersPress !== undefined;
-  if (rejectedCount === 0 && !showsDuplicateNumbers) return null;
+  if (rejectedCount === 0 && !shouldShowDuplicateNumbers) return null;
   return (
     <Column style={style}>
       {rejectedCount > 0 && <RejectedRecordsNotice teamId={teamId} rejectedCount={rejectedCount} />}
-      {showsDuplicateNumbers && (
+      {shouldShowDuplicateNumbers && (
         <Notice
           tone="warningTint"
           message={t('duplicateNumbers', {
