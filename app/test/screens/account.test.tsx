@@ -1,11 +1,11 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { App } from '../../src/App';
 import { recordGameEvent } from '../../src/data/gameEvents';
 import { savePlayer } from '../../src/data/players';
 import { openSyncClient } from '../../src/sync/openSyncClient';
 import { createTestDevice } from '../support/createTestDevice';
-import { fillField, press, renderApp, renderTeam } from '../support/renderApp';
+import { fillField, press, pressDrawerItem, renderApp, renderTeam } from '../support/renderApp';
 import { seedGame, seedTeam } from '../support/seed';
 
 const PASSWORD = 'correct horse';
@@ -47,7 +47,7 @@ async function signIn(password) {
   await press('Sign in');
 }
 
-function reconnect(device) {
+function reconnectDevice(device) {
   device.state.isOffline = false;
   return act(async () => {
     device.state.reconnectListeners.forEach((listener) => listener());
@@ -81,7 +81,7 @@ describe('signing in', () => {
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
-  test('a reset code signs in and brings the account’s teams', async () => {
+  test('signing in with a reset code downloads the account’s teams', async () => {
     const { serverState } = (await createInvitation()).owner;
     await renderApp(await createTestDevice({ serverState }));
     await signIn('forgotten');
@@ -97,8 +97,7 @@ describe('signing in', () => {
 
   test('a new account offers to upload the teams on the phone', async () => {
     await renderTeam();
-    // The drawer's opening animation does not run in Jest.
-    fireEvent.press(await screen.findByText('Account', { includeHiddenElements: true }));
+    await pressDrawerItem('Account');
     await press('Create account');
     await fillField('Username', 'coach');
     await fillField('Password', PASSWORD);
@@ -140,7 +139,7 @@ describe('Account', () => {
 });
 
 describe('a shared team', () => {
-  test('accepting an invitation on Home brings the team', async () => {
+  test('accepting an invitation on Home downloads the team', async () => {
     await renderApp((await createInvitation()).member);
 
     await press('Accept');
@@ -159,12 +158,21 @@ describe('a shared team', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/^Nobody has that username/);
   });
 
-  test('a removed member can edit again after keeping an own copy', async () => {
+  async function renderRemovedMember() {
     const { owner, member, team } = await createSharedTeam();
     await owner.syncApi.removeMember({ ...team, userId: member.userId });
     await renderApp(member);
     await screen.findByText('You no longer have access to this team');
+  }
+
+  test('a removed member cannot start a game', async () => {
+    await renderRemovedMember();
+
     expect(screen.queryByRole('button', { name: 'New game, Ice Wolves' })).toBeNull();
+  });
+
+  test('a removed member can edit again after keeping an own copy', async () => {
+    await renderRemovedMember();
 
     await press('Keep as my own copy');
 
@@ -219,11 +227,11 @@ describe('a shared team', () => {
     );
     await press('Resume game');
     await screen.findByRole('button', { name: 'Goal' });
-    await reconnect(owner);
+    await reconnectDevice(owner);
     handleRender.mockClear();
 
     owner.state.now += 120_000;
-    await reconnect(owner);
+    await reconnectDevice(owner);
 
     expect(handleRender).not.toHaveBeenCalled();
   });

@@ -1,16 +1,13 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
-import { Path } from 'react-native-svg';
 import { THEMES } from '../../src/ui/theme';
+import { listChartShapes } from '../support/listChartShapes';
 import { fillField, press, pressRink, renderGame } from '../support/renderApp';
 
 /** Counts the markers of our shots on goal that the phone's chart renderer has drawn. */
 function countShotMarkers() {
-  const map = screen.getByRole('img', { name: /^Shot map/ });
-  fireEvent(map, 'layout', { nativeEvent: { layout: { width: 320, height: 160 } } });
-  return within(map)
-    .UNSAFE_getAllByType(Path)
-    .filter((path) => path.props.fill === THEMES.light.colors.primary).length;
+  return listChartShapes(/^Shot map/).filter(({ fill }) => fill === THEMES.light.colors.primary)
+    .length;
 }
 
 async function recordShot() {
@@ -36,7 +33,7 @@ describe('statistics', () => {
     );
   });
 
-  test('acceptance 9: three located shots give three markers and the right period totals', async () => {
+  async function renderThreeLocatedShots() {
     await renderGame();
     await recordShot();
     await pressRink(100, 80);
@@ -49,8 +46,17 @@ describe('statistics', () => {
 
     await press('Live statistics');
     await press('Game', 'tab');
+  }
+
+  test('acceptance 9: three located shots give three markers', async () => {
+    await renderThreeLocatedShots();
 
     expect(countShotMarkers()).toBe(3);
+  });
+
+  test('acceptance 9: shots are totalled by period', async () => {
+    await renderThreeLocatedShots();
+
     expect(screen.getByLabelText('Shots on goal: 1st 2, 2nd 1, Total 3')).toBeOnTheScreen();
   });
 
@@ -132,7 +138,7 @@ describe('corrections', () => {
     expect(await screen.findByLabelText('Ice Wolves 0')).toBeOnTheScreen();
   });
 
-  test('a goalie change entered late can take over the later saves', async () => {
+  test('later saves can be reassigned after a goalie change is entered late', async () => {
     await renderGame({
       getEvents: (ids) => [{ actionTypeId: 'save', playerId: ids[30], clockSeconds: 600 }],
     });
@@ -150,7 +156,7 @@ describe('corrections', () => {
     expect(await screen.findByLabelText('10:00, Save, 35 Aalto, 0–0')).toBeOnTheScreen();
   });
 
-  test('a corrected starting goalie can take over the saves', async () => {
+  test('saves can be reassigned to a corrected starting goalie', async () => {
     await renderGame({
       status: 'finished',
       getEvents: (ids) => [{ actionTypeId: 'save', playerId: ids[30] }],

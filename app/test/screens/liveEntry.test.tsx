@@ -158,7 +158,7 @@ describe('goal sheet', () => {
 });
 
 describe('clock', () => {
-  test('the clock is right after the app was killed', async () => {
+  test('a running clock includes the time during which the app was killed', async () => {
     const device = await renderGame();
     await press(/^Start clock/);
     screen.unmount();

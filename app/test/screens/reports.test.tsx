@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { listSentReports } from '../../src/data/sentReports';
 import { createMailComposer } from '../../src/platform/createMailComposer';
 import { createTestDevice } from '../support/createTestDevice';
-import { fillField, press, renderApp } from '../support/renderApp';
+import { fillField, press, pressDrawerItem, renderApp } from '../support/renderApp';
 import { seedGame, seedTeam } from '../support/seed';
 
 const SUBJECT = 'Single statistics · Ice Wolves 1–0 River Hawks · 9 Jan 2027';
@@ -33,20 +33,16 @@ async function emailGame(reportState) {
   return device;
 }
 
-async function openDrawerItem(name) {
-  fireEvent.press(await screen.findByLabelText(name, { includeHiddenElements: true }));
-}
-
 async function openSentReport() {
   await press('Back');
-  await openDrawerItem('Sent reports');
+  await pressDrawerItem('Sent reports');
   await press(/Single statistics/);
 }
 
 describe('email', () => {
   test('acceptance 11: the German score sheet opens in the composer and is in the sent list', async () => {
     const { reportState } = await renderHome();
-    await openDrawerItem('Settings');
+    await pressDrawerItem('Settings');
     await press(/^Report language/);
     await press('Deutsch', 'radio');
     await press('Back');
@@ -55,7 +51,7 @@ describe('email', () => {
 
     await press('Email');
     await press('Back');
-    await openDrawerItem('Sent reports');
+    await pressDrawerItem('Sent reports');
 
     expect(reportState.composedMails[0].bodyHtml).toMatch(
       />1\. Drittel · 1–0<.*>Zeit<.*>Aktion<.*>Tor · 17 Lindqvist</s,
@@ -93,23 +89,25 @@ describe('email', () => {
     expect(reportState.composedMails[0].subject).toMatch(/^Spillerstatistikk/);
   });
 
-  test('the season, the tournament and the player page each email their own report', async () => {
+  test.each([
+    ['Season statistics · Ice Wolves · 2026/27', []],
+    [
+      'Tournament statistics · Ice Wolves · 2026/27 · League',
+      [[/All tournaments/], ['League', 'radio']],
+    ],
+    [
+      'Player report · Elin Lindqvist · Ice Wolves · 2026/27 · League',
+      [[/All tournaments/], ['League', 'radio'], ['17 Lindqvist, player page']],
+    ],
+  ])('the open statistics are emailed as "%s"', async (subject, presses) => {
     const { reportState } = await renderHome();
     await press('Ice Wolves');
     await press('Statistics', 'tab');
+    for (const [name, role] of presses) await press(name, role);
 
     await press('Email');
-    await press(/All tournaments/);
-    await press('League', 'radio');
-    await press('Email');
-    await press('17 Lindqvist, player page');
-    await press('Email');
 
-    expect(reportState.composedMails.map(({ subject }) => subject)).toEqual([
-      'Season statistics · Ice Wolves · 2026/27',
-      'Tournament statistics · Ice Wolves · 2026/27 · League',
-      'Player report · Elin Lindqvist · Ice Wolves · 2026/27 · League',
-    ]);
+    expect(reportState.composedMails).toMatchObject([{ subject }]);
   });
 
   test('without a mail account, the share sheet gets the PDF', async () => {

@@ -47,11 +47,18 @@ async function importBothContacts() {
 }
 
 describe('text import', () => {
-  test('acceptance 3: the preview flags the bad line, and confirming creates 3 players', async () => {
-    const { readRoster } = await renderEmptyRoster({ fileToPick: ROSTER_FILE });
+  test('acceptance 3: the preview flags the invalid line', async () => {
+    await renderEmptyRoster({ fileToPick: ROSTER_FILE });
 
     await chooseFile();
+
     expect(await screen.findByText(/^Line \d/)).toHaveTextContent('Line 3: number must be 0 to 99');
+  });
+
+  test('acceptance 3: confirming creates the 3 players of the valid lines', async () => {
+    const { readRoster } = await renderEmptyRoster({ fileToPick: ROSTER_FILE });
+    await chooseFile();
+
     await press('Import 3 players');
 
     expect(await readRoster()).toEqual([
@@ -61,7 +68,7 @@ describe('text import', () => {
     ]);
   });
 
-  test('the same file offers nobody a second time', async () => {
+  test('a file that is already imported has no players to import', async () => {
     await renderEmptyRoster({ fileToPick: ROSTER_FILE });
     await chooseFile();
     await press('Import 3 players');
@@ -152,7 +159,7 @@ describe('contacts import', () => {
     ]);
   });
 
-  test('the next screen sets numbers and positions', async () => {
+  test('the step after the import sets numbers and positions', async () => {
     const { readRoster } = await renderEmptyRoster({ contacts: CONTACTS });
     await importBothContacts();
 
@@ -166,7 +173,7 @@ describe('contacts import', () => {
     ]);
   });
 
-  test('the next screen rejects one number for two players', async () => {
+  test('the step after the import rejects one number for two players', async () => {
     await renderEmptyRoster({ contacts: CONTACTS });
     await importBothContacts();
 

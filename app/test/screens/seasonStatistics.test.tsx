@@ -1,7 +1,7 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
-import { Path } from 'react-native-svg';
+import { screen, within } from '@testing-library/react-native';
 import { THEMES } from '../../src/ui/theme';
 import { createTestDevice } from '../support/createTestDevice';
+import { listChartShapes } from '../support/listChartShapes';
 import { press, renderApp } from '../support/renderApp';
 import { seedGame, seedTeam } from '../support/seed';
 
@@ -31,15 +31,6 @@ function listRowNames() {
   return screen
     .getAllByRole('button', { name: /player page$/ })
     .map((row) => within(row).getByText(/[a-z]/).props.children);
-}
-
-/** Returns the shapes that the phone's chart renderer has drawn. */
-function drawChart(name) {
-  const chart = screen.getByRole('img', { name });
-  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320, height: 140 } } });
-  return within(chart)
-    .UNSAFE_getAllByType(Path)
-    .map((path) => path.props);
 }
 
 test('acceptance 10: the tournament table lists only players with games', async () => {
@@ -85,7 +76,7 @@ test('points by game draws one bar of goals for each game', async () => {
   await press('17 Lindqvist, player page');
 
   expect(
-    drawChart(/^Points by game/).filter(({ fill }) => fill === THEMES.light.colors.primary),
+    listChartShapes(/^Points by game/).filter(({ fill }) => fill === THEMES.light.colors.primary),
   ).toHaveLength(2);
 });
 
@@ -95,7 +86,7 @@ test('save% by game draws a line', async () => {
   await press('30 Berg, player page');
 
   expect(
-    drawChart(/^Save percentage by game/).filter(
+    listChartShapes(/^Save percentage by game/).filter(
       ({ stroke }) => stroke === THEMES.light.colors.primary,
     ),
   ).toHaveLength(1);

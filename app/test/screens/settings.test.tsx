@@ -4,11 +4,11 @@ import { exportBackup } from '../../src/data/backups';
 import { getSettings } from '../../src/data/settings';
 import { listTeams } from '../../src/data/teams';
 import { createTestDevice } from '../support/createTestDevice';
-import { fillField, press, renderApp, renderTeam } from '../support/renderApp';
+import { fillField, press, pressDrawerItem, renderApp, renderTeam } from '../support/renderApp';
 import { seedGame, seedTeam } from '../support/seed';
 
 async function openSettings() {
-  fireEvent.press(await screen.findByLabelText('Settings', { includeHiddenElements: true }));
+  await pressDrawerItem('Settings');
   await screen.findByText('Report language');
 }
 

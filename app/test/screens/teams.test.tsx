@@ -223,7 +223,7 @@ describe('schedule', () => {
     );
   });
 
-  test('a deleted tournament leaves its season’s list', async () => {
+  test('a deleted tournament is removed from its season’s list', async () => {
     await openSeason();
     await press(/^League/);
     await press('Edit tournament');

@@ -32,6 +32,11 @@ export async function pressRink(locationX, locationY) {
   await press(/^Rink/);
 }
 
+/** The drawer's opening animation does not run in Jest, so its items stay hidden. */
+export async function pressDrawerItem(text) {
+  fireEvent.press(await screen.findByText(text, { includeHiddenElements: true }));
+}
+
 /** Renders Home with the seeded team. */
 export async function renderTeam() {
   const device = await createTestDevice();
