@@ -178,7 +178,7 @@ describe('corrections', () => {
     await press('More');
     await press(/^Add an earlier event/);
 
-    await press('Player, No player yet');
+    await press('Scorer, No player yet');
     await press('9 Novak');
 
     expect(screen.getByRole('radio', { name: 'Same shot' })).toBeChecked();
