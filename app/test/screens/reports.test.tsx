@@ -11,7 +11,7 @@ const SUBJECT = 'Single statistics · Ice Wolves 1–0 River Hawks · 9 Jan 2027
 /** Renders Home after a 1–0 win, in which 17 Lindqvist scores with one of two shots. */
 async function renderHome(reportState = {}) {
   const device = await createTestDevice();
-  Object.assign(device.reportState, { cacheFiles: device.importState.cacheFiles }, reportState);
+  Object.assign(device.reportState, reportState);
   const team = await seedTeam(device.database);
   const { playerIds } = team;
   await seedGame(device.database, team, {

@@ -27,7 +27,7 @@ export async function createTestDevice({ serverState = createFakeServerState() }
   };
   const connection = simulateFullStorage(await openMemoryConnection(), () => state.isStorageFull);
   const imports = createTestImportServices();
-  const reports = createTestReportServices();
+  const reports = createTestReportServices(imports.state.cacheFiles);
   const services = {
     ...imports.services,
     ...reports.services,

@@ -1,30 +1,30 @@
 import { createReportStandIns } from '../../dev/standIns/createReportStandIns';
 import { FrameHtmlView } from '../../dev/standIns/FrameHtmlView';
 
-export function createTestReportServices() {
+/** `cacheFiles` is the map that the file-sharing stand-in reads. */
+export function createTestReportServices(cacheFiles) {
   const state = {
     deviceLanguages: ['en'],
     hasMailAccount: true,
     /** 'writePdf' or 'composeMail' makes that service reject. */
     failingService: null,
-    /** To share a PDF, a test sets this to `importState.cacheFiles`. */
-    cacheFiles: new Map(),
     composedMails: [],
   };
 
-  async function callStandIn(name, ...parameters) {
-    if (state.failingService === name) throw new Error(`${name} failed`);
-    const standIns = createReportStandIns({
-      textsByPath: state.cacheFiles,
-      hasMailAccount: () => state.hasMailAccount,
-      onCompose: (mail) => state.composedMails.push(mail),
-    });
-    return standIns[name](...parameters);
-  }
-
+  const standIns = createReportStandIns({
+    textsByPath: cacheFiles,
+    hasMailAccount: () => state.hasMailAccount,
+    onCompose: (mail) => state.composedMails.push(mail),
+  });
   const services = {
-    writePdf: (fileName, html) => callStandIn('writePdf', fileName, html),
-    composeMail: (draft) => callStandIn('composeMail', draft),
+    async writePdf(fileName, html) {
+      if (state.failingService === 'writePdf') throw new Error('writePdf failed');
+      return standIns.writePdf(fileName, html);
+    },
+    async composeMail(draft) {
+      if (state.failingService === 'composeMail') throw new Error('composeMail failed');
+      return standIns.composeMail(draft);
+    },
     listDeviceLanguages: () => state.deviceLanguages,
     HtmlView: FrameHtmlView,
   };
