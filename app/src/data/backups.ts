@@ -1,7 +1,7 @@
 import type { Backup } from '@hockey/core/backup/parseBackup';
 import { serializeBackup } from '@hockey/core/backup/serializeBackup';
 import type { RecordType } from '@hockey/core/records/recordSchemas';
-import { runReadTransaction, runWriteTransaction, type Database } from './database/database';
+import { runTransaction, runWriteTransaction, type Database } from './database/database';
 import { splitIntoBatches } from './records/splitIntoBatches';
 import { writeRows } from './records/writeRows';
 
@@ -9,7 +9,7 @@ const EXPORT_PAGE_SIZE = 1000;
 
 /** Returns the file's text. It includes tombstones, because games still name deleted players. */
 export function exportBackup(database: Database, teamId: string): Promise<string> {
-  return runReadTransaction(database, (transaction) =>
+  return runTransaction(database, (transaction) =>
     serializeBackup(
       (type, afterId) =>
         transaction.sql

@@ -3,7 +3,7 @@ import { STATISTICS_VERSION } from '@hockey/core/statistics/boxScore';
 import { serializeBoxScore } from '@hockey/core/statistics/boxScoreEncoding';
 import { computeBoxScore } from '@hockey/core/statistics/computeBoxScore';
 import type { SelectQueryBuilder } from 'kysely';
-import { runReadTransaction, type Database, type Transaction } from './database/database';
+import { runTransaction, type Database, type Transaction } from './database/database';
 import type { Schema } from './database/schema';
 import { getGameLog } from './gameLogs';
 import { selectGames, type GameScope } from './gameScopes';
@@ -49,7 +49,7 @@ export async function runRestartableRead<Result>(
   signal: AbortSignal,
 ): Promise<Result> {
   try {
-    return await runReadTransaction(database, (transaction) =>
+    return await runTransaction(database, (transaction) =>
       read({ ...transaction, isRestartable: true }),
     );
   } catch (error) {
@@ -76,7 +76,7 @@ async function cacheIncrementally(
 ): Promise<void> {
   for (const gameKey of gameKeys) {
     if (signal.aborted) return;
-    await runReadTransaction(database, (transaction) => cacheBoxScore(transaction, gameKey));
+    await runTransaction(database, (transaction) => cacheBoxScore(transaction, gameKey));
     await yieldToEventLoop();
   }
 }

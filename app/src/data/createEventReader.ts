@@ -1,7 +1,7 @@
 import { sortEvents } from '@hockey/core/game/sortEvents';
 import type { GameEvent } from '@hockey/core/records/gameEvent';
 import { sql } from 'kysely';
-import { runReadTransaction } from './database/database';
+import { runTransaction } from './database/database';
 import { selectList } from './database/selectList';
 import { selectGameEvents, type EventReader } from './gameLogs';
 
@@ -19,7 +19,7 @@ export function createEventReader(): EventReader {
   const eventsByVersion = new Map<string, GameEvent>();
 
   return (database, gameKey) =>
-    runReadTransaction(database, async (transaction) => {
+    runTransaction(database, async (transaction) => {
       const { versionsJson } = await selectGameEvents(transaction, gameKey)
         .select(sql<string>`json_group_array(${ROW_VERSION})`.as('versionsJson'))
         .executeTakeFirstOrThrow();

@@ -3,7 +3,7 @@ import { getGameKey } from '@hockey/core/records/game';
 import { countEntryGaps, isEventGap, type EntryGap } from '@hockey/core/statistics/entryNotes';
 import { listPlayerGames } from '@hockey/core/statistics/playerSummary';
 import type { GameWithBoxScore, ScopeDetail, ScopeFilter } from '@hockey/core/statistics/scope';
-import { runReadTransaction, type Database } from './database/database';
+import { runTransaction, type Database } from './database/database';
 import { findGameDetail } from './gameDetails';
 import { findScopeDetail } from './scopeDetails';
 
@@ -28,7 +28,7 @@ export function findEntryGapGames(
   database: Database,
   { teamId, filter, gap, playerId, detailCount }: EntryGapQuery,
 ): Promise<EntryGapGames | null> {
-  return runReadTransaction(database, async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const scope = await findScopeDetail(transaction, teamId, filter);
     if (!scope) return null;
     const games = (playerId ? listPlayerGames(scope.games, playerId) : scope.games)

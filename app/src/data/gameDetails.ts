@@ -1,7 +1,7 @@
 import { applyLineup, type GameDetail } from '@hockey/core/game/gameDetail';
 import type { GameKey } from '@hockey/core/records/game';
 import { listTeamActions } from './actionTypes';
-import { runReadTransaction, type Database } from './database/database';
+import { runTransaction, type Database } from './database/database';
 import { findGame, getGameLog, type EventReader } from './gameLogs';
 import { listAllPlayers } from './players';
 import { findTeam } from './teams';
@@ -14,7 +14,7 @@ export function findGameDetail(
   readEvents?: EventReader,
 ): Promise<GameDetail | null> {
   const { teamId } = gameKey;
-  return runReadTransaction(database, async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const team = await findTeam(transaction, teamId);
     const game = await findGame(transaction, gameKey);
     const tournament = game && (await findTournament(transaction, teamId, game.tournamentId));

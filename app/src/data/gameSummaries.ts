@@ -5,7 +5,7 @@ import type { CareerGame } from '@hockey/core/statistics/playerSummary';
 import type { GameWithBoxScore } from '@hockey/core/statistics/scope';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { fillBoxScoreCache } from './boxScoreCache';
-import { runReadTransaction, type Database } from './database/database';
+import { runTransaction, type Database } from './database/database';
 import type { Schema } from './database/schema';
 import { selectGames, type GameScope } from './gameScopes';
 
@@ -55,7 +55,7 @@ function readCachedGames<Row>(
   scope: GameScope,
   read: (games: SelectQueryBuilder<Schema, 'game' | 'box_score_cache', object>) => Promise<Row[]>,
 ): Promise<Row[]> {
-  return runReadTransaction(database, async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await fillBoxScoreCache(transaction, scope);
     return read(
       selectGames(transaction, scope)

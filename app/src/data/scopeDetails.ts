@@ -3,7 +3,7 @@ import { findActiveSeason } from '@hockey/core/records/season';
 import type { PlayerDetail } from '@hockey/core/statistics/playerSummary';
 import type { ScopeDetail, ScopeFilter } from '@hockey/core/statistics/scope';
 import { listTeamActions } from './actionTypes';
-import { runReadTransaction, type Database } from './database/database';
+import { runTransaction, type Database } from './database/database';
 import { listCareerGames, listFinishedGames } from './gameSummaries';
 import { listAllPlayers } from './players';
 import { listSeasons } from './seasons';
@@ -19,7 +19,7 @@ export function findScopeDetail(
   teamId: string,
   filter?: ScopeFilter,
 ): Promise<ScopeDetail | null> {
-  return runReadTransaction(database, async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const team = await findTeam(transaction, teamId);
     if (!team) return null;
     const seasons = await listSeasons(transaction, teamId);
@@ -54,7 +54,7 @@ export function findPlayerDetail(
   { teamId, playerId }: { teamId: string; playerId: string },
   filter?: ScopeFilter,
 ): Promise<PlayerDetail | null> {
-  return runReadTransaction(database, async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const scope = await findScopeDetail(transaction, teamId, filter);
     const player = scope && findPlayer(scope.players, playerId);
     if (!scope || !player) return null;

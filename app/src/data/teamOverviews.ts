@@ -2,7 +2,7 @@ import { INITIAL_CLOCK, type ClockState } from '@hockey/core/game/clockState';
 import { findActiveSeason, type Season } from '@hockey/core/records/season';
 import type { Team } from '@hockey/core/records/team';
 import type { Tournament } from '@hockey/core/records/tournament';
-import { runReadTransaction, type Database } from './database/database';
+import { runTransaction, type Database } from './database/database';
 import { findGameClock } from './gameLogs';
 import { listGameSummaries, type GameSummary } from './gameSummaries';
 import { listPlayers } from './players';
@@ -29,7 +29,7 @@ export interface TeamOverview {
 }
 
 export function listTeamOverviews(database: Database): Promise<TeamOverview[]> {
-  return runReadTransaction(database, async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const overviews: TeamOverview[] = [];
     for (const team of await listTeams(transaction)) {
       const teamId = team.id;

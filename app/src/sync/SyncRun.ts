@@ -1,7 +1,7 @@
 import type { Invitation } from '@hockey/core/sync/teams';
 import type { SyncApi } from '../api/ServerApi';
 import {
-  runReadTransaction,
+  runTransaction,
   runWriteTransaction,
   type Database,
   type Transaction,
@@ -39,9 +39,7 @@ export function commitChange<Result>(run: SyncRun, work: Work<Result>): Promise<
 
 /** Commits cursors and acknowledgements without notifying the commit listeners. */
 export function commitSilently<Result>(run: SyncRun, work: Work<Result>): Promise<Result> {
-  return runReadTransaction(run.database, (transaction) =>
-    runUnlessAborted(run, transaction, work),
-  );
+  return runTransaction(run.database, (transaction) => runUnlessAborted(run, transaction, work));
 }
 
 function runUnlessAborted<Result>(

@@ -1,5 +1,5 @@
 import { getErrorCode } from '@hockey/core/sync/ApiError';
-import { runReadTransaction } from '../data/database/database';
+import { runTransaction } from '../data/database/database';
 import {
   acknowledgeOutboxPage,
   countQueuedRecords,
@@ -22,7 +22,7 @@ export async function pushTeam(run: SyncRun, initialPosition: TeamPosition): Pro
     const pageSize = Math.min(run.getPageSize(), maxAcceptedPageSize);
     if (queuedCount > pageSize)
       run.onProgress({ direction: 'upload', fraction: sentCount / queuedCount });
-    const page = await runReadTransaction(run.database, (transaction) =>
+    const page = await runTransaction(run.database, (transaction) =>
       readOutboxPage(transaction, teamId, pageSize),
     );
     const recordCount = page.records.length;

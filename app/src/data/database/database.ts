@@ -48,7 +48,7 @@ export async function renewDeviceId(database: Database): Promise<void> {
 }
 
 /** Runs `work` on one consistent state without notifying listeners. Joins an open transaction. */
-export function runReadTransaction<Result>(
+export function runTransaction<Result>(
   database: Database,
   work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
@@ -61,7 +61,7 @@ export async function runWriteTransaction<Result>(
   database: Database,
   work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const result = await runReadTransaction(database, work);
+  const result = await runTransaction(database, work);
   if (!isTransaction(database)) database.commitListeners.forEach((listener) => listener());
   return result;
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { runReadTransaction, type Database, type Transaction } from './database';
+import { runTransaction, type Database, type Transaction } from './database';
 
 /** This is SQLite's own text for SQLITE_FULL, which every driver passes on. */
 export function isStorageFullError(error: unknown): boolean {
@@ -16,7 +16,7 @@ export async function retryReadOnFullStorage<Result>(
   read: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   if (!isStorageFullError(error)) throw error;
-  return runReadTransaction(database, async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const kysely = transaction.sql;
     await sql`CREATE TEMP TABLE box_score_cache AS SELECT * FROM box_score_cache`.execute(kysely);
     await sql`CREATE UNIQUE INDEX temp.by_game ON box_score_cache (teamId, gameId)`.execute(kysely);

@@ -8,7 +8,7 @@ interface GoalieChoicesProps {
   players: Player[];
   goalieInNetId: string | null;
   /** Skaters are also offered when no goalie is dressed. */
-  includesSkaters: boolean;
+  shouldIncludeSkaters: boolean;
   onPress: (player: Player) => void;
 }
 
@@ -16,7 +16,7 @@ interface GoalieChoicesProps {
 export function GoalieChoices({
   players,
   goalieInNetId,
-  includesSkaters,
+  shouldIncludeSkaters,
   onPress,
 }: GoalieChoicesProps): ReactNode {
   const { t } = useTranslation('liveEntry');
@@ -34,7 +34,7 @@ export function GoalieChoices({
         getMarker={(id) => (id === goalieInNetId ? t('goalie.inNet') : undefined)}
         onPress={onPress}
       />
-      {includesSkaters && skaters.length > 0 && (
+      {shouldIncludeSkaters && skaters.length > 0 && (
         <>
           <SectionHeading title={t('goalie.skaters')} />
           <PlayerGrid players={skaters} onPress={onPress} />

@@ -88,7 +88,7 @@ export function PlayerPickerPage({
         <GoalieChoices
           players={players}
           goalieInNetId={netState?.goalieId ?? null}
-          includesSkaters={actionId === 'goalie_change'}
+          shouldIncludeSkaters={actionId === 'goalie_change'}
           onPress={(player) => choosePlayer(player.id)}
         />
       ) : (
