@@ -25,6 +25,7 @@ export function createPreviewServices(): Services {
     getNow: () => Date.now(),
     generateId: () => createUuidV7(),
     reportError: console.error,
+    setNativeTheme: () => undefined,
     playHaptic: () => undefined,
     keepScreenAwake: () => () => undefined,
     initialWindowMetrics: null,

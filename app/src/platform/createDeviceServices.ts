@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { v7 as createUuidV7 } from 'uuid';
 import buildSettings from '../../buildSettings.json';
@@ -40,6 +41,8 @@ export function createDeviceServices(): Services {
     playHaptic: playDeviceHaptic,
     keepScreenAwake: keepDeviceScreenAwake,
     initialWindowMetrics,
+    setNativeTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     chart: deviceChart,
     DatePicker: DeviceDatePicker,
   };

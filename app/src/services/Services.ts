@@ -46,6 +46,8 @@ export interface Services extends ImportServices, ReportServices {
   playHaptic: (effect: HapticEffect) => void;
   /** Returns the function that lets the screen sleep again. */
   keepScreenAwake: () => () => void;
+  /** Applies `theme` to native dialogs, pickers and share sheets. */
+  setNativeTheme: (theme: 'system' | 'light' | 'dark') => void;
   initialWindowMetrics: Metrics | null;
   chart: ChartService;
   DatePicker: ComponentType<DatePickerProps>;

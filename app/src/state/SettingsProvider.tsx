@@ -1,7 +1,7 @@
 import { resolveLanguage } from '@hockey/core/locales/languages';
 import { createTranslator, type Translator } from '@hockey/core/locales/translator';
 import { useQuery } from '@tanstack/react-query';
-import { createContext, use, useMemo, type ReactNode } from 'react';
+import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
 import { getSettings, type Settings } from '../data/settings';
 import { useServices } from '../services/ServicesContext';
 import { ThemeContext, THEMES, useTheme } from '../ui/theme';
@@ -19,7 +19,7 @@ export function SettingsProvider({
   children: ReactNode;
 }): ReactNode {
   const database = useDatabase();
-  const { listDeviceLanguages } = useServices();
+  const { listDeviceLanguages, setNativeTheme } = useServices();
   const systemTheme = useTheme();
   const { data: settings } = useQuery({
     queryKey: ['settings'],
@@ -28,6 +28,8 @@ export function SettingsProvider({
   });
   const language = settings.language ?? resolveLanguage(listDeviceLanguages());
   const translator = useMemo(() => createTranslator(language), [language]);
+
+  useEffect(() => setNativeTheme(settings.theme), [setNativeTheme, settings.theme]);
 
   return (
     <SettingsContext value={settings}>

@@ -45,6 +45,7 @@ export async function createTestDevice({ serverState = createFakeServerState() }
     getNow: () => state.now,
     generateId: () => createUuidV7(),
     reportError: (error) => state.reportedErrors.push(error),
+    setNativeTheme: () => undefined,
     playHaptic: () => undefined,
     keepScreenAwake() {
       state.isScreenAwake = true;
