@@ -58,7 +58,16 @@ export const LIVE_ENTRY_SCENARIOS: Scenario[] = [
       await app.pressControl('radio', '1st');
       await app.fillFields({ 'Time left on the scoreboard': '1000' });
       await app.pressButtons(/^Goalie,/, '35 Aalto', 'Save');
-      await app.captureState('late-goalie-change', 'Move later shots?');
+      await app.captureState('late-goalie-change', 'Move these shots?');
+      await app.pressButtons('Leave as entered', 'Live statistics');
+      await app.captureState('shots-with-another-goalie', 'not with the goalie who was in net');
+      await app.pressButtons(
+        'More',
+        /^Game details/,
+        ...Array<string>(5).fill('Decrease Period length'),
+        'Save',
+      );
+      await app.captureState('format-conflict', 'entries after that period length');
     },
   },
   {
