@@ -10,6 +10,7 @@ export const common = {
   goBack: 'Go back',
   tryAgain: 'Try again',
   loading: 'Loading',
+  percent: '{{percent}}%',
   sheet: 'Options',
   time: 'Time',
   noDate: 'No date',

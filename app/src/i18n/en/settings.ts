@@ -75,13 +75,17 @@ export const settings = {
       'One file with this team’s players, games and reports. Keep it somewhere other than this phone, and restore it from Settings on any phone.',
     exportFailed:
       'The backup could not be exported. Check that the phone has free storage and try again.',
+    exporting: 'Preparing the backup',
     fileTitle: 'Backup {{date}} {{name}}',
     restore: 'Restore backup',
     restoreHint: 'Add a team from a backup file. To make a backup, open a team’s settings.',
+    checking: 'Checking the backup',
     confirmTitle: 'Restore {{name}}?',
     confirmMessage:
       'This backup is from {{date}}. It is added as a new team, and nothing on this phone is changed.',
     confirm: 'Restore as a new team',
+    restoring: 'Restoring the team',
+    keepOpen: 'Keep the app open until this is done.',
     restored: '{{name}} restored',
     refusalTitle: 'Nothing was restored',
     refusals: {

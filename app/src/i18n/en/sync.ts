@@ -19,7 +19,6 @@ export const sync = {
   progress: {
     upload: 'Uploading your team',
     download: 'Downloading your team',
-    percent: '{{percent}}%',
   },
   lastSync: 'Last sync',
   never: 'Never',
