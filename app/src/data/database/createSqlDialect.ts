@@ -12,7 +12,7 @@ import type { SqlConnection, SqlRow, SqlValue } from '../../services/SqlConnecti
 
 /** SQLite has no boolean or array type, so these columns are recognized by name. */
 export const BOOLEAN_COLUMN_PATTERN = /^(deleted|active|home|enabled|(is|has|should)[A-Z].*)$/;
-const ARRAY_COLUMN_PATTERN = /Ids$/;
+export const ARRAY_COLUMN_PATTERN = /Ids$/;
 
 export function createSqlDialect(connection: SqlConnection): Dialect {
   return {
