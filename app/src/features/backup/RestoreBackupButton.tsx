@@ -4,8 +4,8 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { restoreBackup } from '../../data/backups';
-import { yieldToEventLoop } from '../../data/yieldToEventLoop';
 import { UI_TRANSLATOR } from '../../i18n/i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
@@ -14,10 +14,16 @@ import { IconBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { ConfirmationPage } from '../../ui/ConfirmationPage';
 import { useShowToast } from '../../ui/overlayStore';
+import { ProgressIndicator } from '../../ui/ProgressIndicator';
 import { Sheet, SheetPage } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { useProgress } from './useProgress';
 
-type ReadResult = Backup | { refusal: BackupRefusal | 'tooLarge' | 'unreadable' };
+type RestoreStep =
+  | { name: 'checking' | 'restoring' }
+  | { name: 'confirming'; backup: Backup }
+  | { name: 'refused'; refusal: BackupRefusal | 'tooLarge' | 'unreadable' };
 
 /** Picks and validates a backup, asks for confirmation, and opens the restored team. */
 export function RestoreBackupButton({ isLink }: { isLink?: boolean }): ReactNode {
@@ -26,34 +32,40 @@ export function RestoreBackupButton({ isLink }: { isLink?: boolean }): ReactNode
   const navigation = useAppNavigation();
   const runWrite = useWrite();
   const showToast = useShowToast();
-  const [result, setResult] = useState<ReadResult | null>(null);
-  const [isRestoring, setIsRestoring] = useState(false);
+  const { fraction, startProgress } = useProgress();
+  const [step, setStep] = useState<RestoreStep | null>(null);
+  const isWorking = step?.name === 'checking' || step?.name === 'restoring';
 
   async function pickBackup(): Promise<void> {
     try {
       const file = await pickFile();
       if (!file) return;
-      if (file.byteCount > MAX_BACKUP_BYTES) setResult({ refusal: 'tooLarge' });
-      else setResult(await parseBackup(await file.readText(), generateId(), yieldToEventLoop));
+      if (file.byteCount > MAX_BACKUP_BYTES)
+        return setStep({ name: 'refused', refusal: 'tooLarge' });
+      const text = await file.readText();
+      setStep({ name: 'checking' });
+      const result = await parseBackup(text, generateId(), startProgress());
+      if ('refusal' in result) setStep({ name: 'refused', refusal: result.refusal });
+      else setStep({ name: 'confirming', backup: result });
     } catch (error) {
       reportError(error);
-      setResult({ refusal: 'unreadable' });
+      setStep({ name: 'refused', refusal: 'unreadable' });
     }
   }
 
   async function confirmRestore(backup: Backup): Promise<void> {
-    setIsRestoring(true);
-    const isRestored = await runWrite((database) => restoreBackup(database, backup));
-    setIsRestoring(false);
-    if (!isRestored) return;
-    setResult(null);
+    setStep({ name: 'restoring' });
+    const onProgress = startProgress();
+    const isRestored = await runWrite((database) => restoreBackup(database, backup, onProgress));
+    if (!isRestored) return setStep({ name: 'confirming', backup });
+    setStep(null);
     showToast('success', t('backup.restored', { name: backup.team.name }));
     navigation.navigate('TeamDetail', { teamId: backup.team.id });
   }
 
   function closeSheet(): void {
-    // The transaction cannot be cancelled, so the sheet must not suggest that it was.
-    if (!isRestoring) setResult(null);
+    // The work cannot be cancelled, so the sheet must not suggest that it was.
+    if (!isWorking) setStep(null);
   }
 
   return (
@@ -65,25 +77,32 @@ export function RestoreBackupButton({ isLink }: { isLink?: boolean }): ReactNode
         isCompact={isLink}
         onPress={pickBackup}
       />
-      {result && (
+      {step && (
         <Sheet onClose={closeSheet}>
-          {'refusal' in result ? (
+          {isWorking && (
+            <View style={styles.progress}>
+              <ProgressIndicator label={t(`backup.${step.name}`)} fraction={fraction} />
+              <Text color="textMuted">{t('backup.keepOpen')}</Text>
+            </View>
+          )}
+          {step.name === 'refused' && (
             <SheetPage
               title={t('backup.refusalTitle')}
               leading={<IconBadge icon={CircleAlert} size={42} tone="negativeTint" />}
               footer={<Button label={t('common:done')} tone="neutral" onPress={closeSheet} />}
             >
-              <Text color="textMuted">{t(`backup.refusals.${result.refusal}`)}</Text>
+              <Text color="textMuted">{t(`backup.refusals.${step.refusal}`)}</Text>
             </SheetPage>
-          ) : (
+          )}
+          {step.name === 'confirming' && (
             <ConfirmationPage
               icon={ArchiveRestore}
-              title={t('backup.confirmTitle', { name: result.team.name })}
+              title={t('backup.confirmTitle', { name: step.backup.team.name })}
               message={t('backup.confirmMessage', {
-                date: UI_TRANSLATOR.formatDate(result.exportedAt, 'full'),
+                date: UI_TRANSLATOR.formatDate(step.backup.exportedAt, 'full'),
               })}
               confirmLabel={t('backup.confirm')}
-              onConfirm={() => confirmRestore(result)}
+              onConfirm={() => confirmRestore(step.backup)}
             />
           )}
         </Sheet>
@@ -91,3 +110,7 @@ export function RestoreBackupButton({ isLink }: { isLink?: boolean }): ReactNode
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xl },
+});
