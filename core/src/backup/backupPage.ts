@@ -51,8 +51,9 @@ export function serializePage(type: RecordType, recordCount: number, columns: Co
 export function parsePage(line: string, teamId: string): BackupPage {
   const { type, recordCount, columns } = encodedPageSchema.parse(JSON.parse(line));
   const records: AnyRecord[] = [];
+  // `parse` returns a copy, so one input object serves every record.
+  const fields: Record<string, unknown> = {};
   for (let recordIndex = 0; recordIndex < recordCount; recordIndex += 1) {
-    const fields: Record<string, unknown> = {};
     for (const { name, values, indexes } of columns) {
       fields[name] = values[indexes[recordIndex] ?? -1];
     }
