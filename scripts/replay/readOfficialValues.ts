@@ -1,10 +1,10 @@
 import type { PlayerRow } from '@hockey/core/statistics/boxScore';
 import type { Database } from '../../app/src/data/database/database';
-import { listFinishedGames } from '../../app/src/data/gameSummaries';
+import { findScopeDetail } from '../../app/src/data/scopeDetails';
 
 /** Reads the box score of a team's only game, in the shape of a game file's `expected`. */
 export async function readOfficialValues(database: Database, teamId: string): Promise<object> {
-  const [finishedGame] = await listFinishedGames(database, { teamId });
+  const finishedGame = (await findScopeDetail(database, teamId, {}))?.games[0];
   if (!finishedGame) throw new Error(`No finished game for teamId ${teamId}`);
   const { scoreFor, scoreAgainst, sides, periods, players } = finishedGame.boxScore;
   const skaters = players.filter((row) => row.position !== 'G');

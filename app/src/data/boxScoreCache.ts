@@ -1,132 +1,108 @@
 import type { GameKey } from '@hockey/core/records/game';
-import { STATISTICS_VERSION } from '@hockey/core/statistics/boxScore';
-import { serializeBoxScore } from '@hockey/core/statistics/boxScoreEncoding';
+import { STATISTICS_VERSION, type BoxScore } from '@hockey/core/statistics/boxScore';
+import { parseBoxScore, serializeBoxScore } from '@hockey/core/statistics/boxScoreEncoding';
 import { computeBoxScore } from '@hockey/core/statistics/computeBoxScore';
-import type { SelectQueryBuilder } from 'kysely';
-import { runTransaction, type Database, type Transaction } from './database/database';
+import type { Nullable, SelectQueryBuilder } from 'kysely';
+import { runTransaction, type Database } from './database/database';
+import { isStorageFullError } from './database/fullStorage';
 import type { Schema } from './database/schema';
-import { getGameLog } from './gameLogs';
-import { selectGames, type GameScope } from './gameScopes';
+import { findGame, getGameLog } from './gameLogs';
+import { GAME_STATUS, selectGames, type GameScope } from './gameScopes';
 import { listTeams } from './teams';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
-/** With more uncached games than this, the cache of a scope is cold. A write would wait too long. */
-const MAX_INLINE_GAME_COUNT = 5;
+type GamesWithCacheQuery = SelectQueryBuilder<
+  Schema & { cache: Nullable<Schema['box_score_cache']> },
+  'game' | 'cache',
+  object
+>;
 
-/** A transaction that `runRestartableRead` can roll back and run again. */
-interface RestartableTransaction extends Transaction {
-  isRestartable: true;
-}
-
-class ColdCacheError extends Error {
-  readonly gameKeys: GameKey[];
-
-  constructor(gameKeys: GameKey[]) {
-    super(`box_score_cache lacks ${gameKeys.length} games`);
-    this.gameKeys = gameKeys;
-  }
-}
-
-/** Caches the box score of every game of `scope`, so that `transaction` can read them. */
-export async function fillBoxScoreCache(
-  transaction: Transaction | RestartableTransaction,
-  scope: GameScope,
-): Promise<void> {
-  const gameKeys = await listUncachedGameKeys(transaction, scope);
-  if (gameKeys.length > MAX_INLINE_GAME_COUNT && 'isRestartable' in transaction) {
-    throw new ColdCacheError(gameKeys);
-  }
-  for (const gameKey of gameKeys) await cacheBoxScore(transaction, gameKey);
+/** The games of `scope`, oldest first. The columns of `cache` are null for an uncached game. */
+export function selectGamesWithCache(database: Database, scope: GameScope): GamesWithCacheQuery {
+  return selectGames(database, scope)
+    .leftJoin('box_score_cache as cache', (join) =>
+      join
+        .onRef('cache.teamId', '=', 'game.teamId')
+        .onRef('cache.gameId', '=', 'game.id')
+        .on('cache.statisticsVersion', '=', STATISTICS_VERSION),
+    )
+    .orderBy('game.startsAt')
+    .orderBy('game.id');
 }
 
 /**
- * Runs `read` on one consistent state, without holding the connection while a cold cache is filled.
- * On a cold cache it ends the transaction, caches one game at a time, and runs `read` again.
+ * Handles a cache miss. Returns null when the game is no longer finished. Call it outside a
+ * transaction, so that a write waits for one game at most.
  */
-export async function runRestartableRead<Result>(
+export async function loadBoxScore(
   database: Database,
-  read: (transaction: RestartableTransaction) => Promise<Result>,
-  signal: AbortSignal,
-): Promise<Result> {
+  gameKey: GameKey,
+  signal?: AbortSignal,
+): Promise<BoxScore | null> {
+  if (signal?.aborted) throw new Error(`signal was aborted before gameId ${gameKey.gameId}`);
   try {
-    return await runTransaction(database, (transaction) =>
-      read({ ...transaction, isRestartable: true }),
-    );
+    return await cacheBoxScore(database, gameKey);
   } catch (error) {
-    if (!(error instanceof ColdCacheError)) throw error;
-    await cacheIncrementally(database, error.gameKeys, signal);
-    if (signal.aborted) throw error;
-    return runRestartableRead(database, read, signal);
-  }
-}
-
-/** Fills each team's cold cache before a screen needs it, as after a first sync or a restore. */
-export async function warmBoxScoreCache(database: Database, signal: AbortSignal): Promise<void> {
-  for (const team of await listTeams(database)) {
-    const gameKeys = await listUncachedGameKeys(database, { teamId: team.id });
-    if (gameKeys.length > MAX_INLINE_GAME_COUNT)
-      await cacheIncrementally(database, gameKeys, signal);
-  }
-}
-
-async function cacheIncrementally(
-  database: Database,
-  gameKeys: GameKey[],
-  signal: AbortSignal,
-): Promise<void> {
-  for (const gameKey of gameKeys) {
-    if (signal.aborted) return;
-    await runTransaction(database, (transaction) => cacheBoxScore(transaction, gameKey));
+    if (!isStorageFullError(error)) throw error;
+    return await computeFinalBoxScore(database, gameKey);
+  } finally {
     await yieldToEventLoop();
   }
 }
 
-/** Latest first. */
-function listUncachedGameKeys(database: Database, scope: GameScope): Promise<GameKey[]> {
-  return selectUncachedGames(database, scope)
-    .select(['game.teamId', 'game.id as gameId'])
-    .orderBy('game.startsAt', 'desc')
-    .execute();
+/** Caches every finished game, latest first, as is needed after a first sync or a restore. */
+export async function warmBoxScoreCache(database: Database, signal?: AbortSignal): Promise<void> {
+  for (const team of await listTeams(database)) {
+    const gameKeys = await selectGamesWithCache(database, { teamId: team.id })
+      .select(['game.teamId', 'game.id as gameId'])
+      .where('cache.gameId', 'is', null)
+      .where(GAME_STATUS, '=', 'finished')
+      .execute();
+    for (const gameKey of gameKeys.reverse()) {
+      if (signal?.aborted) return;
+      await cacheBoxScore(database, gameKey);
+      await yieldToEventLoop();
+    }
+  }
 }
 
-function selectUncachedGames(
-  database: Database,
-  scope: GameScope,
-): SelectQueryBuilder<Schema, 'game', object> {
-  return selectGames(database, scope).where(({ not, exists, selectFrom }) =>
-    not(
-      exists(
-        selectFrom('box_score_cache as cache')
-          .select('cache.gameId')
-          .whereRef('cache.teamId', '=', 'game.teamId')
-          .whereRef('cache.gameId', '=', 'game.id')
-          .where('cache.statisticsVersion', '=', STATISTICS_VERSION),
-      ),
-    ),
-  );
+/** One transaction: a write between reading the log and storing its box score would be missed. */
+function cacheBoxScore(database: Database, gameKey: GameKey): Promise<BoxScore | null> {
+  const { teamId, gameId } = gameKey;
+  return runTransaction(database, async (transaction) => {
+    // A screen and `warmBoxScoreCache` can both have found this game uncached.
+    const entry = await transaction.sql
+      .selectFrom('box_score_cache')
+      .select('boxScoreJson')
+      .where('teamId', '=', teamId)
+      .where('gameId', '=', gameId)
+      .where('statisticsVersion', '=', STATISTICS_VERSION)
+      .executeTakeFirst();
+    if (entry) return parseBoxScore(entry.boxScoreJson);
+
+    const boxScore = await computeFinalBoxScore(transaction, gameKey);
+    if (!boxScore) return null;
+    await transaction.sql
+      .replaceInto('box_score_cache')
+      .values({
+        teamId,
+        gameId,
+        statisticsVersion: STATISTICS_VERSION,
+        ending: boxScore.ending,
+        scoreFor: boxScore.scoreFor,
+        scoreAgainst: boxScore.scoreAgainst,
+        boxScoreJson: serializeBoxScore(boxScore),
+      })
+      .execute();
+    return boxScore;
+  });
 }
 
-/** Needs a transaction: a write between reading a log and caching it would leave a stale entry. */
-async function cacheBoxScore(transaction: Transaction, { teamId, gameId }: GameKey): Promise<void> {
-  // Since the game was listed, another transaction may have cached or deleted it.
-  const game = await selectUncachedGames(transaction, { teamId })
-    .selectAll()
-    .where('game.id', '=', gameId)
-    .executeTakeFirst();
-  if (!game) return;
-  const boxScore = computeBoxScore(await getGameLog(transaction, game));
-  const { status, ending, scoreFor, scoreAgainst } = boxScore;
-  await transaction.sql
-    .replaceInto('box_score_cache')
-    .values({
-      teamId,
-      gameId,
-      statisticsVersion: STATISTICS_VERSION,
-      status,
-      ending,
-      scoreFor,
-      scoreAgainst,
-      boxScoreJson: serializeBoxScore(boxScore),
-    })
-    .execute();
+/** Returns null unless the game is finished. */
+function computeFinalBoxScore(database: Database, gameKey: GameKey): Promise<BoxScore | null> {
+  return runTransaction(database, async (transaction) => {
+    const game = await findGame(transaction, gameKey);
+    const log = game && (await getGameLog(transaction, game));
+    return log?.result ? computeBoxScore(log) : null;
+  });
 }

@@ -3,7 +3,8 @@ import { getGameKey } from '@hockey/core/records/game';
 import { countEntryGaps, isEventGap, type EntryGap } from '@hockey/core/statistics/entryNotes';
 import { listPlayerGames } from '@hockey/core/statistics/playerSummary';
 import type { GameWithBoxScore, ScopeDetail, ScopeFilter } from '@hockey/core/statistics/scope';
-import { runTransaction, type Database } from './database/database';
+import type { Database } from './database/database';
+import type { LoadOptions } from './finishedGames';
 import { findGameDetail } from './gameDetails';
 import { findScopeDetail } from './scopeDetails';
 
@@ -24,21 +25,20 @@ interface EntryGapGames {
   details: GameDetail[];
 }
 
-export function findEntryGapGames(
+export async function findEntryGapGames(
   database: Database,
   { teamId, filter, gap, playerId, detailCount }: EntryGapQuery,
+  options?: LoadOptions,
 ): Promise<EntryGapGames | null> {
-  return runTransaction(database, async (transaction) => {
-    const scope = await findScopeDetail(transaction, teamId, filter);
-    if (!scope) return null;
-    const games = (playerId ? listPlayerGames(scope.games, playerId) : scope.games)
-      .filter(({ boxScore }) => countEntryGaps(gap, boxScore, scope.actions) > 0)
-      .reverse();
-    const details: GameDetail[] = [];
-    for (const { game } of isEventGap(gap) ? games.slice(0, detailCount) : []) {
-      const detail = await findGameDetail(transaction, getGameKey(game));
-      if (detail) details.push(detail);
-    }
-    return { scope, games, details };
-  });
+  const scope = await findScopeDetail(database, teamId, filter, options);
+  if (!scope) return null;
+  const games = (playerId ? listPlayerGames(scope.games, playerId) : scope.games)
+    .filter(({ boxScore }) => countEntryGaps(gap, boxScore, scope.actions) > 0)
+    .reverse();
+  const details: GameDetail[] = [];
+  for (const { game } of isEventGap(gap) ? games.slice(0, detailCount) : []) {
+    const detail = await findGameDetail(database, getGameKey(game));
+    if (detail) details.push(detail);
+  }
+  return { scope, games, details };
 }

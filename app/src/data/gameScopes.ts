@@ -1,7 +1,6 @@
-import { deriveGameStatus } from '@hockey/core/game/gameLog';
 import type { Game, GameStatus } from '@hockey/core/records/game';
 import type { ScopeFilter } from '@hockey/core/statistics/scope';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from './database/database';
 import type { Schema } from './database/schema';
 import { selectTournaments } from './tournaments';
@@ -10,6 +9,16 @@ import { selectTournaments } from './tournaments';
 export interface GameScope extends ScopeFilter {
   teamId: string;
 }
+
+/** `getGameStatus` for the row `game` of a query. */
+export const GAME_STATUS = sql<GameStatus>`case
+  when exists (select 1 from game_result as result
+    where result.teamId = game.teamId and result.id = game.id and not result.deleted)
+    then 'finished'
+  when exists (select 1 from game_clock as clock
+    where clock.teamId = game.teamId and clock.gameId = game.id and not clock.deleted)
+    then 'live'
+  else 'draft' end`;
 
 /** Leaves out deleted games, and the games of deleted tournaments and seasons. */
 export function selectGames(
@@ -39,34 +48,9 @@ export async function findLastCreatedGame(
   return game ?? null;
 }
 
-/** Returns the ids of the games that have one of `statuses`. It needs no box score. */
-export async function listGameIds(
-  database: Database,
-  teamId: string,
-  statuses: GameStatus[],
-): Promise<string[]> {
-  const rows = await selectGames(database, { teamId })
-    .select(({ exists, selectFrom }) => [
-      'id',
-      exists(
-        selectFrom('game_result as result')
-          .select('result.id')
-          .where('result.teamId', '=', teamId)
-          .whereRef('result.id', '=', 'game.id')
-          .where('result.deleted', '=', false),
-      )
-        .$castTo<boolean>()
-        .as('hasResult'),
-      exists(
-        selectFrom('game_clock as clock')
-          .select('clock.id')
-          .where('clock.teamId', '=', teamId)
-          .whereRef('clock.gameId', '=', 'game.id')
-          .where('clock.deleted', '=', false),
-      )
-        .$castTo<boolean>()
-        .as('hasClock'),
-    ])
-    .execute();
-  return rows.filter((row) => statuses.includes(deriveGameStatus(row))).map((row) => row.id);
+export async function countGames(database: Database, scope: GameScope): Promise<number> {
+  const { gameCount } = await selectGames(database, scope)
+    .select(({ fn }) => fn.countAll<number>().as('gameCount'))
+    .executeTakeFirstOrThrow();
+  return gameCount;
 }

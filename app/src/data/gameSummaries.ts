@@ -1,71 +1,98 @@
+import { getClockTime, selectClock } from '@hockey/core/game/clockState';
+import { getGameStatus, type GameLog } from '@hockey/core/game/gameLog';
+import { computeScore } from '@hockey/core/game/score';
+import { sortEvents } from '@hockey/core/game/sortEvents';
 import type { Game } from '@hockey/core/records/game';
+import type { GameClock } from '@hockey/core/records/gameClock';
+import type { GameEvent } from '@hockey/core/records/gameEvent';
+import type { GameResult } from '@hockey/core/records/gameResult';
 import type { BoxScore } from '@hockey/core/statistics/boxScore';
-import { parseBoxScore, parsePlayerRow } from '@hockey/core/statistics/boxScoreEncoding';
-import type { CareerGame } from '@hockey/core/statistics/playerSummary';
-import type { GameWithBoxScore } from '@hockey/core/statistics/scope';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import { fillBoxScoreCache } from './boxScoreCache';
+import { selectGamesWithCache } from './boxScoreCache';
 import { runTransaction, type Database } from './database/database';
-import type { Schema } from './database/schema';
-import { selectGames, type GameScope } from './gameScopes';
+import { selectList } from './database/selectList';
+import type { GameScope } from './gameScopes';
 
 export type GameSummary = Game & Pick<BoxScore, 'status' | 'ending' | 'scoreFor' | 'scoreAgainst'>;
 
-/** Returns the games with their scores, oldest first. */
+/** The records that decide the status, score and ending of some games. */
+interface ScoreRecords {
+  results: GameResult[];
+  clocks: GameClock[];
+  /** The goals, and the events after regulation. */
+  events: GameEvent[];
+}
+
+/** Returns the games with their scores, oldest first. It computes no box score and writes nothing. */
 export function listGameSummaries(database: Database, scope: GameScope): Promise<GameSummary[]> {
-  return readCachedGames(database, scope, (games) =>
-    games.selectAll('game').select(['status', 'ending', 'scoreFor', 'scoreAgainst']).execute(),
-  );
-}
-
-/** Returns the finished games with their box scores, oldest first. Reads one row per game. */
-export async function listFinishedGames(
-  database: Database,
-  scope: GameScope,
-): Promise<GameWithBoxScore[]> {
-  const rows = await readCachedGames(database, scope, (games) =>
-    games.selectAll('game').select('boxScoreJson').where('status', '=', 'finished').execute(),
-  );
-  return rows.map(({ boxScoreJson, ...game }) => ({ game, boxScore: parseBoxScore(boxScoreJson) }));
-}
-
-/** Oldest first. SQLite extracts the player's row, so that JavaScript parses no other. */
-export async function listCareerGames(
-  database: Database,
-  teamId: string,
-  playerId: string,
-): Promise<CareerGame[]> {
-  const playerRowJson = sql<string | null>`(
-    select value from json_each(boxScoreJson, '$.players')
-    where json_extract(value, '$.playerId') = ${playerId})`;
-  const rows = await readCachedGames(database, { teamId }, (games) =>
-    games
-      .select(['tournamentId', playerRowJson.as('rowJson')])
-      .where('status', '=', 'finished')
-      .execute(),
-  );
-  return rows.flatMap(({ tournamentId, rowJson }) =>
-    rowJson ? { tournamentId, row: parsePlayerRow(rowJson) } : [],
-  );
-}
-
-/** Passes `read` the games of `scope`, oldest first, joined with their current cache entries. */
-function readCachedGames<Row>(
-  database: Database,
-  scope: GameScope,
-  read: (games: SelectQueryBuilder<Schema, 'game' | 'box_score_cache', object>) => Promise<Row[]>,
-): Promise<Row[]> {
   return runTransaction(database, async (transaction) => {
-    await fillBoxScoreCache(transaction, scope);
-    return read(
-      selectGames(transaction, scope)
-        .innerJoin('box_score_cache', (join) =>
-          join
-            .onRef('box_score_cache.teamId', '=', 'game.teamId')
-            .onRef('box_score_cache.gameId', '=', 'game.id'),
-        )
-        .orderBy('game.startsAt')
-        .orderBy('game.id'),
+    const rows = await selectGamesWithCache(transaction, scope)
+      .selectAll('game')
+      .select(['ending', 'scoreFor', 'scoreAgainst'])
+      .execute();
+    const uncachedIds = rows.filter((row) => row.ending === null).map((row) => row.id);
+    const records = await readScoreRecords(transaction, scope.teamId, uncachedIds);
+    return rows.map(({ ending, scoreFor, scoreAgainst, ...game }) =>
+      ending === null || scoreFor === null || scoreAgainst === null
+        ? computeSummary(transaction, game, records)
+        : { ...game, status: 'finished', ending, scoreFor, scoreAgainst },
     );
   });
+}
+
+async function readScoreRecords(
+  database: Database,
+  teamId: string,
+  gameIds: string[],
+): Promise<ScoreRecords> {
+  if (gameIds.length === 0) return { results: [], clocks: [], events: [] };
+  const results = await database.sql
+    .selectFrom('game_result')
+    .selectAll()
+    .where('teamId', '=', teamId)
+    .where('id', 'in', selectList(gameIds))
+    .where('deleted', '=', false)
+    .execute();
+  const clocks = await database.sql
+    .selectFrom('game_clock')
+    .selectAll()
+    .where('teamId', '=', teamId)
+    .where('gameId', 'in', selectList(gameIds))
+    .where('deleted', '=', false)
+    .execute();
+  const events = await database.sql
+    .selectFrom('game')
+    .innerJoin('event', (join) =>
+      join.onRef('event.teamId', '=', 'game.teamId').onRef('event.gameId', '=', 'game.id'),
+    )
+    .selectAll('event')
+    .where('game.teamId', '=', teamId)
+    .where('game.id', 'in', selectList(gameIds))
+    .where('event.deleted', '=', false)
+    .where(({ eb: compare, or, ref }) =>
+      or([
+        compare('actionTypeId', 'in', ['goal', 'goal_against']),
+        compare('event.period', '>', ref('game.periods')),
+      ]),
+    )
+    .execute();
+  return { results, clocks, events };
+}
+
+function computeSummary(
+  { deviceId, getNow }: Database,
+  game: Game,
+  { results, clocks, events }: ScoreRecords,
+): GameSummary {
+  const clock = selectClock(
+    clocks.filter(({ gameId }) => gameId === game.id),
+    deviceId,
+  );
+  const log: GameLog = {
+    game,
+    lineup: [],
+    events: sortEvents(events.filter(({ gameId }) => gameId === game.id)),
+    result: results.find(({ id }) => id === game.id) ?? null,
+    clockTime: clock && getClockTime(game, clock, getNow()),
+  };
+  return { ...game, status: getGameStatus(log), ...computeScore(log) };
 }

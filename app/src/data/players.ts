@@ -1,10 +1,10 @@
 import type { RecordKey } from '@hockey/core/records/fields';
 import type { GameStatus } from '@hockey/core/records/game';
-import type { LineupEntry } from '@hockey/core/records/lineup';
 import { comparePlayers, type Player } from '@hockey/core/records/player';
+import type { SelectQueryBuilder } from 'kysely';
 import { runWriteTransaction, type Database } from './database/database';
-import { selectList } from './database/selectList';
-import { listGameIds, selectGames } from './gameScopes';
+import type { Schema } from './database/schema';
+import { GAME_STATUS, selectGames } from './gameScopes';
 import { deleteRecord, saveRecord, saveRecords, type RecordInput } from './records/saveRecord';
 
 /** Includes deleted players, whom the events and lineups of recorded games may still name. */
@@ -29,7 +29,9 @@ export function addPlayers(database: Database, players: RecordInput<'player'>[])
 export function savePlayer(database: Database, player: RecordInput<'player'>): Promise<void> {
   return runWriteTransaction(database, async (transaction) => {
     const { number, position } = player;
-    const entries = await listLineupEntries(transaction, player, ['draft', 'live']);
+    const entries = await selectLineupEntries(transaction, player, ['draft', 'live'])
+      .selectAll()
+      .execute();
     const changedEntries = entries
       .filter((entry) => entry.number !== number || entry.position !== position)
       .map((entry) => ({ ...entry, number, position }));
@@ -39,17 +41,19 @@ export function savePlayer(database: Database, player: RecordInput<'player'>): P
 }
 
 export async function countRecordedGames(database: Database, player: RecordKey): Promise<number> {
-  return (await listLineupEntries(database, player, ['live', 'finished'])).length;
+  const { gameCount } = await selectLineupEntries(database, player, ['live', 'finished'])
+    .select(({ fn }) => fn.countAll<number>().as('gameCount'))
+    .executeTakeFirstOrThrow();
+  return gameCount;
 }
 
 /** Also takes the player out of the games that have not started. */
 export function deletePlayer(database: Database, player: RecordKey): Promise<void> {
   return runWriteTransaction(database, async (transaction) => {
-    const entries = await listLineupEntries(transaction, player, ['draft']);
-    const draftGameIds = await listGameIds(transaction, player.teamId, ['draft']);
+    const entries = await selectLineupEntries(transaction, player, ['draft']).selectAll().execute();
     const gamesAsStarter = await selectGames(transaction, { teamId: player.teamId })
       .selectAll()
-      .where('id', 'in', selectList(draftGameIds))
+      .where(GAME_STATUS, '=', 'draft')
       .where('startingGoalieId', '=', player.id)
       .execute();
     await saveRecords(
@@ -66,18 +70,18 @@ export function deletePlayer(database: Database, player: RecordKey): Promise<voi
   });
 }
 
-async function listLineupEntries(
+function selectLineupEntries(
   database: Database,
   { teamId, id }: RecordKey,
   statuses: GameStatus[],
-): Promise<LineupEntry[]> {
-  const gameIds = await listGameIds(database, teamId, statuses);
+): SelectQueryBuilder<Schema, 'lineup', object> {
+  const gameIds = selectGames(database, { teamId })
+    .select('game.id')
+    .where(GAME_STATUS, 'in', statuses);
   return database.sql
     .selectFrom('lineup')
-    .selectAll()
     .where('teamId', '=', teamId)
-    .where('gameId', 'in', selectList(gameIds))
+    .where('gameId', 'in', gameIds)
     .where('playerId', '=', id)
-    .where('deleted', '=', false)
-    .execute();
+    .where('deleted', '=', false);
 }

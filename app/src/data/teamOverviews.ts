@@ -4,12 +4,13 @@ import type { Team } from '@hockey/core/records/team';
 import type { Tournament } from '@hockey/core/records/tournament';
 import { runTransaction, type Database } from './database/database';
 import { findGameClock } from './gameLogs';
+import { GAME_STATUS, selectGames } from './gameScopes';
 import { listGameSummaries, type GameSummary } from './gameSummaries';
 import { listPlayers } from './players';
 import { listSeasons } from './seasons';
 import { isTeamReadOnly } from './sync/teamLinks';
 import { listTeams } from './teams';
-import { listTournaments } from './tournaments';
+import { selectTournaments } from './tournaments';
 
 export interface LiveGameOverview {
   game: GameSummary;
@@ -53,26 +54,18 @@ export function listTeamOverviews(database: Database): Promise<TeamOverview[]> {
   });
 }
 
-/** Reads only the tournaments that have an unfinished game, so past seasons need no box scores. */
 async function listLiveGames(database: Database, teamId: string): Promise<LiveGameOverview[]> {
-  const unfinishedRows = await database.sql
-    .selectFrom('game')
-    .leftJoin('game_result as result', (join) =>
-      join
-        .onRef('result.teamId', '=', 'game.teamId')
-        .onRef('result.id', '=', 'game.id')
-        .on('result.deleted', '=', false),
-    )
+  const liveTournamentIds = selectGames(database, { teamId })
     .select('tournamentId')
-    .distinct()
-    .where('game.teamId', '=', teamId)
-    .where('game.deleted', '=', false)
-    .where('result.id', 'is', null)
+    .where(GAME_STATUS, '=', 'live');
+  const tournaments = await selectTournaments(database, teamId)
+    .selectAll('tournament')
+    .where('tournament.id', 'in', liveTournamentIds)
+    .orderBy('tournament.id')
     .execute();
 
   const liveGames: LiveGameOverview[] = [];
-  for (const tournament of await listTournaments(database, teamId)) {
-    if (!unfinishedRows.some((row) => row.tournamentId === tournament.id)) continue;
+  for (const tournament of tournaments) {
     const games = await listGameSummaries(database, { teamId, tournamentId: tournament.id });
     for (const game of games.filter(({ status }) => status === 'live')) {
       const clock = await findGameClock(database, { teamId, gameId: game.id });

@@ -1,34 +1,53 @@
+import type { BoxScore } from '@hockey/core/statistics/boxScore';
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import {
   keepPreviousData,
   useQuery,
+  type QueryFunction,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { runRestartableRead } from '../data/boxScoreCache';
-import type { Database } from '../data/database/database';
-import { retryReadOnFullStorage } from '../data/database/fullStorage';
+import { useState } from 'react';
+import { runTransaction, type Database } from '../data/database/database';
+import type { LoadOptions } from '../data/finishedGames';
 import { useDatabase } from './DatabaseProvider';
 
 /**
- * Reads the database for the current screen, and again after every commit. `read` returns null when
- * its record is deleted. A covered screen waits until it is focused, so that a write in Live entry
- * runs no query of the screens below it.
+ * Reads the database in one transaction for the current screen, and again after every commit. `read`
+ * returns null when its record is deleted.
  */
 export function useScreenQuery<Data>(
   queryKey: QueryKey,
   read: (database: Database) => Promise<Data>,
 ): UseQueryResult<Data> {
   const database = useDatabase();
+  return useFocusedQuery(queryKey, () => runTransaction(database, read));
+}
+
+/**
+ * `useScreenQuery` for a `read` that needs box scores. It opens no transaction, because computing
+ * the uncached ones can take seconds and no write must wait for that.
+ */
+export function useStatisticsQuery<Data>(
+  queryKey: QueryKey,
+  read: (database: Database, options: LoadOptions) => Promise<Data>,
+): UseQueryResult<Data> {
+  const database = useDatabase();
+  const [boxScoresByJson] = useState(() => new Map<string, BoxScore>());
+  return useFocusedQuery(queryKey, ({ signal }) => read(database, { signal, boxScoresByJson }));
+}
+
+/** A covered screen waits until it is focused, so a write in Live entry runs no query below it. */
+function useFocusedQuery<Data>(
+  queryKey: QueryKey,
+  queryFn: QueryFunction<Data>,
+): UseQueryResult<Data> {
   const route = useRoute();
   const isFocused = useIsFocused();
   return useQuery({
     // The route key keeps a form from taking its initial values from a covered screen's stale data.
     queryKey: [route.key, ...queryKey],
-    queryFn: ({ signal }) =>
-      runRestartableRead(database, read, signal).catch((error: unknown) =>
-        retryReadOnFullStorage(error, database, read),
-      ),
+    queryFn,
     enabled: isFocused,
     placeholderData: keepPreviousData,
   });

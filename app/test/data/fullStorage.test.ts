@@ -1,13 +1,16 @@
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { openMemoryDatabase } from '../../dev/standIns/openMemoryDatabase';
-import { isStorageFullError, retryReadOnFullStorage } from '../../src/data/database/fullStorage';
+import { warmBoxScoreCache } from '../../src/data/boxScoreCache';
+import { isStorageFullError } from '../../src/data/database/fullStorage';
 import { recordGameEvent } from '../../src/data/gameEvents';
 import { listGameSummaries } from '../../src/data/gameSummaries';
+import { findScopeDetail } from '../../src/data/scopeDetails';
 import { seedGame, seedTeam } from '../support/seed';
 
 const GOAL = { actionTypeId: 'goal', period: 1, clockSeconds: 60 };
 const SHOT = { ...GOAL, actionTypeId: 'shot_on_goal' };
+const FINISHED_GAME = { status: 'finished', events: [GOAL] };
 
 let database, team, cachedGameKey, writeError, rowCountsBeforeError;
 
@@ -24,21 +27,18 @@ async function countRows() {
   return rows[0];
 }
 
-async function readScores(transaction) {
-  return (await listGameSummaries(transaction, team)).map((game) => game.scoreFor);
-}
-
-function readScoresWithRetry() {
-  return readScores(database).catch((error) => retryReadOnFullStorage(error, database, readScores));
+async function readScores() {
+  const { games } = await findScopeDetail(database, team.teamId);
+  return games.map(({ boxScore }) => boxScore.scoreFor);
 }
 
 // Only the first game has a cached box score when the database fills up.
 beforeEach(async () => {
   database = await openMemoryDatabase();
   team = await seedTeam(database);
-  cachedGameKey = await seedGame(database, team, { events: [GOAL] });
-  await readScores(database);
-  for (let index = 0; index < 8; index += 1) await seedGame(database, team, { events: [GOAL] });
+  cachedGameKey = await seedGame(database, team, FINISHED_GAME);
+  await readScores();
+  for (let index = 0; index < 8; index += 1) await seedGame(database, team, FINISHED_GAME);
   const gameKey = await seedGame(database, team, { events: [GOAL] });
 
   await setMaxPageCount(1);
@@ -57,19 +57,23 @@ test('a failed save leaves no row behind', async () => {
   expect(await countRows()).toEqual(rowCountsBeforeError);
 });
 
-test('scores are read although their cache cannot be written', async () => {
-  await expect(readScores(database)).rejects.toSatisfy(isStorageFullError);
+test('statistics are read although their cache cannot be written', async () => {
+  await expect(warmBoxScoreCache(database)).rejects.toSatisfy(isStorageFullError);
 
-  expect(await readScoresWithRetry()).toEqual([1, 1, 1, 1, 1, 1, 1, 1, 1, 1]);
+  expect(await readScores()).toEqual([1, 1, 1, 1, 1, 1, 1, 1, 1]);
 });
 
-test('a goal that is saved after space is freed invalidates the stored cache', async () => {
-  await readScoresWithRetry();
+test('a game list is read', async () => {
+  const games = await listGameSummaries(database, team);
+
+  expect(games.map((game) => game.scoreFor)).toEqual([1, 1, 1, 1, 1, 1, 1, 1, 1, 1]);
+});
+
+test('statistics include a goal that is saved after space is freed', async () => {
+  await readScores();
   await setMaxPageCount(10_000);
 
   await recordGameEvent(database, cachedGameKey, GOAL);
 
-  expect((await sql`select gameId from main.box_score_cache`.execute(database.sql)).rows).toEqual(
-    [],
-  );
+  expect(await readScores()).toEqual([2, 1, 1, 1, 1, 1, 1, 1, 1]);
 });

@@ -2,6 +2,7 @@ import { computeBoxScore } from '@hockey/core/statistics/computeBoxScore';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { openMemoryDatabase } from '../../dev/standIns/openMemoryDatabase';
+import { warmBoxScoreCache } from '../../src/data/boxScoreCache';
 import { findGameDetail } from '../../src/data/gameDetails';
 import { recordAssist, recordGameEvent, updateGameEvent } from '../../src/data/gameEvents';
 import { listGameEvents } from '../../src/data/gameLogs';
@@ -43,8 +44,8 @@ test('a time beyond the period is refused', async () => {
 });
 
 test('a new event replaces the cached score', async () => {
-  const gameKey = await seedGame(database, team);
-  await listGameSummaries(database, team);
+  const gameKey = await seedGame(database, team, { status: 'finished' });
+  await warmBoxScoreCache(database);
 
   await recordGameEvent(database, gameKey, { actionTypeId: 'goal', period: 1, clockSeconds: 5 });
 

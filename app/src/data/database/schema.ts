@@ -1,5 +1,5 @@
 import type { GameEnding } from '@hockey/core/game/score';
-import type { GameKey, GameStatus } from '@hockey/core/records/game';
+import type { GameKey } from '@hockey/core/records/game';
 import type { RecordsByType, RecordType } from '@hockey/core/records/recordSchemas';
 import type { Rejection } from '@hockey/core/sync/syncRecords';
 import type { Role } from '@hockey/core/sync/teams';
@@ -40,10 +40,9 @@ interface OutboxTable {
   rejectionCode: Rejection['code'] | null;
 }
 
-/** The score is repeated outside `boxScoreJson`, so that game lists parse no JSON. */
+/** Finished games only. The score is repeated outside `boxScoreJson`, so that lists parse no JSON. */
 interface BoxScoreCacheTable extends GameKey {
   statisticsVersion: number;
-  status: GameStatus;
   ending: GameEnding;
   scoreFor: number;
   scoreAgainst: number;

@@ -12,7 +12,7 @@ import { findPlayerDetail } from '../../data/scopeDetails';
 import type { ScreenProps } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
 import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
-import { useScreenQuery } from '../../state/useScreenQuery';
+import { useStatisticsQuery } from '../../state/useScreenQuery';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { GroupedList } from '../../ui/GroupedList';
@@ -37,8 +37,8 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): Reac
   const { t } = translator;
   const { t: translateGames } = useTranslation('games');
   const isReadOnly = useIsTeamReadOnly(teamId);
-  const query = useScreenQuery([teamId, playerId, filter], (database) =>
-    findPlayerDetail(database, { teamId, playerId }, filter),
+  const query = useStatisticsQuery([teamId, playerId, filter], (database, options) =>
+    findPlayerDetail(database, { teamId, playerId }, filter, options),
   );
   const detail = query.data;
   const summary = useMemo(

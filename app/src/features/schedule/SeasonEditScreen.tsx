@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { listGameSummaries } from '../../data/gameSummaries';
+import { countGames } from '../../data/gameScopes';
 import { deleteRecord, saveRecord } from '../../data/records/saveRecord';
 import { createSeason, findSeason, listSeasons } from '../../data/seasons';
 import { findTeam } from '../../data/teams';
@@ -47,13 +47,13 @@ export function SeasonEditScreen({ route }: ScreenProps<'SeasonEdit'>): ReactNod
       if (!(await findTeam(database, teamId))) return null;
       if (seasonId) {
         const season = await findSeason(database, teamId, seasonId);
-        const games = await listGameSummaries(database, { teamId, seasonId });
+        const gameCount = await countGames(database, { teamId, seasonId });
         return (
           season && {
             teamId,
             season,
             defaultValues: seasonFormSchema.parse(season),
-            gameCount: games.length,
+            gameCount,
           }
         );
       }

@@ -4,7 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { listGameSummaries } from '../../data/gameSummaries';
+import { countGames } from '../../data/gameScopes';
 import { deleteRecord, saveRecord } from '../../data/records/saveRecord';
 import { findSeason } from '../../data/seasons';
 import { findTournament } from '../../data/tournaments';
@@ -36,8 +36,8 @@ export function TournamentEditScreen({ route }: ScreenProps<'TournamentEdit'>): 
       if (!season) return null;
       if (!tournamentId) return { season, tournament: null, gameCount: 0 };
       const tournament = await findTournament(database, teamId, tournamentId);
-      const games = await listGameSummaries(database, { teamId, tournamentId });
-      return tournament && { season, tournament, gameCount: games.length };
+      const gameCount = await countGames(database, { teamId, tournamentId });
+      return tournament && { season, tournament, gameCount };
     },
   );
   const isReadOnly = useIsTeamReadOnly(teamId);

@@ -10,7 +10,7 @@ import { findEntryGapGames } from '../../data/entryGaps';
 import type { ScreenProps } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
 import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
-import { useScreenQuery } from '../../state/useScreenQuery';
+import { useStatisticsQuery } from '../../state/useScreenQuery';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { GroupedList } from '../../ui/GroupedList';
@@ -31,8 +31,8 @@ export function EntryGapsScreen({ route, navigation }: ScreenProps<'EntryGaps'>)
   const isReadOnly = useIsTeamReadOnly(route.params.teamId);
   const { editEvent, confirmationSheet } = useEventEditor({ isFinished: true, isReadOnly });
   const [detailCount, setDetailCount] = useState(GAMES_PER_PAGE);
-  const query = useScreenQuery([route.params, detailCount], (database) =>
-    findEntryGapGames(database, { ...route.params, detailCount }),
+  const query = useStatisticsQuery([route.params, detailCount], (database, options) =>
+    findEntryGapGames(database, { ...route.params, detailCount }, options),
   );
   if (!query.data) return <QueryFallbackScreen query={query} />;
   const { scope, games, details } = query.data;

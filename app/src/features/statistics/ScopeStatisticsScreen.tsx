@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { findScopeDetail } from '../../data/scopeDetails';
 import type { ScreenProps } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
-import { useScreenQuery } from '../../state/useScreenQuery';
+import { useStatisticsQuery } from '../../state/useScreenQuery';
 import { Header } from '../../ui/Header';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
@@ -19,8 +19,8 @@ export function ScopeStatisticsScreen({
 }: ScreenProps<'ScopeStatistics'>): ReactNode {
   const { teamId, filter } = route.params;
   const translator = useReportTranslator();
-  const query = useScreenQuery([teamId, filter], (database) =>
-    findScopeDetail(database, teamId, filter),
+  const query = useStatisticsQuery([teamId, filter], (database, options) =>
+    findScopeDetail(database, teamId, filter, options),
   );
   if (!query.data) return <QueryFallbackScreen query={query} isScoreboard />;
   const scope = query.data;

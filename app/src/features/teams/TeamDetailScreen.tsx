@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { findScopeDetail } from '../../data/scopeDetails';
 import type { ScreenProps, TeamTab } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
-import { useScreenQuery } from '../../state/useScreenQuery';
+import { useStatisticsQuery } from '../../state/useScreenQuery';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
@@ -28,8 +28,8 @@ export function TeamDetailScreen({ route, navigation }: ScreenProps<'TeamDetail'
   const { t } = useTranslation(['teams', 'settings']);
   const translator = useReportTranslator();
   const [filter, setFilter] = useState<ScopeFilter>();
-  const query = useScreenQuery(['team', teamId, filter], (database) =>
-    findScopeDetail(database, teamId, filter),
+  const query = useStatisticsQuery(['team', teamId, filter], (database, options) =>
+    findScopeDetail(database, teamId, filter, options),
   );
   if (!query.data) return <QueryFallbackScreen query={query} isScoreboard />;
   const scope = query.data;
