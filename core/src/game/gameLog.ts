@@ -26,12 +26,8 @@ export interface GameLog {
 }
 
 export function getGameStatus(log: GameLog): GameStatus {
-  return deriveGameStatus({ hasResult: log.result !== null, hasClock: log.clockTime !== null });
-}
-
-export function deriveGameStatus(game: { hasResult: boolean; hasClock: boolean }): GameStatus {
-  if (game.hasResult) return 'finished';
-  return game.hasClock ? 'live' : 'draft';
+  if (log.result) return 'finished';
+  return log.clockTime ? 'live' : 'draft';
 }
 
 export function excludeShootout(events: GameEvent[]): GameEvent[] {
