@@ -3,7 +3,7 @@ import type { SentReport } from '@hockey/core/records/sentReport';
 import type { ReportSnapshot } from '@hockey/core/reports/reportSnapshot';
 import { runWriteTransaction, type Database } from './database/database';
 import { saveRecord } from './records/saveRecord';
-import { findTeam } from './teams';
+import { findTeam, listTeams } from './teams';
 
 export type SentReportSummary = Pick<
   SentReport,
@@ -18,17 +18,14 @@ export function saveSentReport(database: Database, snapshot: ReportSnapshot): Pr
   });
 }
 
-/** Returns the reports of every existing team, latest first, without reading their bodies. */
-export function listSentReports(database: Database): Promise<SentReportSummary[]> {
+/** Returns the reports of every visible team, latest first, without reading their bodies. */
+export async function listSentReports(database: Database): Promise<SentReportSummary[]> {
+  const teamIds = (await listTeams(database)).map((team) => team.id);
   return database.sql
     .selectFrom('sent_report')
     .select(['teamId', 'id', 'scope', 'language', 'sentAt', 'subject'])
     .where('deleted', '=', false)
-    .where(
-      'teamId',
-      'in',
-      database.sql.selectFrom('team').select('id').where('deleted', '=', false),
-    )
+    .where('teamId', 'in', teamIds)
     .orderBy('sentAt', 'desc')
     .orderBy('id', 'desc')
     .execute();

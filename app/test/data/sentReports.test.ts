@@ -2,6 +2,7 @@ import { REPORT_COLORS } from '@hockey/core/reports/html/markup';
 import { expect, test } from 'vitest';
 import { openMemoryDatabase } from '../../dev/standIns/openMemoryDatabase';
 import { deleteSentReport, listSentReports, saveSentReport } from '../../src/data/sentReports';
+import { linkTeam } from '../../src/data/sync/teamLinks';
 import { deleteTeam } from '../../src/data/teams';
 import { buildFileName } from '../../src/services/buildFileName';
 import { THEMES } from '../../src/ui/theme';
@@ -37,6 +38,15 @@ test('the reports of a deleted team are not listed', async () => {
   const { database, teamId } = await seedReports(['First']);
 
   await deleteTeam(database, teamId);
+
+  expect(await listSentReports(database)).toEqual([]);
+});
+
+test('the reports of a signed-out account’s team are not listed', async () => {
+  const { database, teamId } = await seedReports(['First']);
+  const account = { id: database.generateId(), username: 'coach' };
+
+  await linkTeam(database, account, { teamId, role: 'owner', state: 'active' });
 
   expect(await listSentReports(database)).toEqual([]);
 });
