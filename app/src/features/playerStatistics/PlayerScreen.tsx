@@ -2,19 +2,15 @@ import { joinLabels } from '@hockey/core/locales/gameLabels';
 import { isEventGap } from '@hockey/core/statistics/entryNotes';
 import {
   buildPlayerSummary,
+  type GameLogEntry,
   type PlayerDetail,
   type PlayerSummary,
 } from '@hockey/core/statistics/playerSummary';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 import { findPlayerDetail } from '../../data/scopeDetails';
-import type { ScreenProps } from '../../navigation/routes';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
-import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useStatisticsQuery } from '../../state/useScreenQuery';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { GroupedList } from '../../ui/GroupedList';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
@@ -22,6 +18,7 @@ import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { OutcomeBadge } from '../games/OutcomeBadge';
+import { EmptyScopeState } from '../statistics/EmptyScopeState';
 import { EntryNotes } from '../statistics/EntryNotes';
 import { GameChartCard } from '../statistics/GameChartCard';
 import { InsightsSection } from '../statistics/InsightsSection';
@@ -31,31 +28,39 @@ import { SummaryTable } from '../statistics/SummaryTable';
 import { PlayerHeader } from './PlayerHeader';
 import { TotalsCard } from './TotalsCard';
 
-export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): ReactNode {
+interface PlayerPageProps {
+  detail: PlayerDetail;
+  summary: PlayerSummary;
+}
+
+export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNode {
   const { teamId, playerId, filter, group } = route.params;
   const translator = useReportTranslator();
-  const { t } = translator;
-  const { t: translateGames } = useTranslation('games');
-  const isReadOnly = useIsTeamReadOnly(teamId);
-  const query = useStatisticsQuery([teamId, playerId, filter], (database, options) =>
-    findPlayerDetail(database, { teamId, playerId }, filter, options),
+  // As query data, the unchanged parts of the summary keep their identity and are not drawn again.
+  const query = useStatisticsQuery(
+    [route.params, translator.language],
+    async (database, options): Promise<PlayerPageProps | null> => {
+      const detail = await findPlayerDetail(database, { teamId, playerId }, filter, options);
+      return detail && { detail, summary: buildPlayerSummary(detail, translator, group) };
+    },
   );
-  const detail = query.data;
-  const summary = useMemo(
-    () => detail && buildPlayerSummary(detail, translator, group),
-    [detail, translator, group],
+  return query.data ? (
+    <PlayerPage {...query.data} />
+  ) : (
+    <QueryFallbackScreen query={query} isScoreboard />
   );
-  if (!detail || !summary) return <QueryFallbackScreen query={query} isScoreboard />;
+}
 
+const PlayerPage = memo(function PlayerPage({ detail, summary }: PlayerPageProps): ReactNode {
+  const { t } = useReportTranslator();
+  const navigation = useAppNavigation();
+  const { scope } = detail;
   return (
     <Screen header={<PlayerHeader detail={detail} summary={summary} />}>
       <GroupedList
         header={
           <Column gap="md">
-            <ScopePicker
-              scope={detail.scope}
-              onChange={(value) => navigation.setParams({ filter: value })}
-            />
+            <ScopePicker scope={scope} onChange={(filter) => navigation.setParams({ filter })} />
             {summary.gameLog.length > 0 && <SummaryCards detail={detail} summary={summary} />}
             {summary.seasons.rows.length > 0 && (
               <SummaryTable {...summary.seasons} hasTotalColumn={false} />
@@ -64,44 +69,34 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>): Reac
         }
         sections={[{ key: 'games', title: t('player.gameLog'), data: summary.gameLog }]}
         getKey={(entry) => entry.gameId}
-        renderItem={(entry) => (
-          <ListRow
-            title={entry.opponent}
-            subtitle={`${entry.date}\n${entry.detail}`}
-            accessibilityLabel={joinLabels([entry.opponent, entry.score, entry.date, entry.detail])}
-            leading={
-              <OutcomeBadge outcome={entry.outcome} letter={entry.outcomeLetter} size={36} />
-            }
-            trailing={<Text variant="digitsSmall">{entry.score}</Text>}
-            onPress={() => navigation.navigate('GameStatistics', { teamId, gameId: entry.gameId })}
-          />
-        )}
-        empty={
-          <EmptyState
-            icon={ChartColumn}
-            title={t('scope.emptyTitle')}
-            message={t('scope.emptyMessage')}
-          >
-            {!isReadOnly && (
-              <Button
-                label={translateGames('new')}
-                onPress={() => navigation.navigate('GameEdit', { teamId })}
-              />
-            )}
-          </EmptyState>
-        }
+        renderItem={(entry) => <GameLogRow teamId={scope.team.id} entry={entry} />}
+        empty={<EmptyScopeState scope={scope} />}
       />
     </Screen>
   );
-}
+});
 
-function SummaryCards({
-  detail,
-  summary,
+const GameLogRow = memo(function GameLogRow({
+  teamId,
+  entry,
 }: {
-  detail: PlayerDetail;
-  summary: PlayerSummary;
+  teamId: string;
+  entry: GameLogEntry;
 }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      title={entry.opponent}
+      subtitle={`${entry.date}\n${entry.detail}`}
+      accessibilityLabel={joinLabels([entry.opponent, entry.score, entry.date, entry.detail])}
+      leading={<OutcomeBadge outcome={entry.outcome} letter={entry.outcomeLetter} size={36} />}
+      trailing={<Text variant="digitsSmall">{entry.score}</Text>}
+      onPress={() => navigation.navigate('GameStatistics', { teamId, gameId: entry.gameId })}
+    />
+  );
+});
+
+function SummaryCards({ detail, summary }: PlayerPageProps): ReactNode {
   const { t } = useReportTranslator();
   const noteProps = { scope: detail.scope, playerId: detail.player.id };
   return (

@@ -3,7 +3,7 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listPlayers } from '../../data/players';
 import { UI_TRANSLATOR } from '../../i18n/i18n';
@@ -74,27 +74,20 @@ export function PlayersTab({ teamId }: { teamId: string }): ReactNode {
           )}
         </EmptyState>
       }
-      renderItem={(player) => (
-        <PlayerRow
-          player={player}
-          roster={players}
-          onPress={() => navigation.navigate('Player', { teamId, playerId: player.id })}
-        />
-      )}
+      renderItem={(player) => <PlayerRow player={player} roster={players} />}
     />
   );
 }
 
-function PlayerRow({
+const PlayerRow = memo(function PlayerRow({
   player,
   roster,
-  onPress,
 }: {
   player: Player;
   roster: Player[];
-  onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation('players');
+  const navigation = useAppNavigation();
   // Two phones can assign the same number before they sync.
   const holder = findNumberHolder(roster, player);
   const warning = holder && t('alsoWornBy', { name: getFullName(holder) });
@@ -106,7 +99,7 @@ function PlayerRow({
       subtitleColor={warning ? 'warning' : 'textMuted'}
       accessibilityLabel={warning ? `${label}, ${warning}` : label}
       leading={<NumberBadge number={player.number} tone={warning ? 'warningTint' : 'neutral'} />}
-      onPress={onPress}
+      onPress={() => navigation.navigate('Player', { teamId: player.teamId, playerId: player.id })}
     />
   );
-}
+});

@@ -1,10 +1,11 @@
 import { buildScopeReport } from '@hockey/core/reports/buildScopeReport';
-import { describeScope } from '@hockey/core/statistics/scope';
+import { describeScope, type ScopeFilter } from '@hockey/core/statistics/scope';
 import type { ReactNode } from 'react';
 import { findScopeDetail } from '../../data/scopeDetails';
 import type { ScreenProps } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
 import { useStatisticsQuery } from '../../state/useScreenQuery';
+import { useStableCallback } from '../../state/useStableCallback';
 import { Header } from '../../ui/Header';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
@@ -21,6 +22,9 @@ export function ScopeStatisticsScreen({
   const translator = useReportTranslator();
   const query = useStatisticsQuery([teamId, filter], (database, options) =>
     findScopeDetail(database, teamId, filter, options),
+  );
+  const changeFilter = useStableCallback((value: ScopeFilter) =>
+    navigation.setParams({ filter: value }),
   );
   if (!query.data) return <QueryFallbackScreen query={query} isScoreboard />;
   const scope = query.data;
@@ -41,10 +45,7 @@ export function ScopeStatisticsScreen({
         </Header>
       }
     >
-      <StatisticsTab
-        scope={scope}
-        onFilterChange={(value) => navigation.setParams({ filter: value })}
-      />
+      <StatisticsTab scope={scope} onFilterChange={changeFilter} />
     </Screen>
   );
 }

@@ -2,16 +2,12 @@ import type { PlayerGroup } from '@hockey/core/statistics/columnDefinitions';
 import { isEventGap, listEntryNotes } from '@hockey/core/statistics/entryNotes';
 import { getScopeFilter, type ScopeDetail, type ScopeFilter } from '@hockey/core/statistics/scope';
 import { sumBoxScores } from '@hockey/core/statistics/sumBoxScores';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { useReportTranslator } from '../../state/SettingsProvider';
-import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { ScrollContent } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { EmptyScopeState } from './EmptyScopeState';
 import { EntryNotes } from './EntryNotes';
 import { PlayerTable } from './PlayerTable';
 import { ScopePicker } from './ScopePicker';
@@ -22,39 +18,28 @@ interface StatisticsTabProps {
   onFilterChange: (filter: ScopeFilter) => void;
 }
 
-/** The skater table, the goalie table and the team page of one scope. */
-export function StatisticsTab({ scope, onFilterChange }: StatisticsTabProps): ReactNode {
-  const { t } = useTranslation('games');
+/**
+ * The skater table, the goalie table and the team page of one scope. It is memoized because its
+ * screen renders again whenever it gains or loses focus.
+ */
+export const StatisticsTab = memo(function StatisticsTab({
+  scope,
+  onFilterChange,
+}: StatisticsTabProps): ReactNode {
   const translator = useReportTranslator();
   const navigation = useAppNavigation();
   const [view, setView] = useState<PlayerGroup | 'team'>('skaters');
   const { games, players, actions } = scope;
   const totals = useMemo(() => sumBoxScores(games.map((game) => game.boxScore)), [games]);
   const teamId = scope.team.id;
-  const isReadOnly = useIsTeamReadOnly(teamId);
   const filter = getScopeFilter(scope);
   const scopePicker = <ScopePicker scope={scope} onChange={onFilterChange} />;
 
   if (games.length === 0) {
-    const tournament =
-      scope.tournament ?? scope.tournaments.find(({ seasonId }) => seasonId === filter.seasonId);
     return (
       <ScrollContent>
         {scopePicker}
-        <EmptyState
-          icon={ChartColumn}
-          title={translator.t('scope.emptyTitle')}
-          message={translator.t('scope.emptyMessage')}
-        >
-          {!isReadOnly && (
-            <Button
-              label={t('new')}
-              onPress={() =>
-                navigation.navigate('GameEdit', { teamId, tournamentId: tournament?.id })
-              }
-            />
-          )}
-        </EmptyState>
+        <EmptyScopeState scope={scope} />
       </ScrollContent>
     );
   }
@@ -102,4 +87,4 @@ export function StatisticsTab({ scope, onFilterChange }: StatisticsTabProps): Re
       }
     />
   );
-}
+});
