@@ -23,7 +23,7 @@ export function Text({
     <NativeText
       {...props}
       style={[
-        TEXT_VARIANTS[variant],
+        styles[variant],
         { color: colors[color], textAlign: align },
         isTabular && styles.tabular,
         style,
@@ -32,4 +32,4 @@ export function Text({
   );
 }
 
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({ ...TEXT_VARIANTS, tabular: { fontVariant: ['tabular-nums'] } });
