@@ -61,9 +61,8 @@ export function recordGameEvent(
     if (precedingEvent && input.shotEventId === undefined) {
       event.shotEventId = getDefaultShotEventId([precedingEvent], event);
     }
-    await saveGameEvent(transaction, event);
     await addUndoEntry(transaction, event);
-    return event;
+    return saveGameEvent(transaction, event);
   });
 }
 
@@ -80,8 +79,7 @@ export function updateGameEvent(
       .where('id', '=', id)
       .where('deleted', '=', false)
       .executeTakeFirstOrThrow();
-    const event = applyEventUpdate(storedEvent, update);
-    await saveGameEvent(transaction, event);
+    const event = await saveGameEvent(transaction, applyEventUpdate(storedEvent, update));
 
     // A goal and its linked shot are one shot, so a corrected scorer applies to both.
     if (event.playerId !== storedEvent.playerId && event.shotEventId === storedEvent.shotEventId) {
@@ -110,14 +108,14 @@ export function recordAssist(
   });
 }
 
-async function saveGameEvent(transaction: Transaction, event: GameEvent): Promise<void> {
+async function saveGameEvent(transaction: Transaction, event: GameEvent): Promise<GameEvent> {
   const periodSeconds = getPeriodSeconds(await getGame(transaction, event), event.period);
   if (event.clockSeconds > periodSeconds) {
     throw new RangeError(
       `clockSeconds ${event.clockSeconds} exceeds periodSeconds ${periodSeconds}`,
     );
   }
-  await saveRecord(transaction, 'event', event);
+  return saveRecord(transaction, 'event', event);
 }
 
 /** Returns the last event up to the time of `event` in its period. */

@@ -10,7 +10,7 @@ export type SentReportSummary = Pick<
   'teamId' | 'id' | 'scope' | 'language' | 'sentAt' | 'subject'
 >;
 
-export function saveSentReport(database: Database, snapshot: ReportSnapshot): Promise<void> {
+export function saveSentReport(database: Database, snapshot: ReportSnapshot): Promise<SentReport> {
   return saveRecord(database, 'sent_report', {
     ...snapshot,
     id: database.generateId(),

@@ -1,6 +1,7 @@
 import type { RecordKey } from '@hockey/core/records/fields';
 import {
   RECORD_SCHEMAS,
+  type AnyRecord,
   type RecordsByType,
   type RecordType,
 } from '@hockey/core/records/recordSchemas';
@@ -13,13 +14,19 @@ import { readStoredTimestamps, writeRows } from './writeRows';
 export type RecordInput<Type extends RecordType> = RecordKey &
   Omit<RecordsByType[Type], 'updatedAt' | 'deleted'> & { deleted?: boolean };
 
-/** Validates a record, sets `updatedAt`, and writes it with its outbox entry in one transaction. */
-export function saveRecord<Type extends RecordType>(
+/**
+ * Validates a record, sets `updatedAt`, and writes it with its outbox entry in one transaction.
+ * Returns the record as it is stored.
+ */
+export async function saveRecord<Type extends RecordType>(
   database: Database,
   type: Type,
   input: RecordInput<Type>,
-): Promise<void> {
-  return saveRecords(database, type, [input]);
+): Promise<RecordsByType[Type]> {
+  const [record] = await runWriteTransaction(database, (transaction) =>
+    saveBatch(transaction, input.teamId, type, [input]),
+  );
+  return record as RecordsByType[Type];
 }
 
 export function saveRecords<Type extends RecordType>(
@@ -29,9 +36,6 @@ export function saveRecords<Type extends RecordType>(
 ): Promise<void> {
   return runWriteTransaction(database, async (transaction) => {
     for (const teamId of new Set(inputs.map((input) => input.teamId))) {
-      if (await isTeamReadOnly(transaction, teamId)) {
-        throw new ReadOnlyTeamError(`Team ${teamId} is read-only`);
-      }
       const teamInputs = inputs.filter((input) => input.teamId === teamId);
       for (const batch of splitIntoBatches(teamInputs)) {
         await saveBatch(transaction, teamId, type, batch);
@@ -62,7 +66,10 @@ async function saveBatch(
   teamId: string,
   type: RecordType,
   inputs: RecordKey[],
-): Promise<void> {
+): Promise<AnyRecord[]> {
+  if (await isTeamReadOnly(transaction, teamId)) {
+    throw new ReadOnlyTeamError(`Team ${teamId} is read-only`);
+  }
   const ids = inputs.map((input) => input.id);
   const storedTimestamps = await readStoredTimestamps(transaction, teamId, type, ids);
   const now = transaction.getNow();
@@ -78,4 +85,5 @@ async function saveBatch(
     .replaceInto('outbox')
     .values(ids.map((recordId) => ({ teamId, recordType: type, recordId })))
     .execute();
+  return records;
 }
