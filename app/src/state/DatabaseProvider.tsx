@@ -42,22 +42,30 @@ export function DatabaseProvider({
   );
   useCacheWarming(database);
 
-  useEffect(
-    () =>
-      subscribeToCommits(database, () => {
-        // Without cancelling, a first read that began before the commit would be marked as fresh.
-        void queryClient
-          .cancelQueries(DATABASE_QUERIES)
-          .then(() => queryClient.invalidateQueries(DATABASE_QUERIES));
-      }),
-    [database, queryClient],
-  );
+  useEffect(() => {
+    let timeout: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = subscribeToCommits(database, () => {
+      clearTimeout(timeout);
+      // The timer lets the tap that caused the commit draw its frame first.
+      timeout = setTimeout(() => void refreshQueries(queryClient), 0);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timeout);
+    };
+  }, [database, queryClient]);
 
   return (
     <DatabaseContext value={database}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     </DatabaseContext>
   );
+}
+
+async function refreshQueries(queryClient: QueryClient): Promise<void> {
+  // Without cancelling, a first read that began before the commit would be marked as fresh.
+  await queryClient.cancelQueries(DATABASE_QUERIES);
+  await queryClient.invalidateQueries(DATABASE_QUERIES);
 }
 
 export function useDatabase(): Database {

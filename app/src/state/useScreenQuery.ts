@@ -20,11 +20,10 @@ export function useScreenQuery<Data>(
   read: (database: Database) => Promise<Data>,
 ): UseQueryResult<Data> {
   const database = useDatabase();
-  const route = useRoute();
+  const screenQueryKey = useScreenQueryKey(queryKey);
   const isFocused = useIsFocused();
   return useQuery({
-    // The route key keeps a form from taking its initial values from a covered screen's stale data.
-    queryKey: [route.key, ...queryKey],
+    queryKey: screenQueryKey,
     queryFn: ({ signal }) =>
       runRestartableRead(database, read, signal).catch((error: unknown) =>
         retryReadOnFullStorage(error, database, read),
@@ -32,4 +31,9 @@ export function useScreenQuery<Data>(
     enabled: isFocused,
     placeholderData: keepPreviousData,
   });
+}
+
+/** The route key keeps a form from taking its initial values from a covered screen's stale data. */
+export function useScreenQueryKey(queryKey: QueryKey): QueryKey {
+  return [useRoute().key, ...queryKey];
 }

@@ -6,23 +6,31 @@ import { useServices } from '../services/ServicesContext';
 import { useShowToast } from '../ui/overlayStore';
 import { useDatabase } from './DatabaseProvider';
 
-/** Resolves to true after the commit. On failure it tells the user and resolves to false. */
-type RunWrite = (work: (database: Database) => Promise<unknown>) => Promise<boolean>;
+/**
+ * After the commit it passes the result of `work` to `onCommit`, and resolves to true. On failure it
+ * tells the user and resolves to false.
+ */
+export type RunWrite = <Result>(
+  work: (database: Database) => Promise<Result>,
+  onCommit?: (result: Result) => void,
+) => Promise<boolean>;
 
 /** Returns the function through which screens write. Each call is one transaction. */
 export function useWrite(): RunWrite {
   const database = useDatabase();
   const showWriteError = useShowWriteError();
 
-  return async (work) => {
-    try {
-      await runWriteTransaction(database, work);
-      return true;
-    } catch (error) {
-      showWriteError(error);
-      return false;
-    }
-  };
+  return (work, onCommit) =>
+    runWriteTransaction(database, work).then(
+      (result) => {
+        onCommit?.(result);
+        return true;
+      },
+      (error: unknown) => {
+        showWriteError(error);
+        return false;
+      },
+    );
 }
 
 export function useShowWriteError(): (error: unknown) => void {

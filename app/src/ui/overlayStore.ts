@@ -1,6 +1,8 @@
 import { createContext, use } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
+const DOUBLE_TAP_MS = 300;
+
 type ToastKind = 'success' | 'error';
 
 /** The state of what is drawn above every screen and sheet. */
@@ -12,20 +14,24 @@ interface OverlayState {
   hideToast: () => void;
   /** Ignores touches for the length of a double tap. */
   blockTouches: () => void;
-  unblockTouches: () => void;
+
   /** Returns the function that unregisters the sheet. */
   registerOpenSheet: () => () => void;
 }
 
 export function createOverlayStore(): StoreApi<OverlayState> {
+  let unblockTimeout: ReturnType<typeof setTimeout> | undefined;
   return createStore<OverlayState>((set) => ({
     toast: null,
     isBlockingTouches: false,
     openSheetCount: 0,
     showToast: (kind, message) => set({ toast: { kind, message } }),
     hideToast: () => set({ toast: null }),
-    blockTouches: () => set({ isBlockingTouches: true }),
-    unblockTouches: () => set({ isBlockingTouches: false }),
+    blockTouches: () => {
+      set({ isBlockingTouches: true });
+      clearTimeout(unblockTimeout);
+      unblockTimeout = setTimeout(() => set({ isBlockingTouches: false }), DOUBLE_TAP_MS);
+    },
     registerOpenSheet: () => {
       set((state) => ({ openSheetCount: state.openSheetCount + 1 }));
       return () => set((state) => ({ openSheetCount: state.openSheetCount - 1 }));

@@ -60,13 +60,24 @@ describe('entry', () => {
     expect(await listGameEvents(database, gameKey)).toHaveLength(1);
   });
 
-  test('a failed write says so and is not shown as recorded', async () => {
+  test('a failed write says so', async () => {
     const { state } = await renderGame();
     state.isStorageFull = true;
 
     await recordGoal();
 
     expect(await screen.findByText(/^Not saved: your phone’s storage is full/)).toBeOnTheScreen();
+  });
+
+  test('a failed write is not shown as recorded', async () => {
+    const { state } = await renderGame();
+    state.isStorageFull = true;
+
+    await recordGoal();
+
+    expect(
+      screen.getByLabelText('Ice Wolves 0', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
     expect(screen.queryByText(/^Goal recorded/)).toBeNull();
   });
 

@@ -67,7 +67,7 @@ export function GameStatisticsScreen({
         </>
       }
     >
-      <Scoreboard detail={detail} analysis={analysis} translator={translator}>
+      <Scoreboard detail={detail} translator={translator}>
         <Text
           variant="caption"
           color="onScoreboardMuted"

@@ -1,28 +1,30 @@
 import type { GameDetail } from '@hockey/core/game/gameDetail';
 import { isActionEnabled } from '@hockey/core/game/teamActions';
 import type { Translator } from '@hockey/core/locales/translator';
-import type { GameAnalysis } from '@hockey/core/statistics/analyzeGame';
+import { mergeLinkedShots } from '@hockey/core/game/linkedShots';
+import { computeScore } from '@hockey/core/game/score';
 import { countShotsOnGoal } from '@hockey/core/statistics/teamTotals';
 import type { Side } from '@hockey/core/game/side';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { GRID_FONT_SCALE, SPACING } from '../../ui/theme';
 
 interface ScoreboardProps {
   detail: GameDetail;
-  analysis: GameAnalysis;
+
   translator: Translator;
   /** Shown between the two teams. */
   children: ReactNode;
 }
 
-export function Scoreboard({ detail, analysis, translator, children }: ScoreboardProps): ReactNode {
-  const { score, countedEvents } = analysis;
+export function Scoreboard({ detail, translator, children }: ScoreboardProps): ReactNode {
+  const score = computeScore(detail);
+  const countedEvents = mergeLinkedShots(detail.events);
 
-  function describeShots(side: Side, actionId: string): string | null {
+  function countShots(side: Side, actionId: string): number | null {
     if (score.ending === 'score_only' || !isActionEnabled(detail.actions, actionId)) return null;
-    return translator.t('game.shots', { count: countShotsOnGoal(countedEvents, side) });
+    return countShotsOnGoal(countedEvents, side);
   }
 
   return (
@@ -30,26 +32,30 @@ export function Scoreboard({ detail, analysis, translator, children }: Scoreboar
       <TeamScore
         name={detail.team.name}
         score={score.scoreFor}
-        shots={describeShots('us', 'shot_on_goal')}
+        shotCount={countShots('us', 'shot_on_goal')}
+        translator={translator}
       />
       <View style={styles.centre}>{children}</View>
       <TeamScore
         name={detail.game.opponent}
         score={score.scoreAgainst}
-        shots={describeShots('opponent', 'save')}
+        shotCount={countShots('opponent', 'save')}
+        translator={translator}
       />
     </View>
   );
 }
 
-function TeamScore({
+const TeamScore = memo(function TeamScore({
   name,
   score,
-  shots,
+  shotCount,
+  translator,
 }: {
   name: string;
   score: number;
-  shots: string | null;
+  shotCount: number | null;
+  translator: Translator;
 }): ReactNode {
   return (
     <View style={styles.team}>
@@ -67,19 +73,19 @@ function TeamScore({
           {score}
         </Text>
       </View>
-      {shots !== null && (
+      {shotCount !== null && (
         <Text
           variant="caption"
           color="onScoreboardMuted"
           align="center"
           maxFontSizeMultiplier={GRID_FONT_SCALE}
         >
-          {shots}
+          {translator.t('game.shots', { count: shotCount })}
         </Text>
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scoreboard: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.md },

@@ -2,7 +2,7 @@ import { getScoringSide } from '@hockey/core/game/builtInActions';
 import type { GameDetail } from '@hockey/core/game/gameDetail';
 import { isOvertime } from '@hockey/core/game/gameTime';
 import type { GameAnalysis } from '@hockey/core/statistics/analyzeGame';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Sheet } from '../../ui/Sheet';
 import { ReassignPage } from '../events/ReassignPage';
 import { useSetStep, useStep, type EntryStep } from './entryStore';
@@ -19,10 +19,7 @@ interface EntrySheetProps {
   analysis: GameAnalysis;
 }
 
-export const EntrySheet = memo(function EntrySheet({
-  detail,
-  analysis,
-}: EntrySheetProps): ReactNode {
+export function EntrySheet({ detail, analysis }: EntrySheetProps): ReactNode {
   const step = useStep();
   const setStep = useSetStep();
   if (!step) return null;
@@ -39,7 +36,7 @@ export const EntrySheet = memo(function EntrySheet({
       <StepPage detail={detail} analysis={analysis} step={step} />
     </Sheet>
   );
-});
+}
 
 function StepPage({ detail, analysis, step }: EntrySheetProps & { step: EntryStep }): ReactNode {
   switch (step.name) {

@@ -1,10 +1,9 @@
 import { toggleClock } from '@hockey/core/game/clockState';
 import type { GameDetail } from '@hockey/core/game/gameDetail';
 import { SHOOTOUT_PERIOD } from '@hockey/core/game/gameTime';
-import { countShootoutGoals, formatScore } from '@hockey/core/game/score';
+import { countShootoutGoals, formatScore, type Score } from '@hockey/core/game/score';
 import { getPeriodName, joinLabels } from '@hockey/core/locales/gameLabels';
 import { getGameKey } from '@hockey/core/records/game';
-import type { GameAnalysis } from '@hockey/core/statistics/analyzeGame';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pause from 'lucide-react-native/icons/pause';
@@ -24,25 +23,25 @@ import { Text } from '../../ui/Text';
 import { GRID_FONT_SCALE, RADII, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { DuplicateEventNotice } from '../events/DuplicateEventNotice';
-import { Scoreboard } from '../games/Scoreboard';
 import { useGameClock } from '../games/useGameClock';
 import { useSetStep } from './entryStore';
+import { LatestScoreboard } from './LatestScoreboard';
 import { ScoreboardChips } from './ScoreboardChips';
 
-export const LiveHeader = memo(function LiveHeader({
+export function LiveHeader({
   detail,
-  analysis,
+  score,
   isReadOnly,
 }: {
   detail: GameDetail;
-  analysis: GameAnalysis;
+  score: Score;
   isReadOnly: boolean;
 }): ReactNode {
   const { team, game, tournament, clock } = detail;
   const { t } = useTranslation(['liveEntry', 'sync']);
   const hasSyncFailed = useSyncState(({ outcome }) => outcome !== null && outcome !== 'synced');
   useChangeAnnouncement(
-    t('scoreAnnouncement', { team: team.name, opponent: game.opponent, ...analysis.score }),
+    t('scoreAnnouncement', { team: team.name, opponent: game.opponent, ...score }),
   );
 
   return (
@@ -60,7 +59,7 @@ export const LiveHeader = memo(function LiveHeader({
         </>
       }
     >
-      <Scoreboard detail={detail} analysis={analysis} translator={UI_TRANSLATOR}>
+      <LatestScoreboard>
         <Text variant="label" color="onScoreboardMuted" maxFontSizeMultiplier={GRID_FONT_SCALE}>
           {getPeriodName(game, clock.isShootout ? SHOOTOUT_PERIOD : clock.period, UI_TRANSLATOR)}
         </Text>
@@ -71,11 +70,11 @@ export const LiveHeader = memo(function LiveHeader({
         ) : (
           <ClockButton game={game} clock={clock} isReadOnly={isReadOnly} />
         )}
-      </Scoreboard>
+      </LatestScoreboard>
       <ScoreboardChips detail={detail} isReadOnly={isReadOnly} />
     </Header>
   );
-});
+}
 
 const HeaderButtons = memo(function HeaderButtons({
   game,

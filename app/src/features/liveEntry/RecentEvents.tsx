@@ -8,7 +8,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { UndoEntry } from '../../data/undoEntries';
+import type { LiveGame } from '../../data/liveGames';
 import { UI_TRANSLATOR } from '../../i18n/i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { Card, Divider } from '../../ui/Card';
@@ -19,23 +19,17 @@ import { GRID_FONT_SCALE, SPACING } from '../../ui/theme';
 import { EventRow } from '../events/EventRow';
 import { useEntryActions } from './useEntryActions';
 
-interface RecentEventsProps {
-  detail: GameDetail;
+interface RecentEventsProps extends Pick<LiveGame, 'detail' | 'lastEntry'> {
   analysis: GameAnalysis;
-  undoEntry: UndoEntry | null;
 }
 
 /** This device's last entry stays on top with Undo. The other events follow, latest first. */
-export const RecentEvents = memo(function RecentEvents({
-  detail,
-  analysis,
-  undoEntry,
-}: RecentEventsProps): ReactNode {
+export function RecentEvents({ detail, analysis, lastEntry }: RecentEventsProps): ReactNode {
   const { game, clock, players, actions } = detail;
   const { t } = useTranslation('liveEntry');
   const entryActions = useEntryActions(detail);
   const entries = computeScoreSheet(analysis, detail.actions).reverse();
-  const lastEntry = entries.find(({ event }) => event.id === undoEntry?.event.id);
+  const pinnedEntry = entries.find(({ event }) => event.id === lastEntry?.eventId);
 
   function renderRow(entry: ScoreSheetEntry): ReactElement {
     const { period } = entry.event;
@@ -47,7 +41,7 @@ export const RecentEvents = memo(function RecentEvents({
         game={game}
         players={players}
         actions={actions}
-        isScoreVisible={entry.strength !== null && entry !== lastEntry}
+        isScoreVisible={entry.strength !== null && entry !== pinnedEntry}
         periodLabel={
           isEarlierPeriod ? getPeriodAbbreviation(game, period, UI_TRANSLATOR) : undefined
         }
@@ -66,12 +60,12 @@ export const RecentEvents = memo(function RecentEvents({
   }
   return (
     <Card style={styles.card}>
-      {lastEntry && (
+      {pinnedEntry && (
         <>
-          <View style={styles.lastEntry}>
-            <View style={layout.fill}>{renderRow(lastEntry)}</View>
+          <View style={styles.pinnedRow}>
+            <View style={layout.fill}>{renderRow(pinnedEntry)}</View>
             <Chip
-              label={t(undoEntry?.assistPlayerId ? 'undoAssist' : 'undo')}
+              label={t(lastEntry?.assistPlayerId ? 'undoAssist' : 'undo')}
               icon={Undo2}
               tone="inverse"
               maxFontSizeMultiplier={GRID_FONT_SCALE}
@@ -82,7 +76,7 @@ export const RecentEvents = memo(function RecentEvents({
         </>
       )}
       <FlatList
-        data={entries.filter((entry) => entry !== lastEntry)}
+        data={entries.filter((entry) => entry !== pinnedEntry)}
         keyExtractor={({ event }) => event.id}
         renderItem={({ item }) => renderRow(item)}
         ItemSeparatorComponent={Divider}
@@ -91,7 +85,7 @@ export const RecentEvents = memo(function RecentEvents({
       />
     </Card>
   );
-});
+}
 
 interface RecentEventRowProps
   extends ScoreSheetEntry, Pick<GameDetail, 'game' | 'players' | 'actions'> {
@@ -125,5 +119,5 @@ const RecentEventRow = memo(function RecentEventRow({
 
 const styles = StyleSheet.create({
   card: { flex: 1, minHeight: 56, padding: 0, gap: 0, overflow: 'hidden' },
-  lastEntry: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
+  pinnedRow: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
 });

@@ -7,19 +7,20 @@ import { getNetState } from '@hockey/core/game/goalies';
 import { countGoals } from '@hockey/core/game/score';
 import { hasLocationStep } from '@hockey/core/game/teamActions';
 import { getGameKey } from '@hockey/core/records/game';
-import type { EventDetails } from '@hockey/core/records/gameEvent';
+import type { EventDetails, GameEvent } from '@hockey/core/records/gameEvent';
 import { joinPlayerNames } from '@hockey/core/statistics/describeEvent';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Database } from '../../data/database/database';
 import { recordAssist, recordGameEvent } from '../../data/gameEvents';
 import { updateGameClock } from '../../data/games';
+import { applyRecordedEvent } from '../../data/liveGames';
 import { undoLastEntry } from '../../data/undoEntries';
 import { useServices } from '../../services/ServicesContext';
-import { useWrite } from '../../state/useWrite';
+import { useWrite, type RunWrite } from '../../state/useWrite';
 import { useOverlayStore, useShowToast } from '../../ui/overlayStore';
 import { getIntermissionTime } from '../events/defaultEventTime';
 import { useSetStep, type PendingEntry } from './entryStore';
+import { useSetLiveGame } from './useLiveGame';
 
 interface EntryActions {
   /** Tap 1. It writes nothing, except for a save by the goalie in net. */
@@ -39,17 +40,19 @@ export function useEntryActions(detail: GameDetail): EntryActions {
   const setStep = useSetStep();
   const showToast = useShowToast();
   const blockTouches = useOverlayStore((state) => state.blockTouches);
+  const setLiveGame = useSetLiveGame(game.id);
   const isWritingRef = useRef(false);
+  const recordedEntryIdRef = useRef<string>(null);
 
   /** Ignores a repeated tap, both during the write and shortly after it began. */
-  async function writeOnce(work: (database: Database) => Promise<unknown>): Promise<boolean> {
+  const writeOnce: RunWrite = async (work, onCommit) => {
     if (isWritingRef.current) return false;
     isWritingRef.current = true;
     blockTouches();
-    const isSaved = await runWrite(work);
+    const isSaved = await runWrite(work, onCommit);
     isWritingRef.current = false;
     return isSaved;
-  }
+  };
 
   function getEntryTime(actionTypeId: string): GameTime {
     if (clock.isShootout) return { period: SHOOTOUT_PERIOD, clockSeconds: 0 };
@@ -77,18 +80,26 @@ export function useEntryActions(detail: GameDetail): EntryActions {
   }
 
   async function completeEntry(entry: PendingEntry, details: Partial<EventDetails>): Promise<void> {
-    const { actionTypeId } = entry;
-    const isGoal = getScoringSide(actionTypeId) !== null;
-    const isSaved = await writeOnce(async (transaction) => {
-      await recordGameEvent(transaction, gameKey, { ...entry, ...details });
-      if (isGoal && isOvertime(game, entry.period)) {
+    // The player grid stays on screen until the deferred render replaces it.
+    if (recordedEntryIdRef.current === entry.id) return;
+    await writeOnce(async (transaction) => {
+      const event = await recordGameEvent(transaction, gameKey, { ...entry, ...details });
+      if (getScoringSide(entry.actionTypeId) && isOvertime(game, entry.period)) {
         await updateGameClock(transaction, gameKey, () => createStoppedClock(entry));
       }
-    });
-    if (!isSaved) return;
+      return event;
+    }, showRecordedEvent);
+  }
+
+  function showRecordedEvent(event: GameEvent): void {
+    const { actionTypeId } = event;
+    recordedEntryIdRef.current = event.id;
+    setLiveGame((liveGame) => applyRecordedEvent(liveGame, event));
     playHaptic('success');
     const hasOptionalStep =
-      isGoal || actionTypeId === 'penalty' || hasLocationStep(detail.actions, actionTypeId);
+      getScoringSide(actionTypeId) !== null ||
+      actionTypeId === 'penalty' ||
+      hasLocationStep(detail.actions, actionTypeId);
     if (!hasOptionalStep) setStep(null);
   }
 

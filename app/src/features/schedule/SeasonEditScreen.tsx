@@ -80,11 +80,10 @@ function SeasonForm({ teamId, season, defaultValues, gameCount }: SeasonFormProp
   const guard = useLeaveGuard(formState.isDirty);
 
   const submitForm = handleSubmit(async (values) => {
-    const isSaved = await runWrite((database) =>
-      season
-        ? saveRecord(database, 'season', { ...season, ...values })
-        : createSeason(database, { teamId, ...values }, t('defaultTournamentName')),
-    );
+    const isSaved = await runWrite(async (database) => {
+      if (season) await saveRecord(database, 'season', { ...season, ...values });
+      else await createSeason(database, { teamId, ...values }, t('defaultTournamentName'));
+    });
     if (isSaved) guard.leaveScreen();
   });
 

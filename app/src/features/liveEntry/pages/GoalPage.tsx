@@ -4,13 +4,10 @@ import { formatScore } from '@hockey/core/game/score';
 import { hasLocationStep, isActionEnabled } from '@hockey/core/game/teamActions';
 import { joinLabels } from '@hockey/core/locales/gameLabels';
 import type { RinkLocation } from '@hockey/core/game/rink';
-import type { EventUpdate } from '@hockey/core/records/gameEvent';
 import type { GameAnalysis } from '@hockey/core/statistics/analyzeGame';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { updateGameEvent } from '../../../data/gameEvents';
-import { useWrite } from '../../../state/useWrite';
 import { Button } from '../../../ui/Button';
 import { useOverlayStore } from '../../../ui/overlayStore';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
@@ -18,6 +15,7 @@ import { useCloseSheet } from '../../../ui/Sheet';
 import { AssistPicker, OnIcePicker, ShotLinkField, StrengthFields } from '../../events/GoalFields';
 import { LocationPicker } from '../../events/LocationPicker';
 import { getTileGridHeight } from '../../events/Tile';
+import { useUpdateEvent } from '../useUpdateEvent';
 import { RecordedPage, type RecordedEventProps } from './RecordedPages';
 
 const MIN_STEP_HEIGHT = 258;
@@ -30,7 +28,7 @@ export function GoalPage({
   event,
 }: RecordedEventProps & { analysis: GameAnalysis }): ReactNode {
   const { t } = useTranslation(['liveEntry', 'events', 'common']);
-  const runWrite = useWrite();
+  const updateGoal = useUpdateEvent(event);
   const closeSheet = useCloseSheet();
   const blockTouches = useOverlayStore((state) => state.blockTouches);
   const steps = listSteps({ detail, event });
@@ -38,10 +36,6 @@ export function GoalPage({
   const nextStep = steps[steps.indexOf(step) + 1];
   // Every step has the height of the player grid, so that no control moves between steps.
   const stepHeight = Math.max(MIN_STEP_HEIGHT, getTileGridHeight(detail.lineup.length));
-
-  function updateGoal(update: EventUpdate): Promise<boolean> {
-    return runWrite((database) => updateGameEvent(database, event, update));
-  }
 
   async function saveLocation(location: RinkLocation): Promise<void> {
     blockTouches();

@@ -5,6 +5,7 @@ import { getNetState, listReassignedShots } from '@hockey/core/game/goalies';
 import { upsertEvent } from '@hockey/core/game/sortEvents';
 import { getPeriodName } from '@hockey/core/locales/gameLabels';
 import { getGameKey } from '@hockey/core/records/game';
+import type { GameEvent } from '@hockey/core/records/gameEvent';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changeGoalie } from '../../../data/goalieChanges';
@@ -12,7 +13,7 @@ import { UI_TRANSLATOR } from '../../../i18n/i18n';
 import { useWrite } from '../../../state/useWrite';
 import { useOverlayStore } from '../../../ui/overlayStore';
 import { PlayerPickerPage, type PlayerChoice } from '../../events/PlayerPickerPage';
-import { useSetStep, type EntryStep } from '../entryStore';
+import { useSetStep } from '../entryStore';
 
 export function GoaliePage({ detail, time }: { detail: GameDetail; time: GameTime }): ReactNode {
   const { t } = useTranslation('liveEntry');
@@ -22,14 +23,17 @@ export function GoaliePage({ detail, time }: { detail: GameDetail; time: GameTim
 
   async function chooseGoalie({ playerId }: PlayerChoice): Promise<void> {
     blockTouches();
-    let nextStep: EntryStep | null = null;
-    const isSaved = await runWrite(async (database) => {
-      const change = await changeGoalie(database, getGameKey(detail.game), time, playerId);
-      if (!change) return;
-      const shots = listReassignedShots({ ...detail, events: upsertEvent(detail.events, change) });
-      if (shots.length > 0) nextStep = { name: 'reassign', shots };
-    });
-    if (isSaved) setStep(nextStep);
+    await runWrite(
+      (database) => changeGoalie(database, getGameKey(detail.game), time, playerId),
+      showNextStep,
+    );
+  }
+
+  function showNextStep(change: GameEvent | null): void {
+    const shots = change
+      ? listReassignedShots({ ...detail, events: upsertEvent(detail.events, change) })
+      : [];
+    setStep(shots.length > 0 ? { name: 'reassign', shots } : null);
   }
 
   const { goalieId, isEmptyNet } = getNetState(detail, time);

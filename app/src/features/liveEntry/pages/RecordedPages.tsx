@@ -6,9 +6,7 @@ import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { updateGameEvent } from '../../../data/gameEvents';
 import { UI_TRANSLATOR } from '../../../i18n/i18n';
-import { useWrite } from '../../../state/useWrite';
 import { IconBadge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { layout, Row } from '../../../ui/layout';
@@ -18,6 +16,7 @@ import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { LocationPicker } from '../../events/LocationPicker';
 import { PenaltyMinutesPicker } from '../../events/PenaltyMinutesPicker';
 import { useEntryActions } from '../useEntryActions';
+import { useUpdateEvent } from '../useUpdateEvent';
 
 export interface RecordedEventProps {
   detail: GameDetail;
@@ -99,11 +98,11 @@ export function PenaltyPage({ detail, event }: RecordedEventProps): ReactNode {
 }
 
 function useUpdateAndClose(event: GameEvent): (changes: Partial<GameEvent>) => Promise<void> {
-  const runWrite = useWrite();
+  const updateEvent = useUpdateEvent(event);
   const closeSheet = useCloseSheet();
   const blockTouches = useOverlayStore((state) => state.blockTouches);
   return async (changes) => {
     blockTouches();
-    if (await runWrite((database) => updateGameEvent(database, event, () => changes))) closeSheet();
+    if (await updateEvent(() => changes)) closeSheet();
   };
 }

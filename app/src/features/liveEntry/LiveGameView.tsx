@@ -1,0 +1,65 @@
+import { analyzeGame } from '@hockey/core/statistics/analyzeGame';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LiveGame } from '../../data/liveGames';
+import { Screen } from '../../ui/Screen';
+import { CONTENT_COLUMN, SPACING } from '../../ui/theme';
+import { TeamNotice } from '../account/sharing/TeamNotice';
+import { ActionGrid } from './ActionGrid';
+import { EndButtons } from './EndButtons';
+import { EntrySheet } from './EntrySheet';
+import { createEntryStore, EntryStoreContext } from './entryStore';
+import { LatestDetailContext } from './LatestScoreboard';
+import { LiveHeader } from './LiveHeader';
+import { RecentEvents } from './RecentEvents';
+
+/** Draws a change of the score first. Everything else follows in a deferred render. */
+export function LiveGameView({ liveGame }: { liveGame: LiveGame }): ReactNode {
+  const [entryStore] = useState(createEntryStore);
+  const deferredLiveGame = useDeferredValue(liveGame);
+  return (
+    <EntryStoreContext value={entryStore}>
+      <LatestDetailContext value={liveGame.detail}>
+        <LiveGameLayout {...deferredLiveGame} />
+      </LatestDetailContext>
+    </EntryStoreContext>
+  );
+}
+
+const LiveGameLayout = memo(function LiveGameLayout({
+  detail,
+  isReadOnly,
+  lastEntry,
+}: LiveGame): ReactNode {
+  const analysis = analyzeGame(detail);
+  return (
+    <>
+      <Screen
+        header={<LiveHeader detail={detail} score={analysis.score} isReadOnly={isReadOnly} />}
+        footer={
+          isReadOnly ? (
+            <TeamNotice teamId={detail.team.id} />
+          ) : (
+            <EndButtons game={detail.game} clock={detail.clock} />
+          )
+        }
+      >
+        <View style={styles.body}>
+          <RecentEvents detail={detail} analysis={analysis} lastEntry={lastEntry} />
+          {!isReadOnly && <ActionGrid detail={detail} />}
+        </View>
+      </Screen>
+      {!isReadOnly && <EntrySheet detail={detail} analysis={analysis} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  body: {
+    ...CONTENT_COLUMN,
+    flex: 1,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+  },
+});
