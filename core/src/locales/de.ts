@@ -193,9 +193,9 @@ export const de: Translation<'one' | 'other'> = {
   },
   notes: {
     missingOnIce_one:
-      'Bei {{count}} von {{total}} Toren fehlen die Spieler auf dem Eis, daher ist +/- unvollständig.',
+      'Bei {{count}} von {{total}} Toren fehlen Spieler auf dem Eis, daher ist +/- unvollständig.',
     missingOnIce_other:
-      'Bei {{count}} von {{total}} Toren fehlen die Spieler auf dem Eis, daher ist +/- unvollständig.',
+      'Bei {{count}} von {{total}} Toren fehlen Spieler auf dem Eis, daher ist +/- unvollständig.',
     scoreOnly_one:
       '{{count}} Spiel hat nur einen Endstand. Es zählt für die Bilanz, die Teamtore und die Zahl der Spiele.',
     scoreOnly_other:

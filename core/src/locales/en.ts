@@ -188,9 +188,10 @@ export const en = {
     note: 'Percentages by zone use only games in which nearly every shot has a location.',
   },
   notes: {
-    missingOnIce_one: '{{count}} of {{total}} goals has no on-ice players, so +/- is incomplete.',
+    missingOnIce_one:
+      '{{count}} of {{total}} goals has no on-ice players or too few, so +/- is incomplete.',
     missingOnIce_other:
-      '{{count}} of {{total}} goals have no on-ice players, so +/- is incomplete.',
+      '{{count}} of {{total}} goals have no on-ice players or too few, so +/- is incomplete.',
     scoreOnly_one:
       '{{count}} game has only a final score. It counts in the record, the team’s goals and games played.',
     scoreOnly_other:

@@ -192,9 +192,9 @@ export const es: Translation<'one' | 'other'> = {
   },
   notes: {
     missingOnIce_one:
-      '{{count}} de {{total}} goles no tiene jugadores en pista, así que el +/- está incompleto.',
+      '{{count}} de {{total}} goles no tiene todos los jugadores en pista, así que el +/- está incompleto.',
     missingOnIce_other:
-      '{{count}} de {{total}} goles no tienen jugadores en pista, así que el +/- está incompleto.',
+      '{{count}} de {{total}} goles no tienen todos los jugadores en pista, así que el +/- está incompleto.',
     scoreOnly_one:
       '{{count}} partido solo tiene resultado final. Cuenta en el balance, los goles del equipo y los partidos jugados.',
     scoreOnly_other:

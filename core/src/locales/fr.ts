@@ -194,9 +194,9 @@ export const fr: Translation<'one' | 'other'> = {
   },
   notes: {
     missingOnIce_one:
-      '{{count}} but sur {{total}} n’a pas de joueurs sur la glace\u00a0: le +/- est incomplet.',
+      '{{count}} but sur {{total}} n’a pas tous ses joueurs sur la glace\u00a0: le +/- est incomplet.',
     missingOnIce_other:
-      '{{count}} buts sur {{total}} n’ont pas de joueurs sur la glace\u00a0: le +/- est incomplet.',
+      '{{count}} buts sur {{total}} n’ont pas tous leurs joueurs sur la glace\u00a0: le +/- est incomplet.',
     scoreOnly_one:
       '{{count}} match n’a qu’un score final. Il compte dans le bilan, les buts de l’équipe et les matchs joués.',
     scoreOnly_other:

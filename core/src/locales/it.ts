@@ -195,9 +195,9 @@ export const it: Translation<'one' | 'other'> = {
   },
   notes: {
     missingOnIce_one:
-      'Per {{count}} gol su {{total}} mancano i giocatori sul ghiaccio, quindi il +/- è incompleto.',
+      'Per {{count}} gol su {{total}} mancano giocatori sul ghiaccio, quindi il +/- è incompleto.',
     missingOnIce_other:
-      'Per {{count}} gol su {{total}} mancano i giocatori sul ghiaccio, quindi il +/- è incompleto.',
+      'Per {{count}} gol su {{total}} mancano giocatori sul ghiaccio, quindi il +/- è incompleto.',
     scoreOnly_one:
       '{{count}} partita ha solo il risultato finale. Conta per il bilancio, i gol della squadra e le partite giocate.',
     scoreOnly_other:

@@ -1,8 +1,9 @@
 import { listAssistIds } from '../game/eventPlayers';
 import type { GameEvent } from '../records/gameEvent';
-import { isPlusMinusGoal, type GameAnalysis } from './analyzeGame';
+import type { GameAnalysis } from './analyzeGame';
 import { addActionCount, type PlayerRow } from './boxScore';
 import { getOrCreatePlayerRow, type PlayerRowsById } from './getOrCreatePlayerRow';
+import { isPlusMinusGoal } from './plusMinus';
 
 export function addSkaterTotals(rows: PlayerRowsById, analysis: GameAnalysis): void {
   for (const event of analysis.countedEvents) {

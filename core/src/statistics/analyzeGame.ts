@@ -1,4 +1,4 @@
-import { getPenalizedSide, getScoringSide } from '../game/builtInActions';
+import { getPenalizedSide } from '../game/builtInActions';
 import { excludeShootout, getEndTime, hasEventTimes, type GameLog } from '../game/gameLog';
 import type { GameTime } from '../game/gameTime';
 import { mergeLinkedShots } from '../game/linkedShots';
@@ -38,19 +38,6 @@ export function analyzeGame(log: GameLog): GameAnalysis {
     hasShots: events.some((event) => event.actionTypeId === 'shot_on_goal'),
     hasSaves: events.some((event) => event.actionTypeId === 'save'),
   };
-}
-
-/** A power-play goal counts in nobody's plus-minus. */
-export function isPlusMinusGoal(event: GameEvent, { manpower }: GameAnalysis): boolean {
-  return (
-    getScoringSide(event.actionTypeId) !== null &&
-    manpower.goalStrengths.get(event.id) !== 'power_play'
-  );
-}
-
-/** Nobody else is on the ice for a penalty shot. */
-export function isMissingOnIce(event: GameEvent, analysis: GameAnalysis): boolean {
-  return isPlusMinusGoal(event, analysis) && !event.isPenaltyShot && event.onIceIds.length === 0;
 }
 
 /** Returns the winner's goal number (loser's total + 1). A tie or a shootout has none. */

@@ -4,7 +4,7 @@ import type { GameStatus } from '../records/game';
 import type { Position } from '../records/player';
 
 /** Increase this when `computeBoxScore` changes its output. It invalidates every cached box score. */
-export const STATISTICS_VERSION = 2;
+export const STATISTICS_VERSION = 3;
 
 /** Event counts by action id. An action without events has no key. */
 export type ActionCounts = Record<string, number>;
@@ -84,7 +84,7 @@ export interface BoxScore extends Score {
   players: PlayerRow[];
   /** The entries that still need their player. */
   missingPlayerCounts: ActionCounts;
-  /** The goals of either team that count in plus-minus, and those of them without on-ice players. */
+  /** The goals of either team that count in plus-minus, and those that lack on-ice players. */
   plusMinusGoalCount: number;
   missingOnIceCount: number;
   /** The located shots, as written by `encodeShots`. */

@@ -2,10 +2,11 @@ import { isMissingPlayer } from '../game/eventPlayers';
 import { getGameStatus, type GameLog } from '../game/gameLog';
 import { addGoalieTotals } from './addGoalieTotals';
 import { addSkaterTotals } from './addSkaterTotals';
-import { analyzeGame, isMissingOnIce, isPlusMinusGoal, type GameAnalysis } from './analyzeGame';
+import { analyzeGame, type GameAnalysis } from './analyzeGame';
 import { addActionCount, type ActionCounts, type BoxScore } from './boxScore';
 import { encodeShots } from './boxScoreEncoding';
 import { getOrCreatePlayerRow, type PlayerRowsById } from './getOrCreatePlayerRow';
+import { isMissingOnIce, isPlusMinusGoal } from './plusMinus';
 import { listShotMarkers } from './shotMap';
 import { computePeriodTotals, computeSideTotals } from './teamTotals';
 

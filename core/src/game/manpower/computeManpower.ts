@@ -19,13 +19,18 @@ const MIN_SKATER_COUNT = 3;
 export interface Manpower {
   /** The strength of each goal by event id, with the user's override applied. */
   goalStrengths: Map<string, Strength>;
+  /** The fewest skaters that we can have had on the ice at each goal, by event id. */
+  goalSkaterCounts: Map<string, number>;
   powerPlayOpportunities: Record<Side, number>;
   skaterCounts: Record<Side, number>;
   /** The time until `skaterCounts` next changes. Null when no penalty is running. */
   secondsUntilChange: number | null;
 }
 
-interface Simulation extends Pick<Manpower, 'goalStrengths' | 'powerPlayOpportunities'> {
+interface Simulation extends Pick<
+  Manpower,
+  'goalStrengths' | 'goalSkaterCounts' | 'powerPlayOpportunities'
+> {
   format: GameFormat;
   gameSeconds: number;
   queues: Record<Side, PenaltyQueue>;
@@ -48,6 +53,7 @@ export function computeManpower(
     gameSeconds: 0,
     queues: { us: [], opponent: [] },
     goalStrengths: new Map(),
+    goalSkaterCounts: new Map(),
     powerPlayOpportunities: { us: 0, opponent: 0 },
   };
   for (const stoppage of listStoppages(format, sortedEvents, time)) {
@@ -64,6 +70,7 @@ export function computeManpower(
   const secondsUntilChange = runClockUntilChange(simulation);
   return {
     goalStrengths: simulation.goalStrengths,
+    goalSkaterCounts: simulation.goalSkaterCounts,
     powerPlayOpportunities,
     skaterCounts,
     secondsUntilChange,
@@ -139,6 +146,11 @@ function applyGoal(simulation: Simulation, event: GameEvent): void {
   const computedStrength = getStrength(getDeficit(simulation, scoringSide));
   const strength = event.strengthOverride ?? computedStrength;
   simulation.goalStrengths.set(event.id, strength);
+  // An override means that the recorded penalties do not give the skater count.
+  const skaterCount = event.strengthOverride
+    ? MIN_SKATER_COUNT
+    : getSkaterCounts(simulation, event.period).us;
+  simulation.goalSkaterCounts.set(event.id, skaterCount);
   if (strength === 'power_play' && !event.isPenaltyShot) {
     simulation.queues[concedingSide] = applyPowerPlayGoal(
       simulation.format,
