@@ -89,13 +89,17 @@ export function getTotals({ players }, playerId) {
 }
 
 /** Every built-in action is enabled except `disabledActionIds`. */
-export function buildScope(logs, { disabledActionIds = [], actionTypes = [] } = {}) {
+export function buildActions({ disabledActionIds = [], actionTypes = [] } = {}) {
+  return resolveTeamActions(actionTypes).map((action) => ({
+    ...action,
+    enabled: !disabledActionIds.includes(action.id),
+  }));
+}
+
+export function buildScope(logs, actionOptions = {}) {
   return {
     games: logs.map((log) => ({ game: log.game, boxScore: computeBoxScore(log) })),
-    actions: resolveTeamActions(actionTypes).map((action) => ({
-      ...action,
-      enabled: !disabledActionIds.includes(action.id),
-    })),
+    actions: buildActions(actionOptions),
   };
 }
 

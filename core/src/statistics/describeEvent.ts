@@ -1,6 +1,7 @@
 import { isGoalieAction } from '../game/builtInActions';
 import { isMissingPlayer, listAssistIds } from '../game/eventPlayers';
 import { findPlayer, type GameDetail } from '../game/gameDetail';
+import { isActionEnabled } from '../game/teamActions';
 import { getActionName, joinLabels } from '../locales/gameLabels';
 import type { Translator } from '../locales/translator';
 import type { GameEvent } from '../records/gameEvent';
@@ -26,7 +27,8 @@ export function describeEvent(
   const tags = listTags(entry, translator);
 
   if (event.actionTypeId === 'goal' && event.playerId) {
-    const detail = joinPlayerNames(listAssistIds(event), players) || t('events.unassisted');
+    const assists = joinPlayerNames(listAssistIds(event), players) || t('events.unassisted');
+    const detail = isActionEnabled(actions, 'assist') ? assists : '';
     return { title: joinLabels([actionName, playerName]), detail, tags };
   }
   if (isGoalieAction(event.actionTypeId) && event.actionTypeId !== 'save' && event.playerId) {
