@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { findDuplicatePairs, mergeEvents } from '../src/sync/duplicateEvents';
 import { buildEvent } from './builders';
 
@@ -63,20 +63,30 @@ test('an event is paired with its nearest match only', () => {
   ).toEqual([320, 321]);
 });
 
-test('merging adds the other entry’s location, and no assist by the chosen scorer', () => {
+describe('merging', () => {
   const selectedEvent = buildEvent('goal', '5:00', { playerId: 'centre' });
-  const otherEvent = buildEvent('goal', '5:02', {
-    playerId: 'winger',
-    assist1Id: 'centre',
-    x: 0.9,
-    y: 0.5,
+
+  test('keeps what the selected entry has', () => {
+    const otherEvent = buildEvent('goal', '5:02', { playerId: 'winger' });
+
+    expect(mergeEvents(selectedEvent, otherEvent)).toMatchObject({
+      playerId: 'centre',
+      clockSeconds: 300,
+    });
   });
 
-  expect(mergeEvents(selectedEvent, otherEvent)).toMatchObject({
-    playerId: 'centre',
-    assist1Id: null,
-    x: 0.9,
-    y: 0.5,
-    clockSeconds: 300,
+  test.each([
+    ['location', { x: 0.9, y: 0.5 }],
+    ['assist', { assist1Id: 'winger' }],
+    ['on-ice players', { onIceIds: ['centre', 'winger'] }],
+    ['strength override', { strengthOverride: 'power_play' }],
+  ])('adds the other entry’s %s', (_, details) => {
+    expect(mergeEvents(selectedEvent, buildEvent('goal', '5:02', details))).toMatchObject(details);
+  });
+
+  test('adds no assist by the selected scorer', () => {
+    const otherEvent = buildEvent('goal', '5:02', { playerId: 'winger', assist1Id: 'centre' });
+
+    expect(mergeEvents(selectedEvent, otherEvent).assist1Id).toBeNull();
   });
 });

@@ -36,7 +36,17 @@ export function mergeEvents(selectedEvent: GameEvent, otherEvent: GameEvent): Ga
   const { x, y } = selectedEvent.x === null ? otherEvent : selectedEvent;
   const { assist1Id, assist2Id } = selectedEvent.assist1Id === null ? otherEvent : selectedEvent;
   const { onIceIds } = selectedEvent.onIceIds.length === 0 ? otherEvent : selectedEvent;
-  return normalizeEvent({ ...selectedEvent, playerId, x, y, assist1Id, assist2Id, onIceIds });
+  const strengthOverride = selectedEvent.strengthOverride ?? otherEvent.strengthOverride;
+  return normalizeEvent({
+    ...selectedEvent,
+    playerId,
+    x,
+    y,
+    assist1Id,
+    assist2Id,
+    onIceIds,
+    strengthOverride,
+  });
 }
 
 function isSimilar(first: GameEvent, second: GameEvent): boolean {
