@@ -1,12 +1,16 @@
 import { describe, expect, test } from 'vitest';
 import { findFormatConflict } from '../src/game/findFormatConflict';
 import { SHOOTOUT_PERIOD } from '../src/game/gameTime';
+import { computeGoalsAgainstAverage, computeSavePercentage } from '../src/statistics/rates';
+import { listTeamRates } from '../src/statistics/teamRates';
 import {
-  computeGoalsAgainstAverage,
-  computePowerPlayPercentage,
-  computeSavePercentage,
-} from '../src/statistics/rates';
-import { buildBoxScore, buildEvent, buildLog, buildOpponentPenalty, getTotals } from './builders';
+  buildActions,
+  buildBoxScore,
+  buildEvent,
+  buildLog,
+  buildOpponentPenalty,
+  getTotals,
+} from './builders';
 
 describe('shootout', () => {
   const result = { endPeriod: 4, shootoutWinner: 'us' };
@@ -92,7 +96,9 @@ describe('a game whose clock was never started', () => {
   });
 
   test('has no PP%', () => {
-    expect(computePowerPlayPercentage(boxScore.sides)).toBeNull();
+    const rates = listTeamRates({ games: [{ boxScore }], actions: buildActions() });
+
+    expect(rates.find(({ id }) => id === 'powerPlay').percentage).toBeNull();
   });
 });
 

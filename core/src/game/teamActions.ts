@@ -47,6 +47,10 @@ export function isActionEnabled(actions: TeamAction[], actionId: string): boolea
   return actions.find((action) => action.id === actionId)?.enabled ?? isStandardAction(actionId);
 }
 
+export function areActionsEnabled(actions: TeamAction[], actionIds: readonly string[]): boolean {
+  return actionIds.every((actionId) => isActionEnabled(actions, actionId));
+}
+
 export function hasLocationStep(actions: TeamAction[], actionId: string): boolean {
   return actions.some((action) => action.id === actionId && action.hasLocationStep);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { BUILT_IN_ACTION_IDS } from '../game/builtInActions';
-import { baseRecordSchema, idSchema, optionalNameSchema } from './fields';
+import { baseRecordSchema, idSchema, optionalNameSchema, sortOrderSchema } from './fields';
 
 /** A custom action, or a team's change to a built-in action. */
 export const actionTypeSchema = baseRecordSchema.extend({
@@ -8,7 +8,7 @@ export const actionTypeSchema = baseRecordSchema.extend({
   /** Empty for a built-in action, whose name is translated. */
   label: optionalNameSchema,
   enabled: z.boolean(),
-  sortOrder: z.int().min(0).max(1_000_000),
+  sortOrder: sortOrderSchema,
   hasLocationStep: z.boolean(),
   /** True when a higher count is worse. */
   isInverse: z.boolean(),

@@ -21,6 +21,8 @@ export const optionalNameSchema = z
 
 export const nameSchema = optionalNameSchema.min(1);
 
+export const sortOrderSchema = z.int().min(0).max(1_000_000);
+
 /** The key of every record is (teamId, id). `deleted` marks a tombstone. */
 export const baseRecordSchema = z.object({
   teamId: idSchema,

@@ -1,6 +1,6 @@
 import { v5 as createUuidV5 } from 'uuid';
 import { z } from 'zod';
-import { baseRecordSchema, idSchema } from './fields';
+import { baseRecordSchema, idSchema, sortOrderSchema } from './fields';
 import { jerseyNumberSchema, positionSchema } from './player';
 
 /** One dressed player, with the number and position of that game. */
@@ -10,7 +10,7 @@ export const lineupEntrySchema = baseRecordSchema.extend({
   number: jerseyNumberSchema,
   position: positionSchema,
   /** Index in the player picker. A late player is appended, so that no other index changes. */
-  sortOrder: z.int().min(0).max(1_000_000),
+  sortOrder: sortOrderSchema,
 });
 
 export type LineupEntry = z.infer<typeof lineupEntrySchema>;

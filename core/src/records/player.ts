@@ -20,7 +20,7 @@ export const playerSchema = baseRecordSchema
 
 export type Player = z.infer<typeof playerSchema>;
 
-interface PlayerName {
+export interface PlayerName {
   firstName: string;
   lastName: string;
 }
@@ -48,9 +48,9 @@ export function getNumberedName(player: NumberedPlayer): string {
 
 /** Orders by jersey number, then by name. Players without a number come last. */
 export function comparePlayers(first: NumberedPlayer, second: NumberedPlayer): number {
-  const lastNumber = MAX_JERSEY_NUMBER + 1;
+  const fallbackNumber = MAX_JERSEY_NUMBER + 1;
   return (
-    (first.number ?? lastNumber) - (second.number ?? lastNumber) ||
+    (first.number ?? fallbackNumber) - (second.number ?? fallbackNumber) ||
     getShortName(first).localeCompare(getShortName(second))
   );
 }

@@ -1,6 +1,7 @@
 import { joinLabels } from '../locales/gameLabels';
 import type { Translator } from '../locales/translator';
 import { getFullName } from '../records/player';
+import { OUTCOME_FIELDS } from '../statistics/boxScore';
 import type { PlayerDetail, PlayerSummary } from '../statistics/playerSummary';
 import { describeScope } from '../statistics/scope';
 import {
@@ -9,7 +10,6 @@ import {
   buildSummarySection,
   buildValueColumn,
   listInsightLegend,
-  OUTCOME_COLUMNS,
   removeEmptySections,
 } from './buildSections';
 import type { Report, TableSection } from './report';
@@ -23,7 +23,7 @@ export function buildPlayerReport(
   const { t } = translator;
   const title = t('report.titles.player');
   const name = `${player.number ?? ''} ${getFullName(player)}`.trim();
-  const outcomeLegend = OUTCOME_COLUMNS.map((id) => ({
+  const outcomeLegend = Object.values(OUTCOME_FIELDS).map((id) => ({
     heading: t(`columns.${id}.heading`),
     description: t(`columns.${id}.description`),
   }));

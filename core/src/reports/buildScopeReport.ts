@@ -1,5 +1,6 @@
 import { joinLabels } from '../locales/gameLabels';
 import type { Translator } from '../locales/translator';
+import { OUTCOME_FIELDS } from '../statistics/boxScore';
 import { PLAYER_GROUPS } from '../statistics/columnDefinitions';
 import { listEntryNotes } from '../statistics/entryNotes';
 import { describeScope, type ScopeDetail } from '../statistics/scope';
@@ -13,7 +14,6 @@ import {
   buildPlayerTables,
   buildSummarySection,
   listInsightLegend,
-  OUTCOME_COLUMNS,
   removeEmptySections,
 } from './buildSections';
 import type { Report } from './report';
@@ -33,7 +33,9 @@ export function buildScopeReport(scope: ScopeDetail, translator: Translator): Re
   const figureLegend = [
     {
       heading: t('team.record'),
-      description: OUTCOME_COLUMNS.map((id) => t(`columns.${id}.description`)).join('–'),
+      description: Object.values(OUTCOME_FIELDS)
+        .map((id) => t(`columns.${id}.description`))
+        .join('–'),
     },
     { heading: t('team.powerPlayPercentage'), description: t('comparison.powerPlayGoals') },
     { heading: t('team.penaltyKillPercentage'), description: t('team.penaltyKill') },

@@ -23,8 +23,6 @@ import type {
 
 export type PlayerTables = Record<PlayerGroup, PlayerTable>;
 
-export const OUTCOME_COLUMNS = ['wins', 'losses', 'ties'] as const;
-
 const LEADER_COLUMNS = [
   { group: 'skaters', columnId: 'points' },
   { group: 'skaters', columnId: 'goals' },

@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from '../records/fields';
-import { getFullName, hasName } from '../records/player';
+import { getFullName, hasName, type PlayerName } from '../records/player';
 import { foldText } from './foldText';
-import { getNameKey, type PlayerName } from './roster';
+import { getNameKey } from './roster';
 
 export interface Contact extends PlayerName {
   id: string;

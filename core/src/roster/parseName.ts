@@ -1,6 +1,6 @@
 import { optionalNameSchema } from '../records/fields';
-import { hasName } from '../records/player';
-import type { LineCause, PlayerName } from './roster';
+import { hasName, type PlayerName } from '../records/player';
+import type { LineCause } from './roster';
 
 /** Marks and notes: "(C)", "[injured]", " - C", "*", and a site's "\playerid". */
 const MARK_PATTERN =

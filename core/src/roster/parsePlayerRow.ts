@@ -1,11 +1,11 @@
 import type { Language } from '../locales/languages';
-import { getFullName, jerseyNumberSchema } from '../records/player';
+import { getFullName, jerseyNumberSchema, type PlayerName } from '../records/player';
 import type { Columns } from './columnLayout';
 import type { Header } from './headers';
 import { findNameCause, removeNameMarks, splitFullName } from './parseName';
 import { isPlaceholder, parseNumber } from './parseNumber';
 import { isPositionText, parsePosition } from './parsePosition';
-import type { InvalidLine, LineCause, PlayerName, ValidLine } from './roster';
+import type { InvalidLine, LineCause, ValidLine } from './roster';
 import type { Row } from './splitRows';
 
 interface RowContext {

@@ -1,10 +1,9 @@
-import { getFullName, type Player } from '../records/player';
+import { getFullName, type Player, type PlayerName } from '../records/player';
 import { foldText } from './foldText';
 
 export const MAX_ROSTER_BYTES = 1024 * 1024;
 export const MAX_ROSTER_LINES = 1000;
 
-export type PlayerName = Pick<Player, 'firstName' | 'lastName'>;
 export type RosterPlayer = Pick<Player, 'number' | 'firstName' | 'lastName' | 'position'>;
 
 /** Why a whole file is refused. */

@@ -3,9 +3,8 @@ import { getStartingGoalieId, listGoalieChanges } from '../game/goalies';
 import { countGoals, getOutcome } from '../game/score';
 import { compareEvents } from '../game/sortEvents';
 import type { GameAnalysis } from './analyzeGame';
+import { OUTCOME_FIELDS } from './boxScore';
 import { getOrCreatePlayerRow, type PlayerRowsById } from './getOrCreatePlayerRow';
-
-const DECISION_FIELDS = { win: 'wins', loss: 'losses', tie: 'ties' } as const;
 
 export function addGoalieTotals(rows: PlayerRowsById, analysis: GameAnalysis): void {
   addShotsFaced(rows, analysis);
@@ -57,7 +56,7 @@ function addTimeInNet(rows: PlayerRowsById, { log, endTime, isTimed }: GameAnaly
 function addDecision(rows: PlayerRowsById, analysis: GameAnalysis): void {
   const goalieId = findDecisionGoalieId(analysis);
   if (!goalieId) return;
-  getOrCreatePlayerRow(rows, goalieId).totals[DECISION_FIELDS[getOutcome(analysis.score)]] = 1;
+  getOrCreatePlayerRow(rows, goalieId).totals[OUTCOME_FIELDS[getOutcome(analysis.score)]] = 1;
 }
 
 /** Returns the goalie in net at the winning goal, or else the last one who was in net. */

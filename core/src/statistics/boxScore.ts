@@ -40,6 +40,9 @@ export const EMPTY_PLAYER_TOTALS = {
 };
 export type PlayerTotals = typeof EMPTY_PLAYER_TOTALS;
 
+/** The field of `PlayerTotals` that counts each outcome, which is also its column's id. */
+export const OUTCOME_FIELDS = { win: 'wins', loss: 'losses', tie: 'ties' } as const;
+
 export interface PlayerRow {
   playerId: string;
   /** From the lineup. Null for a player who has events but was not dressed. */

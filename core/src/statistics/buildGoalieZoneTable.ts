@@ -1,8 +1,7 @@
-import type { TeamAction } from '../game/teamActions';
+import { areActionsEnabled, type TeamAction } from '../game/teamActions';
 import type { Translator } from '../locales/translator';
 import { formatStatistic, NO_VALUE } from './formatStatistic';
 import { computePercentage } from './rates';
-import { areActionsEnabled } from './scope';
 import type { SummaryTableModel } from './summaryModels';
 import {
   countSavedShots,

@@ -1,5 +1,5 @@
 import type { BuiltInActionId } from '../game/builtInActions';
-import { isActionEnabled, type TeamAction } from '../game/teamActions';
+import { areActionsEnabled, listCustomActions, type TeamAction } from '../game/teamActions';
 import type { StatisticsStrings } from '../locales/en';
 import type { Translator } from '../locales/translator';
 import type { PlayerRow, PlayerTotals } from './boxScore';
@@ -137,7 +137,7 @@ export function listColumns({
 }: ColumnOptions): StatisticColumn[] {
   const builtInColumns = COLUMN_DEFINITIONS[group]
     .filter((definition) => span === 'several_games' || !definition.isHiddenInSingleGame)
-    .filter((definition) => definition.actionIds.every((id) => isActionEnabled(actions, id)))
+    .filter((definition) => areActionsEnabled(actions, definition.actionIds))
     .map(({ id, getValue, format = 'count', isInverse = false }): StatisticColumn => ({
       id,
       getValue,
@@ -146,7 +146,7 @@ export function listColumns({
       heading: translator.t(`columns.${id}.heading`),
       description: translator.t(`columns.${id}.description`),
     }));
-  const customActions = actions.filter((action) => !action.builtIn && action.enabled);
+  const customActions = listCustomActions(actions).filter((action) => action.enabled);
   return [...builtInColumns, ...customActions.map(createCustomColumn)];
 }
 

@@ -1,13 +1,13 @@
 import type { BuiltInActionId } from '../game/builtInActions';
 import { isMissingPlayer } from '../game/eventPlayers';
 import type { GameDetail } from '../game/gameDetail';
-import { isActionEnabled, type TeamAction } from '../game/teamActions';
+import { areActionsEnabled, isActionEnabled, type TeamAction } from '../game/teamActions';
 import type { Translator } from '../locales/translator';
 import { analyzeGame } from './analyzeGame';
 import type { BoxScore } from './boxScore';
 import type { PlayerGroup } from './columnDefinitions';
 import { isMissingOnIce } from './plusMinus';
-import { areActionsEnabled, isRecorded, type ScopeGames } from './scope';
+import { isRecorded, type ScopeGames } from './scope';
 import { computeScoreSheet, type ScoreSheetEntry } from './scoreSheet';
 import { sumValues } from './sumValues';
 

@@ -3,7 +3,7 @@ import type { Side } from '../game/side';
 import { joinLabels } from '../locales/gameLabels';
 import type { Translator } from '../locales/translator';
 import type { Player } from '../records/player';
-import type { PlayerRow } from './boxScore';
+import { OUTCOME_FIELDS, type PlayerRow } from './boxScore';
 import { listColumns, type PlayerGroup, type StatisticColumn } from './columnDefinitions';
 import { describeOpponent } from './describeGame';
 import { listEntryNotes, type EntryNote } from './entryNotes';
@@ -31,8 +31,6 @@ const COLUMN_IDS = {
     chart: ['savePercentage'],
   },
 };
-
-const OUTCOME_COLUMN_IDS = { win: 'wins', loss: 'losses', tie: 'ties' } as const;
 
 interface PlayerGame extends GameWithBoxScore {
   row: PlayerRow;
@@ -191,7 +189,7 @@ function buildGameLogEntry(
     date: translator.formatDate(game.startsAt, 'full'),
     score: formatScore(boxScore),
     outcome,
-    outcomeLetter: t(`columns.${OUTCOME_COLUMN_IDS[outcome]}.heading`),
+    outcomeLetter: t(`columns.${OUTCOME_FIELDS[outcome]}.heading`),
     values,
     detail:
       absenceText ?? joinLabels(columns.map(({ heading }, index) => `${heading} ${values[index]}`)),

@@ -1,5 +1,4 @@
-import type { Side } from '../game/side';
-import type { ActionCounts, PlayerTotals, SideTotals } from './boxScore';
+import type { ActionCounts, PlayerTotals } from './boxScore';
 
 /** Returns null when `total` is 0, as does every rate in this file. */
 export function computePercentage(count: number, total: number): number | null {
@@ -21,15 +20,4 @@ export function computeGoalsAgainstAverage(totals: PlayerTotals): number | null 
 export function computeFaceoffPercentage(counts: ActionCounts): number | null {
   const wonCount = counts.faceoff_won ?? 0;
   return computePercentage(wonCount, wonCount + (counts.faceoff_lost ?? 0));
-}
-
-export function computePowerPlayPercentage({ us }: Record<Side, SideTotals>): number | null {
-  return computePercentage(us.timedPowerPlayGoals, us.powerPlayOpportunities);
-}
-
-export function computePenaltyKillPercentage({
-  opponent,
-}: Record<Side, SideTotals>): number | null {
-  const killedCount = opponent.powerPlayOpportunities - opponent.timedPowerPlayGoals;
-  return computePercentage(killedCount, opponent.powerPlayOpportunities);
 }

@@ -1,5 +1,4 @@
-import type { BuiltInActionId } from '../game/builtInActions';
-import { isActionEnabled, type TeamAction } from '../game/teamActions';
+import type { TeamAction } from '../game/teamActions';
 import { joinLabels } from '../locales/gameLabels';
 import type { Translator } from '../locales/translator';
 import type { Game } from '../records/game';
@@ -55,8 +54,4 @@ export function describeScope({ season, tournament }: ScopeDetail, { t }: Transl
 /** False for a game that holds only a final score. */
 export function isRecorded(boxScore: BoxScore): boolean {
   return boxScore.ending !== 'score_only';
-}
-
-export function areActionsEnabled(actions: TeamAction[], actionIds: BuiltInActionId[]): boolean {
-  return actionIds.every((actionId) => isActionEnabled(actions, actionId));
 }

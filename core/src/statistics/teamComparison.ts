@@ -1,5 +1,5 @@
 import type { Side } from '../game/side';
-import { isActionEnabled, type TeamAction } from '../game/teamActions';
+import { areActionsEnabled, type TeamAction } from '../game/teamActions';
 import type { Translator } from '../locales/translator';
 import type { SideTotals } from './boxScore';
 import { NO_VALUE } from './formatStatistic';
@@ -31,11 +31,11 @@ export function buildTeamComparison(
     return { value, text: field === 'powerPlayGoals' ? `${value} / ${opportunities}` : `${value}` };
   }
 
-  return COMPARISONS.filter(({ actionIds }) =>
-    actionIds.every((id) => isActionEnabled(actions, id)),
-  ).map(({ field }) => ({
-    label: translator.t(`comparison.${field}`),
-    us: getValue(sides.us, field),
-    opponent: getValue(sides.opponent, field),
-  }));
+  return COMPARISONS.filter(({ actionIds }) => areActionsEnabled(actions, actionIds)).map(
+    ({ field }) => ({
+      label: translator.t(`comparison.${field}`),
+      us: getValue(sides.us, field),
+      opponent: getValue(sides.opponent, field),
+    }),
+  );
 }

@@ -1,11 +1,8 @@
 import type { BuiltInActionId } from '../game/builtInActions';
+import { areActionsEnabled } from '../game/teamActions';
 import type { BoxScore } from './boxScore';
-import {
-  computePenaltyKillPercentage,
-  computePercentage,
-  computePowerPlayPercentage,
-} from './rates';
-import { areActionsEnabled, type ScopeGames } from './scope';
+import { computePercentage } from './rates';
+import type { ScopeGames } from './scope';
 import { sumSides } from './sumBoxScores';
 
 export interface TeamRate {
@@ -24,40 +21,35 @@ export function hasShotsOfBothSides(boxScore: BoxScore): boolean {
 /** Returns the team's rates whose actions are enabled. */
 export function listTeamRates({ games, actions }: ScopeGames): TeamRate[] {
   const boxScores = games.map((game) => game.boxScore);
-  const sides = sumSides(boxScores);
-  const { us, opponent } = sides;
+  const { us, opponent } = sumSides(boxScores);
   const shotSides = sumSides(boxScores.filter(hasShotsOfBothSides));
-  const shotCount = shotSides.us.shotsOnGoal + shotSides.opponent.shotsOnGoal;
-  const faceoffCount = us.faceoffsWon + opponent.faceoffsWon;
-  const rates: TeamRate[] = [
+  const rates: Omit<TeamRate, 'percentage'>[] = [
     {
       id: 'shotShare',
       actionIds: ['shot_on_goal', 'save'],
       count: shotSides.us.shotsOnGoal,
-      total: shotCount,
-      percentage: computePercentage(shotSides.us.shotsOnGoal, shotCount),
+      total: shotSides.us.shotsOnGoal + shotSides.opponent.shotsOnGoal,
     },
     {
       id: 'faceoffs',
       actionIds: ['faceoff_won', 'faceoff_lost'],
       count: us.faceoffsWon,
-      total: faceoffCount,
-      percentage: computePercentage(us.faceoffsWon, faceoffCount),
+      total: us.faceoffsWon + opponent.faceoffsWon,
     },
     {
       id: 'powerPlay',
       actionIds: ['goal', 'opponent_penalty'],
       count: us.timedPowerPlayGoals,
       total: us.powerPlayOpportunities,
-      percentage: computePowerPlayPercentage(sides),
     },
     {
       id: 'penaltyKill',
       actionIds: ['goal_against', 'penalty'],
       count: opponent.powerPlayOpportunities - opponent.timedPowerPlayGoals,
       total: opponent.powerPlayOpportunities,
-      percentage: computePenaltyKillPercentage(sides),
     },
   ];
-  return rates.filter((rate) => areActionsEnabled(actions, rate.actionIds));
+  return rates
+    .filter((rate) => areActionsEnabled(actions, rate.actionIds))
+    .map((rate) => ({ ...rate, percentage: computePercentage(rate.count, rate.total) }));
 }

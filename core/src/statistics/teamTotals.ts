@@ -6,6 +6,7 @@ import type { Side } from '../game/side';
 import type { GameEvent } from '../records/gameEvent';
 import type { GameAnalysis } from './analyzeGame';
 import { addActionCount, type ActionCounts, type PeriodTotals, type SideTotals } from './boxScore';
+import { sumValues } from './sumValues';
 
 /** A goal is a shot on goal. `countedEvents` must have its linked shots merged. */
 export function countShotsOnGoal(countedEvents: GameEvent[], side: Side): number {
@@ -32,7 +33,7 @@ export function computeSideTotals(
   return {
     goals: goals.length,
     shotsOnGoal: countShotsOnGoal(countedEvents, side),
-    penaltyMinutes: penalties.reduce((sum, penalty) => sum + (penalty.penaltyMinutes ?? 0), 0),
+    penaltyMinutes: sumValues(penalties, (penalty) => penalty.penaltyMinutes ?? 0),
     faceoffsWon: countedEvents.filter((event) => event.actionTypeId === faceoffActionId).length,
     powerPlayGoals,
     shorthandedGoals: strengths.filter((strength) => strength === 'short_handed').length,

@@ -1,5 +1,5 @@
 import { formatScore } from '../../game/score';
-import { isActionEnabled, type TeamAction } from '../../game/teamActions';
+import { areActionsEnabled, type TeamAction } from '../../game/teamActions';
 import type { Translator } from '../../locales/translator';
 import type { Position } from '../../records/player';
 import { formatPercentage } from '../formatStatistic';
@@ -68,7 +68,7 @@ interface InsightOptions {
 export function buildInsights(topics: Topic[], options: InsightOptions): Insights {
   const { t } = options.translator;
   const results = topics
-    .filter(({ actionIds }) => actionIds.every((id) => isActionEnabled(options.actions, id)))
+    .filter(({ actionIds }) => areActionsEnabled(options.actions, actionIds))
     .map((topic) => ({
       topic,
       ...compareRates({ ...topic, unit: EVIDENCE_UNITS[topic.evidence] }),
