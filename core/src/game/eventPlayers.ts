@@ -1,6 +1,6 @@
 import type { GameEvent } from '../records/gameEvent';
 
-export const MAX_ON_ICE_COUNT = 6;
+const MAX_ON_ICE_COUNT = 6;
 
 type Assists = Pick<GameEvent, 'assist1Id' | 'assist2Id'>;
 

@@ -18,11 +18,11 @@ export function getPenaltyTime(
   const lastEvent = sortedEvents.at(-1);
   if (!lastEvent || !getPenalizedSide(lastEvent.actionTypeId)) return time;
   const hasClockKeptRunning = clock.startedAt !== null && clock.startedAt <= lastEvent.createdAt;
-  const secondsSince = time.clockSeconds - lastEvent.clockSeconds;
+  const intervalSeconds = time.clockSeconds - lastEvent.clockSeconds;
   const isSameStoppage =
     hasClockKeptRunning &&
     lastEvent.period === time.period &&
-    secondsSince >= 0 &&
-    secondsSince <= MAX_STOPPAGE_SECONDS;
+    intervalSeconds >= 0 &&
+    intervalSeconds <= MAX_STOPPAGE_SECONDS;
   return isSameStoppage ? { ...time, clockSeconds: lastEvent.clockSeconds } : time;
 }

@@ -47,14 +47,10 @@ export function listReassignedShots(log: GoalieLog): GameEvent[] {
   for (const event of log.events) {
     if (changes.has(event)) net = { playerId: event.playerId, isEmptyNet: event.playerId === null };
     // An empty-net goal is the recorder's own choice, with or without a goalie change before it.
-    if (
-      isGoalieAction(event.actionTypeId) &&
-      !event.isEmptyNet &&
-      event.playerId !== net.playerId
-    ) {
-      if (net.playerId || event.actionTypeId === 'goal_against')
-        reassignedShots.push({ ...event, ...net });
-    }
+    if (!isGoalieAction(event.actionTypeId) || event.isEmptyNet) continue;
+    // Only a goal against can be reassigned to a net without a goalie.
+    const canReassign = net.playerId !== null || event.actionTypeId === 'goal_against';
+    if (canReassign && event.playerId !== net.playerId) reassignedShots.push({ ...event, ...net });
   }
   return reassignedShots;
 }

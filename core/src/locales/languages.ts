@@ -21,8 +21,9 @@ const LANGUAGE_ALIASES: Record<string, Language> = { no: 'nb', nn: 'nb' };
 
 /** Returns the first report language among the ISO 639 `languageCodes`, or English. */
 export function resolveLanguage(languageCodes: string[]): Language {
-  const [language = 'en'] = languageCodes.flatMap((code) =>
-    LANGUAGES.filter((candidate) => candidate === (LANGUAGE_ALIASES[code] ?? code)),
-  );
-  return language;
+  return languageCodes.map((code) => LANGUAGE_ALIASES[code] ?? code).find(isLanguage) ?? 'en';
+}
+
+function isLanguage(code: string): code is Language {
+  return LANGUAGES.some((language) => language === code);
 }

@@ -109,8 +109,10 @@ function buildSingleContent(
   translator: Translator,
 ): ReportContent {
   const notes = listGameNotes(boxScore, actions, translator);
-  const count = countEntryGaps('missingPlayer', boxScore, actions);
-  if (count > 0) notes.unshift(translator.t('game.missingPlayers', { count }));
+  const missingPlayerCount = countEntryGaps('missingPlayer', boxScore, actions);
+  if (missingPlayerCount > 0) {
+    notes.unshift(translator.t('game.missingPlayers', { count: missingPlayerCount }));
+  }
   return {
     sections: [
       ...PLAYER_GROUPS.map((group) => buildPlayerSection(tables, group, translator)),

@@ -1,7 +1,8 @@
 import type { Translator } from '../locales/translator';
 import { escapeHtml, renderLayoutTable, REPORT_COLORS, type PageLayout } from './html/markup';
 import { renderHeader } from './html/renderHeader';
-import { renderLegend, renderSection } from './html/renderSection';
+import { renderLegend } from './html/renderLegend';
+import { renderSection } from './html/renderSection';
 import type { Report } from './report';
 
 /** A 360 px screen, less the padding. */

@@ -84,8 +84,9 @@ function countLeadingLastNameWords(words: string[], format: NameFormat): number 
     format.hasUppercaseLastNames || words.slice(0, uppercaseCount).some(isUppercaseName);
   if (uppercaseCount > 0 && hasUppercaseName) return uppercaseCount;
 
-  const [, second = '', third = ''] = words;
-  if (PATRONYMIC_PATTERN.test(third) && !PATRONYMIC_PATTERN.test(second)) return 1;
+  // A patronymic in third position follows the last name and the first name.
+  const [, secondWord = '', thirdWord = ''] = words;
+  if (PATRONYMIC_PATTERN.test(thirdWord) && !PATRONYMIC_PATTERN.test(secondWord)) return 1;
   if (!format.isLastNameFirst) return 0;
   const particleCount = words.findIndex((word) => !PARTICLE_PATTERN.test(word));
   return Math.min(particleCount + (format.hasTwoLastNames ? 2 : 1), words.length - 1);

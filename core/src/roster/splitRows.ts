@@ -93,8 +93,8 @@ function splitAtSpaces(line: string): string[] {
       index >= Math.max(2, words.length - 3) && isPositionText(words.slice(index).join(' ')),
   );
   const isCaptainMark = /^\([ACK]\)$/i.test(words[positionIndex] ?? '');
-  const nameEnd = positionIndex < 0 ? words.length : positionIndex + Number(isCaptainMark);
-  return [number, words.slice(0, nameEnd).join(' '), words.slice(nameEnd).join(' ')];
+  const nameEndIndex = positionIndex < 0 ? words.length : positionIndex + Number(isCaptainMark);
+  return [number, words.slice(0, nameEndIndex).join(' '), words.slice(nameEndIndex).join(' ')];
 }
 
 function cleanCells(rawCells: string[]): string[] {

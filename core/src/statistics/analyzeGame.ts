@@ -43,7 +43,9 @@ export function analyzeGame(log: GameLog): GameAnalysis {
 /** Returns the winner's goal number (loser's total + 1). A tie or a shootout has none. */
 function findWinningGoal(events: GameEvent[]): GameEvent | null {
   const score = countGoals(events);
-  const winnerActionId = getOutcome(score) === 'win' ? 'goal' : 'goal_against';
+  const outcome = getOutcome(score);
+  if (outcome === 'tie') return null;
+  const winnerActionId = outcome === 'win' ? 'goal' : 'goal_against';
   const loserGoalCount = Math.min(score.scoreFor, score.scoreAgainst);
   return events.filter((event) => event.actionTypeId === winnerActionId)[loserGoalCount] ?? null;
 }

@@ -2,7 +2,7 @@ import type { Translator } from '../locales/translator';
 import type { Game } from '../records/game';
 import type { GameChartModel } from './summaryModels';
 
-/** A chart on a phone has room for this many games. */
+/** The most games that fit a phone's width. */
 const MAX_CHART_GAME_COUNT = 60;
 
 interface GameChartDefinition<Item> extends Pick<GameChartModel, 'kind' | 'title'> {

@@ -33,7 +33,8 @@ export function getShotZone({ x, y, side }: Pick<ShotMarker, 'x' | 'y' | 'side'>
 
 export function listScopeShots({ games, actions }: ScopeGames): ScopeShots {
   const enabledIds = new Set(actions.filter((action) => action.enabled).map(({ id }) => id));
-  const { markers, rated }: ScopeShots = { markers: [], rated: { us: [], opponent: [] } };
+  const markers: ShotMarker[] = [];
+  const rated: ScopeShots['rated'] = { us: [], opponent: [] };
   for (const { boxScore } of games) {
     const shots = decodeShots(boxScore);
     markers.push(...shots.filter((shot) => enabledIds.has(shot.actionId)));

@@ -28,7 +28,7 @@ export const rejectionSchema = z.object({
 });
 export type Rejection = z.infer<typeof rejectionSchema>;
 
-/** Leaves room above every accepted `updatedAt`, so that a later edit can exceed it. */
+/** Keeps every accepted `updatedAt` below the maximum, so that a later edit can exceed it. */
 const MAX_CLOCK_SKEW_MS = 100 * 365 * 24 * 3600 * 1000;
 
 const envelopeSchema = z.compile(

@@ -66,7 +66,7 @@ export function computeManpower(
 
   const powerPlayOpportunities = { ...simulation.powerPlayOpportunities };
   const skaterCounts = getSkaterCounts(simulation, time.period);
-  // This advances the simulation past `time`, so it comes after every other reading.
+  // This advances the simulation past `time`, so every other value is read before it.
   const secondsUntilChange = runClockUntilChange(simulation);
   return {
     goalStrengths: simulation.goalStrengths,

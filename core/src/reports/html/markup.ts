@@ -57,9 +57,13 @@ export function escapeHtml(text: string): string {
   return text.replace(/[&<>"]/g, (character) => HTML_ENTITIES[character] ?? character);
 }
 
-/** Escapes `text`. Returns nothing when it is empty. */
+/** Escapes `text`. Returns an empty string when `text` is empty. */
 export function renderText(text: string, style: string): string {
   return text === '' ? '' : `<div style="${style}">${escapeHtml(text)}</div>`;
+}
+
+export function renderNote(note: string): string {
+  return renderText(note, `padding-top:8px;${CAPTION_STYLE}`);
 }
 
 /** Mail clients lay out tables reliably, but not flexbox or grid. Columns have equal widths by default. */

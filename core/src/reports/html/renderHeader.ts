@@ -4,7 +4,7 @@ import { escapeHtml, LABEL_STYLE, renderLayoutTable, renderText, REPORT_COLORS }
 const STRONG_STYLE = `font-weight:700;color:${REPORT_COLORS.onScoreboard}`;
 const MUTED_STYLE = `font-size:12px;color:${REPORT_COLORS.onScoreboardMuted}`;
 
-/** Longer figures, as over many seasons, need smaller type to fit one line at 360 px. */
+/** Longer figures, as over many seasons, need a smaller font to fit one line at 360 px. */
 const MAX_LARGE_CHARACTER_COUNT = 22;
 
 export function renderHeader({ title, subtitle, header }: Report): string {

@@ -1,20 +1,16 @@
 import type { Translator } from '../../locales/translator';
-import { MAX_MARKER_COUNT } from '../../statistics/shotMap';
-import type { Callout, FigureSection, LegendEntry, ReportSection, ShotMapSection } from '../report';
+import type { Callout, FigureSection, ReportSection } from '../report';
 import {
   CAPTION_STYLE,
-  escapeHtml,
-  preventPageBreak,
   renderCard,
   renderGrid,
   renderLayoutTable,
-  renderSectionTitle,
+  renderNote,
   renderText,
-  REPORT_COLORS,
   TONE_STYLES,
   type PageLayout,
 } from './markup';
-import { renderShotMapSvg, SIDE_COLORS } from './renderShotMapSvg';
+import { renderShotMap } from './renderShotMap';
 import { renderTable } from './renderTable';
 
 export function renderSection(
@@ -51,25 +47,6 @@ export function renderSection(
   }
 }
 
-export function renderLegend(
-  entries: LegendEntry[],
-  { gridColumnCount }: PageLayout,
-  { t }: Translator,
-): string {
-  if (entries.length === 0) return '';
-  const cells = entries.map(
-    ({ heading, description }) =>
-      `<div style="padding:2px 8px 2px 0;font-size:11px"><b>${escapeHtml(heading)}</b>&ensp;<span style="color:${REPORT_COLORS.textMuted}">${escapeHtml(description)}</span></div>`,
-  );
-  return preventPageBreak(
-    renderSectionTitle(t('table.legend')) + renderGrid(cells, gridColumnCount + 1),
-  );
-}
-
-function renderNote(note: string): string {
-  return renderText(note, `padding-top:8px;${CAPTION_STYLE}`);
-}
-
 function renderCallout({ badge, tone, title, detail, comparison }: Callout): string {
   const badgeHtml = renderText(
     badge,
@@ -91,31 +68,4 @@ function renderFigure({ label, value, detail = '' }: FigureSection['figures'][nu
     renderText(detail, CAPTION_STYLE),
   ];
   return `<div style="padding:4px 6px">${lines.join('')}</div>`;
-}
-
-function renderShotMap({ shots }: ShotMapSection, { t }: Translator): string {
-  const ownShotCount = shots.filter((shot) => shot.side === 'us').length;
-  const opponentShotCount = shots.length - ownShotCount;
-  const keys = [
-    opponentShotCount > 0 &&
-      renderMarkerKey(t('shotMap.against', { shotCount: opponentShotCount }), SIDE_COLORS.opponent),
-    renderMarkerKey(t('shotMap.goal'), REPORT_COLORS.gold, REPORT_COLORS.text),
-    shots.some((shot) => shot.actionId === 'shot_missed') &&
-      renderMarkerKey(t('shotMap.missed'), REPORT_COLORS.ice, SIDE_COLORS.us),
-    ownShotCount > 0 &&
-      renderMarkerKey(t('shotMap.for', { shotCount: ownShotCount }), SIDE_COLORS.us),
-  ].filter(Boolean);
-  const content = [
-    renderShotMapSvg(shots, t('shotMap.summary', { count: shots.length })),
-    `<div style="${CAPTION_STYLE}">${keys.join('&emsp;&emsp;')}</div>`,
-    shots.length > MAX_MARKER_COUNT ? renderNote(t('shotMap.latestMarkersNote')) : '',
-  ].join('');
-  return renderCard(
-    t('shotMap.title'),
-    `<div style="max-width:480px;margin:4px auto;text-align:center">${content}</div>`,
-  );
-}
-
-function renderMarkerKey(label: string, fill: string, stroke = fill): string {
-  return `<svg width="10" height="10"><circle cx="5" cy="5" r="4" fill="${fill}" stroke="${stroke}"/></svg> ${escapeHtml(label)}`;
 }

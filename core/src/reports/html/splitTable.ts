@@ -12,9 +12,10 @@ const MIN_TEXT_WIDTHS = { mail: 6.5, print: 12 };
 /** A longer word is broken across lines. */
 const MAX_WORD_LENGTH = 14;
 
-const BALANCING_STEP = 0.02;
+/** The fraction of the table's width by which `groupColumns` narrows each attempt. */
+const WIDTH_STEP = 0.02;
 
-/** Value columns grow by at most this factor into unused width. Text columns take the rest. */
+/** Value columns take half of the unused width, and grow by at most this factor. */
 const MAX_VALUE_SCALE = 1.8;
 
 export interface SizedColumn extends ReportColumn {
@@ -53,7 +54,7 @@ function widenColumns(columns: SizedColumn[], availableWidth: number): SizedColu
 /** Returns the fewest groups that fit, made as even as possible to avoid a group of one column. */
 function groupColumns(columns: SizedColumn[], availableWidth: number): SizedColumn[][] {
   let groups = fillGroups(columns, availableWidth);
-  for (let width = availableWidth; width > 0; width -= BALANCING_STEP) {
+  for (let width = availableWidth; width > 0; width -= WIDTH_STEP) {
     const narrowerGroups = fillGroups(columns, width);
     if (narrowerGroups.length > groups.length) break;
     groups = narrowerGroups;
