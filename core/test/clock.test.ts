@@ -7,9 +7,10 @@ import {
   toggleClock,
 } from '../src/game/clockState';
 import { parseClockText, parseElapsedSeconds } from '../src/game/clockText';
+import { getPenaltyTime } from '../src/game/getPenaltyTime';
 import { sortEvents } from '../src/game/sortEvents';
 import { DEFAULT_GAME_FORMAT as format } from '../src/records/game';
-import { buildEvent } from './builders';
+import { buildEvent, buildPenalty } from './builders';
 
 describe('a clock started at timestamp 1,000', () => {
   const clock = toggleClock(format, INITIAL_CLOCK, 1000);
@@ -76,6 +77,24 @@ describe('time fields', () => {
 
   test('a time beyond the period is refused', () => {
     expect(parseElapsedSeconds('20:01', 1200, 'up')).toBeNull();
+  });
+});
+
+describe('a penalty entered after one at 5:00', () => {
+  const events = [buildPenalty('5:00', 2, { createdAt: 1000 })];
+
+  test.each([
+    ['shares its time when the clock kept running', 0, 305, 300],
+    ['keeps its own time when the clock was restarted', 2000, 305, 305],
+    ['keeps its own time half a minute later', 0, 330, 330],
+  ])('%s', (_, startedAt, clockSeconds, expected) => {
+    const time = getPenaltyTime(
+      events,
+      { ...INITIAL_CLOCK, startedAt },
+      { period: 1, clockSeconds },
+    );
+
+    expect(time.clockSeconds).toBe(expected);
   });
 });
 

@@ -1,9 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { INITIAL_CLOCK } from '../src/game/clockState';
-import { keepCountdownTimes } from '../src/game/findFormatConflict';
-import { getPenaltyTime } from '../src/game/getPenaltyTime';
+import { findFormatConflict, keepCountdownTimes } from '../src/game/findFormatConflict';
 import { applyEventUpdate } from '../src/game/normalizeEvent';
-import { buildBoxScore, buildEvent, buildLog, buildPenalty } from './builders';
+import { buildBoxScore, buildEvent, buildLog } from './builders';
 
 describe('a corrected scorer', () => {
   test.each([
@@ -25,6 +23,18 @@ test('moving the overtime goal into regulation makes it a regulation win', () =>
   expect(boxScore.ending).toBe('regulation');
 });
 
+describe('changing the format of a recorded game', () => {
+  const log = buildLog({ events: [buildEvent('goal', '16:00', { period: 3 })] });
+
+  test.each([
+    [{ periodMinutes: 15 }, 'periodMinutes'],
+    [{ periods: 2 }, 'periods'],
+    [{ periodMinutes: 16 }, null],
+  ])('%o gives the conflict %s', (changes, expected) => {
+    expect(findFormatConflict(log, { ...log.game, ...changes })).toBe(expected);
+  });
+});
+
 describe('shortening the periods from 20 to 15 minutes', () => {
   function shortenPeriods(elapsedTime) {
     const log = buildLog({ events: [buildEvent('goal', elapsedTime)] });
@@ -37,23 +47,5 @@ describe('shortening the periods from 20 to 15 minutes', () => {
 
   test('cannot keep 16:00 left on the scoreboard', () => {
     expect(shortenPeriods('4:00')).toBeNull();
-  });
-});
-
-describe('a penalty entered after one at 5:00', () => {
-  const events = [buildPenalty('5:00', 2, { createdAt: 1000 })];
-
-  test.each([
-    ['shares its time when the clock kept running', 0, 305, 300],
-    ['keeps its own time when the clock was restarted', 2000, 305, 305],
-    ['keeps its own time half a minute later', 0, 330, 330],
-  ])('%s', (_, startedAt, clockSeconds, expected) => {
-    const time = getPenaltyTime(
-      events,
-      { ...INITIAL_CLOCK, startedAt },
-      { period: 1, clockSeconds },
-    );
-
-    expect(time.clockSeconds).toBe(expected);
   });
 });

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { createTranslator } from '../src/locales/translator';
 import { computeHighlights } from '../src/statistics/highlights';
 import { buildPlayerTable } from '../src/statistics/playerTable';
-import { buildBoxScore, buildEvent, buildScope, PLAYERS } from './builders';
+import { buildActions, buildBoxScore, buildEvent, PLAYERS } from './builders';
 
 function listHighlights(values, { isInverse = false } = {}) {
   const cells = values.map((value) => ({ value, text: value?.toFixed(1) ?? '–' }));
@@ -44,7 +44,7 @@ test('the highest count of a "more is worse" custom action is worst in the table
   const table = buildPlayerTable(boxScore.players, PLAYERS, {
     group: 'skaters',
     span: 'several_games',
-    actions: buildScope([], { actionTypes }).actions,
+    actions: buildActions({ actionTypes }),
     translator: createTranslator('en'),
   });
 

@@ -175,7 +175,7 @@ describe('seeded seasons', () => {
     expect(claimedCount / insights.length).toBeLessThanOrEqual(0.1);
   });
 
-  describe('with planted differences', () => {
+  describe('with simulated differences in ability', () => {
     const abilities = {
       21: { shotRate: 2, faceoffWinRate: 0.7, penaltyRate: 5 },
       35: { concedingRate: 2.5 },
@@ -191,7 +191,7 @@ describe('seeded seasons', () => {
       ['faceoffs', 'weaknesses', 21],
       ['discipline', 'weaknesses', 21],
       ['saves', 'weaknesses', 35],
-    ])('the one in %s is found in at least 9 of 10 seasons', (topicId, kind, number) => {
+    ])('the difference in %s is detected in at least 9 of 10 seasons', (topicId, kind, number) => {
       const detectedSeasons = seasons.filter(({ players, scope }) => {
         const player = players.find((candidate) => candidate.number === number);
         return listTopicIds(getPlayerInsights(scope, player)[kind]).includes(topicId);

@@ -19,7 +19,7 @@ function getManpower(events, elapsedTime, { period = 1, ...game } = {}) {
   });
 }
 
-function getSkaters(events, elapsedTime, options) {
+function formatSkaterCounts(events, elapsedTime, options) {
   const { us, opponent } = getManpower(events, elapsedTime, options).skaterCounts;
   return `${us} on ${opponent}`;
 }
@@ -62,7 +62,7 @@ describe('penalty length', () => {
   });
 
   test.each([10, 20])('%i minutes take no skater off the ice', (minutes) => {
-    expect(getSkaters([buildPenalty('1:00', minutes)], '1:30')).toBe('5 on 5');
+    expect(formatSkaterCounts([buildPenalty('1:00', minutes)], '1:30')).toBe('5 on 5');
   });
 
   test('a penalty carries into the next period', () => {
@@ -72,23 +72,23 @@ describe('penalty length', () => {
   });
 
   test('the format sets the length of a minor', () => {
-    expect(getSkaters([buildPenalty('1:00', 2)], '2:30', { minorPenaltySeconds: 90 })).toBe(
+    expect(formatSkaterCounts([buildPenalty('1:00', 2)], '2:30', { minorPenaltySeconds: 90 })).toBe(
       '5 on 5',
     );
   });
 
   test('the format sets the length of a major', () => {
-    expect(getSkaters([buildPenalty('1:00', 5)], '4:00', { majorPenaltySeconds: 180 })).toBe(
-      '5 on 5',
-    );
+    expect(
+      formatSkaterCounts([buildPenalty('1:00', 5)], '4:00', { majorPenaltySeconds: 180 }),
+    ).toBe('5 on 5');
   });
 });
 
 describe('penalties at one stoppage', () => {
   test('equal majors cancel', () => {
-    expect(getSkaters([buildPenalty('1:00', 5), buildOpponentPenalty('1:00', 5)], '1:30')).toBe(
-      '5 on 5',
-    );
+    expect(
+      formatSkaterCounts([buildPenalty('1:00', 5), buildOpponentPenalty('1:00', 5)], '1:30'),
+    ).toBe('5 on 5');
   });
 
   test('a minor cancels half of a double minor', () => {
@@ -101,9 +101,9 @@ describe('penalties at one stoppage', () => {
   });
 
   test('a minor does not cancel a major', () => {
-    expect(getSkaters([buildPenalty('1:00', 2), buildOpponentPenalty('1:00', 5)], '1:30')).toBe(
-      '4 on 4',
-    );
+    expect(
+      formatSkaterCounts([buildPenalty('1:00', 2), buildOpponentPenalty('1:00', 5)], '1:30'),
+    ).toBe('4 on 4');
   });
 
   test('cancelled penalties still count as penalty minutes', () => {
@@ -118,29 +118,31 @@ describe('one minor for each team', () => {
   const minors = [buildPenalty('1:00', 2), buildOpponentPenalty('1:00', 2)];
 
   test('both run at full strength', () => {
-    expect(getSkaters(minors, '1:30')).toBe('4 on 4');
+    expect(formatSkaterCounts(minors, '1:30')).toBe('4 on 4');
   });
 
   test('they cancel when the format option is off', () => {
-    expect(getSkaters(minors, '1:30', { shouldRunCoincidentalMinors: false })).toBe('5 on 5');
+    expect(formatSkaterCounts(minors, '1:30', { shouldRunCoincidentalMinors: false })).toBe(
+      '5 on 5',
+    );
   });
 
   test('they cancel while another penalty is running', () => {
-    expect(getSkaters([buildPenalty('0:30', 2), ...minors], '1:30')).toBe('4 on 5');
+    expect(formatSkaterCounts([buildPenalty('0:30', 2), ...minors], '1:30')).toBe('4 on 5');
   });
 
   test('they cancel in four-a-side overtime', () => {
     const overtimeMinors = minors.map((penalty) => ({ ...penalty, period: 4 }));
 
-    expect(getSkaters(overtimeMinors, '1:30', { period: 4, overtimeSkaterCount: 4 })).toBe(
+    expect(formatSkaterCounts(overtimeMinors, '1:30', { period: 4, overtimeSkaterCount: 4 })).toBe(
       '4 on 4',
     );
   });
 
-  test('a power-play goal ends the later minor and not these', () => {
+  test('a power-play goal ends a later minor instead of either', () => {
     const events = [...minors, buildOpponentPenalty('1:30', 2), buildEvent('goal', '2:00')];
 
-    expect(getSkaters(events, '3:10')).toBe('5 on 5');
+    expect(formatSkaterCounts(events, '3:10')).toBe('5 on 5');
   });
 
   test('neither is a power-play opportunity', () => {
@@ -165,9 +167,9 @@ describe('stacked penalties', () => {
   });
 
   test('a penalty in three-a-side overtime gives the other team a fourth skater', () => {
-    expect(getSkaters([buildPenalty('1:00', 2, { period: 4 })], '1:30', { period: 4 })).toBe(
-      '3 on 4',
-    );
+    expect(
+      formatSkaterCounts([buildPenalty('1:00', 2, { period: 4 })], '1:30', { period: 4 }),
+    ).toBe('3 on 4');
   });
 });
 
@@ -228,14 +230,14 @@ describe('a power-play goal', () => {
   });
 
   test('does not end a major', () => {
-    expect(getSkaters([buildOpponentPenalty('1:00', 5), buildEvent('goal', '1:30')], '2:00')).toBe(
-      '5 on 4',
-    );
+    expect(
+      formatSkaterCounts([buildOpponentPenalty('1:00', 5), buildEvent('goal', '1:30')], '2:00'),
+    ).toBe('5 on 4');
   });
 
   test('ends nothing when it is a penalty shot', () => {
     expect(
-      getSkaters(
+      formatSkaterCounts(
         [buildOpponentPenalty('1:00', 2), buildEvent('goal', '1:30', { isPenaltyShot: true })],
         '2:00',
       ),

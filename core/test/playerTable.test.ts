@@ -1,18 +1,13 @@
 import { expect, test } from 'vitest';
-import { resolveTeamActions } from '../src/game/teamActions';
 import { createTranslator } from '../src/locales/translator';
 import { buildPlayerTable, sortPlayerTable } from '../src/statistics/playerTable';
-import { buildBoxScore, buildEvent, PLAYERS } from './builders';
+import { buildActions, buildBoxScore, buildEvent, PLAYERS } from './builders';
 
-function buildTable(events, { group = 'skaters', disabledActionId = null, roster = PLAYERS } = {}) {
-  const actions = resolveTeamActions([]).map((action) => ({
-    ...action,
-    enabled: action.id !== disabledActionId,
-  }));
+function buildTable(events, { group = 'skaters', disabledActionIds = [], roster = PLAYERS } = {}) {
   return buildPlayerTable(buildBoxScore(events).players, roster, {
     group,
     span: 'single_game',
-    actions,
+    actions: buildActions({ disabledActionIds }),
     translator: createTranslator('en'),
   });
 }
@@ -32,7 +27,7 @@ test('a skater who was put in goal is in the goalie table', () => {
 });
 
 test('disabling an action removes exactly its columns', () => {
-  const remainingIds = buildTable([], { disabledActionId: 'faceoff_won' }).columns.map(
+  const remainingIds = buildTable([], { disabledActionIds: ['faceoff_won'] }).columns.map(
     ({ id }) => id,
   );
 

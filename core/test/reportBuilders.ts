@@ -1,9 +1,8 @@
-import { resolveTeamActions } from '../src/game/teamActions';
 import { buildGameReport } from '../src/reports/buildGameReport';
 import { buildPlayerReport } from '../src/reports/buildPlayerReport';
 import { buildScopeReport } from '../src/reports/buildScopeReport';
-import { computeBoxScore } from '../src/statistics/computeBoxScore';
 import { buildPlayerSummary, listPlayerGames } from '../src/statistics/playerSummary';
+import { buildScope } from './builders';
 
 /** Returns the detail of a player whose whole career is in `scope`. */
 export function buildPlayerDetail(player, scope) {
@@ -17,11 +16,7 @@ export function buildPlayerDetail(player, scope) {
 /** Returns every kind of report of a sample team, with every action enabled. */
 export function buildSampleReports(sample, translator) {
   const { team, players, seasons, tournaments } = sample;
-  const actions = resolveTeamActions(sample.actionTypes).map((action) => ({
-    ...action,
-    enabled: true,
-  }));
-  const games = sample.games.map((log) => ({ game: log.game, boxScore: computeBoxScore(log) }));
+  const { games, actions } = buildScope(sample.games, { actionTypes: sample.actionTypes });
   const scope = {
     team,
     players,

@@ -122,7 +122,7 @@ describe('HTML', () => {
 });
 
 describe('snapshot', () => {
-  test('both documents come back unchanged when a name holds their delimiters', () => {
+  test('both documents round-trip when a name contains their delimiters', () => {
     const [report] = buildReportsWithName('--> <!--print-v1');
 
     expect(splitReportHtml(createReportSnapshot(report, english).bodyHtml)).toEqual({

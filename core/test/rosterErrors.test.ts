@@ -34,7 +34,7 @@ describe('an invalid line', () => {
     });
   });
 
-  test('a name cut short by an unquoted comma is flagged', () => {
+  test('a name truncated by an unquoted comma is flagged', () => {
     expect(parseText('No,Pos,Name\n7,F,Lind, Eva').invalidLines).toMatchObject([
       { cause: 'tooManyColumns' },
     ]);
@@ -62,7 +62,7 @@ describe('with players on the team', () => {
     ]);
   });
 
-  test('a taken number names its holder', () => {
+  test('a duplicate number names the player who has it', () => {
     expect(parseText('7;Mia;Roth;F', [eva]).invalidLines).toMatchObject([
       { cause: 'numberTaken', detail: 'Eva Malá' },
     ]);

@@ -49,7 +49,7 @@ describe('the team summary', () => {
     ]);
   });
 
-  test('a disabled action leaves the shot map', () => {
+  test('the shot map omits a disabled action', () => {
     const events = ['shot_missed', 'shot_on_goal'].map((actionId) =>
       buildEvent(actionId, '1:00', { x: 0.875, y: 0.5, playerId: 'winger' }),
     );

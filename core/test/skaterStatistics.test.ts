@@ -57,11 +57,16 @@ describe('shots', () => {
 });
 
 describe('entries without a player', () => {
-  test('a bench penalty counts for the team and for no player', () => {
-    const boxScore = buildBoxScore([buildPenalty('1:00', 2, { isBenchPenalty: true })]);
+  const benchPenalty = buildPenalty('1:00', 2, { isBenchPenalty: true });
 
-    expect(boxScore.sides.us.penaltyMinutes).toBe(2);
-    expect(boxScore.players.map((row) => row.totals.penaltyMinutes)).toEqual([0, 0, 0, 0, 0]);
+  test('a bench penalty counts for the team', () => {
+    expect(buildBoxScore([benchPenalty]).sides.us.penaltyMinutes).toBe(2);
+  });
+
+  test('a bench penalty counts for no player', () => {
+    const { players } = buildBoxScore([benchPenalty]);
+
+    expect(players.map((row) => row.totals.penaltyMinutes)).toEqual([0, 0, 0, 0, 0]);
   });
 
   test('a goal with no scorer yet counts in the score', () => {
