@@ -1,7 +1,9 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createTranslator } from '../src/locales/translator';
+import { computeBoxScore } from '../src/statistics/computeBoxScore';
 import { buildPlayerTable, sortPlayerTable } from '../src/statistics/playerTable';
-import { buildActions, buildBoxScore, buildEvent, PLAYERS } from './builders';
+import { sumBoxScores } from '../src/statistics/sumBoxScores';
+import { buildActions, buildBoxScore, buildEvent, buildLog, PLAYERS } from './builders';
 
 function buildTable(events, { group = 'skaters', disabledActionIds = [], roster = PLAYERS } = {}) {
   return buildPlayerTable(buildBoxScore(events).players, roster, {
@@ -48,4 +50,31 @@ test('rows without a value sort last in ascending order', () => {
   expect(
     listPlayerIds(sortPlayerTable(table, { columnId: 'shotPercentage', direction: 'ascending' })),
   ).toEqual(['winger', 'defender', 'centre']);
+});
+
+describe('a goalie in the season’s skater table', () => {
+  function getPlusMinusText(logs) {
+    const { players } = sumBoxScores(logs.map((log) => computeBoxScore(log)));
+    const { columns, rows } = buildPlayerTable(players, PLAYERS, {
+      group: 'skaters',
+      span: 'several_games',
+      actions: buildActions(),
+      translator: createTranslator('en'),
+    });
+    const columnIndex = columns.findIndex(({ id }) => id === 'plusMinus');
+    return rows.find(({ player }) => player.id === 'backup').cells[columnIndex].text;
+  }
+
+  test('has no plus-minus', () => {
+    const log = buildLog({ events: [buildEvent('shot_on_goal', '1:00', { playerId: 'backup' })] });
+
+    expect(getPlusMinusText([log])).toBe('–');
+  });
+
+  test('keeps the plus-minus of an earlier game as a forward', () => {
+    const log = buildLog({ events: [buildEvent('goal', '1:00', { onIceIds: ['backup'] })] });
+    const lineup = log.lineup.map((entry) => ({ ...entry, position: 'F' }));
+
+    expect(getPlusMinusText([{ ...log, lineup }, buildLog()])).toBe('+1');
+  });
 });

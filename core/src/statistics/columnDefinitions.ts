@@ -69,7 +69,14 @@ const COLUMN_DEFINITIONS: Record<PlayerGroup, ColumnDefinition[]> = {
       actionIds: ['goal', 'assist'],
       getValue: ({ totals }) => totals.goals + totals.assists,
     },
-    { ...defineTotal('plusMinus', ['goal', 'goal_against']), format: 'signed' },
+    {
+      id: 'plusMinus',
+      actionIds: ['goal', 'goal_against'],
+      format: 'signed',
+      // A goalie has plus-minus only from games played as a skater.
+      getValue: ({ position, totals }) =>
+        position === 'G' && totals.onIceGoals === 0 ? null : totals.plusMinus,
+    },
     PENALTY_MINUTES,
     defineTotal('shotsOnGoal', ['shot_on_goal']),
     {

@@ -78,12 +78,12 @@ function addHighlights({ columns, rows }: PlayerTable): PlayerTable {
   };
 }
 
-/** A skater who was put in goal is in both groups, and so is a goalie with a shot on goal. */
+/** Both groups list a skater who was put in goal, and a goalie with a shot on goal or plus-minus. */
 function isInGroup(group: PlayerGroup, player: Player, { totals }: PlayerRow): boolean {
   const isGoalie = player.position === 'G';
   return group === 'goalies'
     ? isGoalie || totals.gamesInNet > 0
-    : !isGoalie || totals.shotsOnGoal > 0;
+    : !isGoalie || totals.shotsOnGoal > 0 || totals.onIceGoals > 0;
 }
 
 /** Rows without a value come last in both directions. Ties keep their order. */
