@@ -46,7 +46,7 @@ export const ru: Translation<'one' | 'few' | 'many'> = {
     plusMinus: { heading: '+/-', description: 'Плюс-минус' },
     penaltyMinutes: { heading: 'Штр', description: 'Штрафное время' },
     shotsOnGoal: { heading: 'БВ', description: 'Броски по воротам' },
-    shotPercentage: { heading: '%БВ', description: 'Реализация бросков' },
+    shotPercentage: { heading: '%БВ', description: 'Процент реализованных бросков' },
     powerPlayGoals: { heading: 'ШБ', description: 'Шайбы в большинстве' },
     shorthandedGoals: { heading: 'ШМ', description: 'Шайбы в меньшинстве' },
     gameWinningGoals: { heading: 'ШП', description: 'Победные шайбы' },
