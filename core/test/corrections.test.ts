@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { findFormatConflict, keepCountdownTimes } from '../src/game/findFormatConflict';
-import { applyEventUpdate } from '../src/game/normalizeEvent';
+import { findFormatConflict } from '../src/game/findFormatConflict';
+import { keepCountdownTimes } from '../src/game/keepCountdownTimes';
+import { applyEventUpdate } from '../src/game/eventEdits';
 import { buildBoxScore, buildEvent, buildLog } from './builders';
 
 describe('a corrected scorer', () => {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createTranslator } from '../src/locales/translator';
-import { computeHighlights } from '../src/statistics/highlights';
+import { computeHighlights } from '../src/statistics/computeHighlights';
 import { buildPlayerTable } from '../src/statistics/playerTable';
 import { buildActions, buildBoxScore, buildEvent, PLAYERS } from './builders';
 

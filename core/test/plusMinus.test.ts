@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { toggleAssist } from '../src/game/eventPlayers';
-import { applyEventUpdate } from '../src/game/normalizeEvent';
+import { applyEventUpdate } from '../src/game/eventEdits';
 import { createTranslator } from '../src/locales/translator';
 import { listEntryNotes } from '../src/statistics/entryNotes';
 import {

@@ -1,3 +1,4 @@
+import { applyEventUpdate } from '@hockey/core/game/eventEdits';
 import {
   getAssistRejection,
   toggleAssist,
@@ -5,7 +6,7 @@ import {
 } from '@hockey/core/game/eventPlayers';
 import { getPeriodSeconds, type GameTime } from '@hockey/core/game/gameTime';
 import { findLinkedShot, getDefaultShotEventId } from '@hockey/core/game/linkedShots';
-import { applyEventUpdate, normalizeEvent } from '@hockey/core/game/normalizeEvent';
+import { normalizeEvent } from '@hockey/core/game/normalizeEvent';
 import type { RecordKey } from '@hockey/core/records/fields';
 import type { GameKey } from '@hockey/core/records/game';
 import {

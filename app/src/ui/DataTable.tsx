@@ -1,4 +1,4 @@
-import type { Highlight } from '@hockey/core/statistics/highlights';
+import type { Highlight } from '@hockey/core/statistics/computeHighlights';
 import type { TableSort } from '@hockey/core/statistics/playerTable';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';

@@ -14,11 +14,11 @@ import { computeBoxScore } from '../statistics/computeBoxScore';
 import { describeEvent } from '../statistics/describeEvent';
 import { describeGameStatus, formatPeriodScores, listGameNotes } from '../statistics/describeGame';
 import { countEntryGaps } from '../statistics/entryNotes';
-import { buildPeriodTable } from '../statistics/periodTable';
+import { buildPeriodTable } from '../statistics/buildPeriodTable';
 import { isRecorded } from '../statistics/scope';
 import { computeScoreSheet, groupByPeriod, type ScoreSheetEntry } from '../statistics/scoreSheet';
 import { listShotMarkers } from '../statistics/shotMap';
-import { buildTeamComparison } from '../statistics/teamComparison';
+import { buildTeamComparison } from '../statistics/buildTeamComparison';
 import {
   buildLeaderSection,
   buildLegend,

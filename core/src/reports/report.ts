@@ -1,6 +1,6 @@
 import type { Side } from '../game/side';
 import type { SentReport } from '../records/sentReport';
-import type { Highlight } from '../statistics/highlights';
+import type { Highlight } from '../statistics/computeHighlights';
 import type { ShotMarker } from '../statistics/shotMap';
 import type { Figure } from '../statistics/summaryModels';
 

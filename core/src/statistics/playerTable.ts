@@ -8,7 +8,7 @@ import {
   type StatisticColumn,
 } from './columnDefinitions';
 import { formatStatistic } from './formatStatistic';
-import { computeHighlights, type Highlight } from './highlights';
+import { computeHighlights, type Highlight } from './computeHighlights';
 
 interface PlayerTableRow {
   player: Player;

@@ -5,7 +5,7 @@ import { getEndTime } from '@hockey/core/game/gameLog';
 import { compareGameTimes, SHOOTOUT_PERIOD } from '@hockey/core/game/gameTime';
 import { getNetState, listReassignedShots } from '@hockey/core/game/goalies';
 import { getDefaultShotEventId } from '@hockey/core/game/linkedShots';
-import { applyEventUpdate } from '@hockey/core/game/normalizeEvent';
+import { applyEventUpdate } from '@hockey/core/game/eventEdits';
 import { upsertEvent } from '@hockey/core/game/sortEvents';
 import { getActionName } from '@hockey/core/locales/gameLabels';
 import { getGameKey } from '@hockey/core/records/game';

@@ -1,6 +1,6 @@
 import { SHOOTOUT_ACTION_IDS } from '@hockey/core/game/builtInActions';
 import { SHOOTOUT_PERIOD } from '@hockey/core/game/gameTime';
-import { changeEventAction } from '@hockey/core/game/normalizeEvent';
+import { changeEventAction } from '@hockey/core/game/eventEdits';
 import { getActionName } from '@hockey/core/locales/gameLabels';
 import type { EventUpdate } from '@hockey/core/records/gameEvent';
 import type { ReactNode } from 'react';

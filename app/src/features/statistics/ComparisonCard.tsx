@@ -1,4 +1,4 @@
-import type { ComparisonRow } from '@hockey/core/statistics/teamComparison';
+import type { ComparisonRow } from '@hockey/core/statistics/buildTeamComparison';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';

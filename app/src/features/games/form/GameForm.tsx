@@ -1,4 +1,5 @@
-import { findFormatConflict, keepCountdownTimes } from '@hockey/core/game/findFormatConflict';
+import { findFormatConflict } from '@hockey/core/game/findFormatConflict';
+import { keepCountdownTimes } from '@hockey/core/game/keepCountdownTimes';
 import { getGameStatus } from '@hockey/core/game/gameLog';
 import type { Score } from '@hockey/core/game/score';
 import { gameFormatSchema } from '@hockey/core/records/game';
