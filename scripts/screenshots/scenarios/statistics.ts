@@ -100,7 +100,7 @@ export const STATISTICS_SCENARIOS: Scenario[] = [
       await app.pressButtons('Back', 'Ice Wolves');
       await app.pressControl('tab', 'Statistics');
       await app.pressButtons(/no on-ice players/);
-      await app.captureState('on-ice', 'Goals without on-ice players');
+      await app.captureState('on-ice', 'Goals missing on-ice players');
     },
   },
 ];

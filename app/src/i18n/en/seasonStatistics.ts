@@ -6,7 +6,7 @@ export const seasonStatistics = {
   tournamentLink: 'Tournament statistics',
   gaps: {
     titles: {
-      missingOnIce: 'Goals without on-ice players',
+      missingOnIce: 'Goals missing on-ice players',
       missingPlayer: 'Entries without a player',
       scoreOnly: 'Games with only a score',
       noShots: 'Games without shots',
