@@ -15,6 +15,7 @@ import { keychainTokenStore } from './keychainTokenStore';
 import { openDeviceSqlConnection } from './openDeviceSqlConnection';
 import { playDeviceHaptic } from './playDeviceHaptic';
 import { reportUncaughtErrors } from './reportUncaughtErrors';
+import { reportUnhandledRejections } from './reportUnhandledRejections';
 import { subscribeToDeviceReconnect } from './subscribeToDeviceReconnect';
 
 export function createDeviceServices(): Services {
@@ -23,6 +24,8 @@ export function createDeviceServices(): Services {
   });
   const reportError = createErrorReporter(rollbarAccessToken);
   reportUncaughtErrors(reportError);
+  // A debug build keeps React Native's tracker, which shows a rejection in LogBox.
+  if (!__DEV__) reportUnhandledRejections(reportError);
   return {
     ...createDeviceImportServices(),
     ...createDeviceReportServices(),
