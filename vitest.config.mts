@@ -7,6 +7,10 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // Files share a worker's loaded modules, so a test must restore every global that it replaces.
+    isolate: false,
+    // The default leaves one core unused.
+    maxWorkers: '100%',
     projects: [
       {
         extends: true,
