@@ -1,28 +1,22 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { PASSWORD } from '../server/test/support/httpClient';
+import { setUpServer } from '../server/test/support/setUpServer';
 import {
   addMember,
   authenticateUser,
   BACKENDS,
-  createTeam,
   expectError,
   pullAllRecords,
   registerUser,
+  seedUsersAndTeam,
 } from './support/contract';
 
 describe.each(Object.keys(BACKENDS))('%s', (backendName) => {
-  let backend;
-  let owner;
-  let otherUser;
-  let team;
+  const backend = setUpServer(BACKENDS[backendName]);
+  let owner, otherUser, team;
 
-  beforeAll(async () => {
-    backend = await BACKENDS[backendName]();
-  });
-  afterAll(() => backend?.stop?.());
   beforeEach(async () => {
-    [owner, otherUser] = await Promise.all([registerUser(backend), registerUser(backend)]);
-    team = await createTeam(owner);
+    ({ owner, otherUser, team } = await seedUsersAndTeam(backend));
   });
 
   test('a username is taken in any letter case', async () => {

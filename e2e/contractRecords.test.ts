@@ -1,40 +1,45 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { buildPlayerRecord } from '../server/test/support/httpClient';
+import { setUpServer } from '../server/test/support/setUpServer';
 import {
   BACKENDS,
   createTeam,
   expectError,
   pullAllRecords,
-  registerUser,
+  seedUsersAndTeam,
 } from './support/contract';
 
 describe.each(Object.keys(BACKENDS))('%s', (backendName) => {
-  let backend;
-  let owner;
-  let otherUser;
-  let team;
+  const backend = setUpServer(BACKENDS[backendName]);
+  let owner, otherUser, team;
 
-  beforeAll(async () => {
-    backend = await BACKENDS[backendName]();
-  });
-  afterAll(() => backend?.stop?.());
   beforeEach(async () => {
-    [owner, otherUser] = await Promise.all([registerUser(backend), registerUser(backend)]);
-    team = await createTeam(owner);
+    ({ owner, otherUser, team } = await seedUsersAndTeam(backend));
   });
 
-  test('the greatest updatedAt wins, and the first of equal ones', async () => {
+  describe('edits of one record', () => {
     const id = randomUUID();
     const buildEdit = (updatedAt, number) => buildPlayerRecord({ number }, { id, updatedAt });
 
-    await owner.pushRecords({
-      ...team,
-      records: [buildEdit(1, 11), buildEdit(3, 33), buildEdit(2, 22)],
-    });
-    await owner.pushRecords({ ...team, records: [buildEdit(3, 44)] });
+    test('the greatest updatedAt of one push wins', async () => {
+      const records = [buildEdit(1, 11), buildEdit(3, 33), buildEdit(2, 22)];
 
-    expect(await pullAllRecords(owner, team)).toEqual([buildEdit(3, 33)]);
+      await owner.pushRecords({ ...team, records });
+
+      expect(await pullAllRecords(owner, team)).toEqual([buildEdit(3, 33)]);
+    });
+
+    test.each([2, 3])(
+      'updatedAt %i does not replace a stored updatedAt of 3',
+      async (updatedAt) => {
+        await owner.pushRecords({ ...team, records: [buildEdit(3, 33)] });
+
+        await owner.pushRecords({ ...team, records: [buildEdit(updatedAt, 44)] });
+
+        expect(await pullAllRecords(owner, team)).toEqual([buildEdit(3, 33)]);
+      },
+    );
   });
 
   test('invalid records are rejected one by one', async () => {

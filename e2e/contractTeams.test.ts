@@ -1,27 +1,20 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { buildPlayerRecord, PASSWORD } from '../server/test/support/httpClient';
+import { setUpServer } from '../server/test/support/setUpServer';
 import {
   addMember,
   BACKENDS,
-  createTeam,
   expectError,
   pullAllRecords,
-  registerUser,
+  seedUsersAndTeam,
 } from './support/contract';
 
 describe.each(Object.keys(BACKENDS))('%s', (backendName) => {
-  let backend;
-  let owner;
-  let otherUser;
-  let team;
+  const backend = setUpServer(BACKENDS[backendName]);
+  let owner, otherUser, team;
 
-  beforeAll(async () => {
-    backend = await BACKENDS[backendName]();
-  });
-  afterAll(() => backend?.stop?.());
   beforeEach(async () => {
-    [owner, otherUser] = await Promise.all([registerUser(backend), registerUser(backend)]);
-    team = await createTeam(owner);
+    ({ owner, otherUser, team } = await seedUsersAndTeam(backend));
   });
 
   test('creating a team again returns the same epoch', async () => {
@@ -71,17 +64,17 @@ describe.each(Object.keys(BACKENDS))('%s', (backendName) => {
     ['an invitee', () => owner.inviteMember({ ...team, username: otherUser.username })],
     [
       'a removed member',
-      () =>
-        addMember(owner, otherUser, team).then(() =>
-          owner.removeMember({ ...team, userId: otherUser.id }),
-        ),
+      async () => {
+        await addMember(owner, otherUser, team);
+        await owner.removeMember({ ...team, userId: otherUser.id });
+      },
     ],
     [
       'a member who left',
-      () =>
-        addMember(owner, otherUser, team).then(() =>
-          otherUser.removeMember({ ...team, userId: otherUser.id }),
-        ),
+      async () => {
+        await addMember(owner, otherUser, team);
+        await otherUser.removeMember({ ...team, userId: otherUser.id });
+      },
     ],
   ])('%s can read and write nothing', async (_description, prepareUser) => {
     await prepareUser();

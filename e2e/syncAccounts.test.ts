@@ -1,8 +1,8 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { keepTeamAsOwnCopy, requestTeamUpload } from '../app/src/data/sync/teamSharing';
 import { listTeams } from '../app/src/data/teams';
 import { seedTeam } from '../app/test/support/seed';
-import { startTestServer } from '../server/test/support/startTestServer';
+import { setUpServer } from '../server/test/support/setUpServer';
 import {
   createPhone,
   createSharedGame,
@@ -13,15 +13,13 @@ import {
   recordEvent,
   shareTeam,
   signIn,
+  signInAsNewUser,
   syncPhones,
 } from './support/phones';
 
-let server, owner, member, team, gameKey;
+const server = setUpServer();
+let owner, member, team, gameKey;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server?.stop());
 beforeEach(async () => {
   ({ owner, member, team, gameKey } = await createSharedGame(server.url));
 });
@@ -30,7 +28,7 @@ describe('uploading', () => {
   test('a team made without an account is uploaded only on request', async () => {
     const phone = await createPhone(server.url);
     const localTeam = await seedTeam(phone.database);
-    await syncPhones(await signIn(phone));
+    await syncPhones(await signInAsNewUser(phone));
     expect(await server.countRows('player', localTeam)).toBe(0);
 
     await requestTeamUpload(phone.database, localTeam.teamId);
@@ -67,14 +65,21 @@ describe('membership', () => {
     expect(mail.text).toContain(`Subject: ${owner.user.username} invited you to Ice Wolves`);
   });
 
-  test('a removed member keeps unsent work, read-only', async () => {
+  test('a removed member keeps unsent work on the phone alone', async () => {
     await removeMemberWithUnsentGoal();
 
     await syncPhones(member);
 
     expect(await describeGame(member, gameKey)).toBe('live 1–0 River Hawks');
-    await expect(recordEvent(member, gameKey, 'goal')).rejects.toThrow('is read-only');
     expect(await server.countRows('event', team)).toBe(0);
+  });
+
+  test('a removed member’s copy is read-only', async () => {
+    await removeMemberWithUnsentGoal();
+
+    await syncPhones(member);
+
+    await expect(recordEvent(member, gameKey, 'goal')).rejects.toThrow('is read-only');
   });
 
   test('a removal during a run does not stop the member’s other team', async () => {
@@ -108,6 +113,18 @@ describe('membership', () => {
     expect(await server.countRows('event', team)).toBe(0);
   });
 
+  test('an own copy with an unsent edit of the team’s name uploads', async () => {
+    await editRecord(member, 'team', team.teamId, { name: 'Snow Wolves' });
+    await removeMemberWithUnsentGoal();
+    await syncPhones(member);
+
+    const teamId = await keepTeamAsOwnCopy(member.database, team.teamId);
+    await requestTeamUpload(member.database, teamId);
+    await syncPhones(member);
+
+    expect(member.getState()).toMatchObject({ outcome: 'synced', unsentCount: 0 });
+  });
+
   test('leaving sends the last changes and removes the copy', async () => {
     await recordEvent(member, gameKey, 'goal');
 
@@ -125,7 +142,7 @@ describe('switching accounts', () => {
     interceptResponse(owner, 'GET /sync', async () => {
       await recordEvent(owner, gameKey, 'goal');
       await owner.client.signOut();
-      await signIn(owner);
+      await signInAsNewUser(owner);
       owner.requests = [];
     });
 

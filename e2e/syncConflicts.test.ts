@@ -1,12 +1,12 @@
 import { findDuplicatePairs } from '@hockey/core/sync/duplicateEvents';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { listGameEvents } from '../app/src/data/gameLogs';
 import { finishGame } from '../app/src/data/games';
 import { listPlayers, savePlayer } from '../app/src/data/players';
 import { keepBothEvents, keepOneEvent } from '../app/src/data/sync/duplicateEvents';
 import { findTeamSharing } from '../app/src/data/sync/teamSharing';
 import { undoLastEntry } from '../app/src/data/undoEntries';
-import { startTestServer } from '../server/test/support/startTestServer';
+import { setUpServer } from '../server/test/support/setUpServer';
 import {
   createSharedGame,
   describeGame,
@@ -16,12 +16,9 @@ import {
   syncPhones,
 } from './support/phones';
 
-let server, owner, member, team, gameKey;
+const server = setUpServer();
+let owner, member, team, gameKey;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server?.stop());
 beforeEach(async () => {
   ({ owner, member, team, gameKey } = await createSharedGame(server.url));
 });

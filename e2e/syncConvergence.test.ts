@@ -1,12 +1,13 @@
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startTestServer } from '../server/test/support/startTestServer';
+import { expect, test } from 'vitest';
+import { setUpServer } from '../server/test/support/setUpServer';
 import {
   createPhone,
   createSharedGame,
   editRecord,
   failRequest,
   readAllRecords,
+  readRecords,
   recordEvent,
   signIn,
   syncPhones,
@@ -18,8 +19,8 @@ const FAULTS = {
   none: (send) => send(),
   dropRequest: failRequest,
   dropResponse: (send) => send().then(failRequest),
-  repeat: (send) => send().then(send),
-  replayOldest: (send, history) => history.shift()().then(send),
+  repeatRequest: (send) => send().then(send),
+  replayOldestRequest: (send, history) => history.shift()().then(send),
 };
 
 const stepArbitrary = fc.record({
@@ -40,12 +41,7 @@ const stepArbitrary = fc.record({
   faults: fc.array(fc.constantFrom('none', 'none', ...Object.keys(FAULTS)), { maxLength: 5 }),
 });
 
-let server;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server?.stop());
+const server = setUpServer();
 
 async function runScenario(steps) {
   const { owner, member, team, gameKey } = await createSharedGame(server.url);
@@ -64,10 +60,10 @@ async function runScenario(steps) {
       requestHistory.push(send);
       return FAULTS[remainingFaults.shift() ?? 'none'](send, requestHistory);
     };
-    const events = (await readAllRecords(phone)).event;
+    const events = await readRecords(phone, 'event');
     const eventId = events[value % events.length]?.id;
     const pageSize = 1 + (value % 4);
-    await {
+    const actions = {
       record: () => recordEvent(phone, gameKey, value % 2 ? 'goal' : 'goal_against'),
       edit: () => eventId && editRecord(phone, 'event', eventId, { clockSeconds: value }),
       delete: () => eventId && editRecord(phone, 'event', eventId, { deleted: true }),
@@ -75,7 +71,8 @@ async function runScenario(steps) {
       jumpClock: () => (phone.clockOffsetMs = clockOffsetMs),
       sync: () => phone.client.sync(pageSize),
       syncAll: () => Promise.all(phones.map(({ client }) => client.sync(pageSize))),
-    }[action]();
+    };
+    await actions[action]();
     for (const { id, updatedAt } of Object.values(await readAllRecords(phone)).flat()) {
       latestTimestamps[id] = Math.max(updatedAt, latestTimestamps[id] ?? 0);
     }

@@ -1,10 +1,10 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { deleteLocalData } from '../app/src/data/deleteLocalData';
 import { isTeamReadOnly } from '../app/src/data/sync/teamLinks';
 import { listUnlinkedTeams, requestTeamUpload } from '../app/src/data/sync/teamSharing';
 import { deleteTeam } from '../app/src/data/teams';
 import { PASSWORD } from '../server/test/support/httpClient';
-import { startTestServer } from '../server/test/support/startTestServer';
+import { setUpServer } from '../server/test/support/setUpServer';
 import {
   createPhone,
   createSharedGame,
@@ -16,12 +16,9 @@ import {
   syncPhones,
 } from './support/phones';
 
-let server, owner, member, team, gameKey;
+const server = setUpServer();
+let owner, member, team, gameKey;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server?.stop());
 beforeEach(async () => {
   ({ owner, member, team, gameKey } = await createSharedGame(server.url));
 });
@@ -95,6 +92,19 @@ test.each(['deleteRemoteData', 'deleteAccount'])(
     await expect(newPhone.client[methodName](PASSWORD)).rejects.toMatchObject({
       code: 'unreachable',
     });
+
+    expect(await server.countRows('player', team)).toBe(5);
+  },
+);
+
+test.each(['deleteRemoteData', 'deleteAccount'])(
+  '%s erases nothing when a teammate’s unsent work on the phone blocks the download',
+  async (methodName) => {
+    await recordEvent(member, gameKey, 'goal');
+    await member.client.signOut();
+    const sharedPhone = await signIn(member, owner.user.username);
+
+    await expect(sharedPhone.client[methodName](PASSWORD)).rejects.toThrow('was not downloaded');
 
     expect(await server.countRows('player', team)).toBe(5);
   },

@@ -1,8 +1,8 @@
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { deleteTeam, listTeams } from '../app/src/data/teams';
 import { seedTeam } from '../app/test/support/seed';
 import { spawnServerCommand } from '../server/test/support/spawnServerCommand';
-import { startTestServer } from '../server/test/support/startTestServer';
+import { setUpServer } from '../server/test/support/setUpServer';
 import {
   createPhone,
   createSharedGame,
@@ -15,12 +15,9 @@ import {
   syncPhones,
 } from './support/phones';
 
-let server, owner, member, team, gameKey;
+const server = setUpServer();
+let owner, member, team, gameKey;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server?.stop());
 beforeEach(async () => {
   ({ owner, member, team, gameKey } = await createSharedGame(server.url));
 });
@@ -70,14 +67,21 @@ test('a lost refresh response does not sign the user out', async () => {
   expect(owner.getState().outcome).toBe('synced');
 });
 
-test('an ended session asks for a sign-in, and keeps the teams and the outbox', async () => {
-  await recordEvent(owner, gameKey, 'goal');
-  await server.runSql('DELETE FROM session WHERE "userId" = $1', [owner.user.id]);
+describe('an ended session', () => {
+  beforeEach(async () => {
+    await recordEvent(owner, gameKey, 'goal');
+    await server.runSql('DELETE FROM session WHERE "userId" = $1', [owner.user.id]);
+    await syncPhones(owner);
+  });
 
-  await syncPhones(owner);
+  test('asks for a sign-in', () => {
+    expect(owner.getState().outcome).toBe('signInRequired');
+  });
 
-  expect(owner.getState()).toMatchObject({ outcome: 'signInRequired', unsentCount: 1 });
-  expect(await listTeams(owner.database)).toHaveLength(1);
+  test('keeps the team with its unsent work', async () => {
+    expect(await listTeams(owner.database)).toHaveLength(1);
+    expect(owner.getState().unsentCount).toBe(1);
+  });
 });
 
 test.each([

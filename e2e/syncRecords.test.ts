@@ -1,11 +1,11 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { listTeamActions, saveTeamActions } from '../app/src/data/actionTypes';
 import { subscribeToCommits } from '../app/src/data/database/database';
 import { listGameEvents } from '../app/src/data/gameLogs';
 import { saveRecord } from '../app/src/data/records/saveRecord';
 import { listRejectedRecords } from '../app/src/data/sync/outbox';
 import { seedGame } from '../app/test/support/seed';
-import { startTestServer } from '../server/test/support/startTestServer';
+import { setUpServer } from '../server/test/support/setUpServer';
 import {
   createPhone,
   createSharedGame,
@@ -17,16 +17,13 @@ import {
   recordEvent,
   recordShots,
   shareTeam,
-  signIn,
+  signInAsNewUser,
   syncPhones,
 } from './support/phones';
 
-let server, owner, member, team, gameKey;
+const server = setUpServer();
+let owner, member, team, gameKey;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server?.stop());
 beforeEach(async () => {
   ({ owner, member, team, gameKey } = await createSharedGame(server.url));
 });
@@ -43,6 +40,13 @@ function saveReport({ database }, bodyHtml) {
     bodyText: 'a\n"b"\\',
     bodyHtml,
   });
+}
+
+async function syncAndListProgress({ client }, pageSize) {
+  const fractions = new Set();
+  client.store.subscribe(({ progress }) => progress && fractions.add(progress.fraction));
+  await client.sync(pageSize);
+  return [...fractions];
 }
 
 describe('transfer', () => {
@@ -77,7 +81,7 @@ describe('transfer', () => {
       await listTeamActions(owner.database, team.teamId),
     );
     await saveReport(owner, '<p>1–0</p>');
-    const newMember = await signIn(await createPhone(server.url));
+    const newMember = await signInAsNewUser(await createPhone(server.url));
 
     await shareTeam(owner, newMember, team);
 
@@ -86,23 +90,34 @@ describe('transfer', () => {
     expect(Object.values(records)).not.toContainEqual([]);
   });
 
-  test('an interrupted download resumes after a restart, and shows its progress', async () => {
-    await recordShots(owner, gameKey, 2500);
+  test('an interrupted download resumes at its second page after a restart', async () => {
+    await recordShots(owner, gameKey, 25);
     await syncPhones(owner);
     interceptResponse(member, 'GET /sync', () =>
       interceptResponse(member, 'GET /sync', failRequest),
     );
-    await syncPhones(member);
+    await member.client.sync(10);
     await member.restart();
-    const percentages = new Set();
-    member.client.store.subscribe(
-      ({ progress }) => progress && percentages.add(Math.round(progress.fraction * 100)),
-    );
+    member.requests = [];
 
-    await syncPhones(member);
+    await member.client.sync(10);
 
-    expect([...percentages]).toEqual([40, 80]);
-    expect(await listGameEvents(member.database, gameKey)).toHaveLength(2500);
+    expect(member.requests).toEqual(['GET /teams', 'GET /sync', 'GET /sync']);
+    expect(await listGameEvents(member.database, gameKey)).toHaveLength(25);
+  });
+
+  test('an upload of four pages shows its progress', async () => {
+    await recordShots(owner, gameKey, 40);
+
+    expect(await syncAndListProgress(owner, 10)).toEqual([0, 0.25, 0.5, 0.75]);
+  });
+
+  test('a download of four pages shows the fraction of the team’s records on the phone', async () => {
+    await recordShots(owner, gameKey, 35);
+    await syncPhones(owner);
+
+    // The member has 15 of the 50 records already.
+    expect(await syncAndListProgress(member, 10)).toEqual([0.3, 0.5, 0.7, 0.9]);
   });
 
   test('a phone does not download the records that it has just sent', async () => {

@@ -59,6 +59,12 @@ export async function createTeam(owner) {
   return { teamId, ...(await owner.createTeam({ teamId })) };
 }
 
+/** `otherUser` is not a member of `team`. */
+export async function seedUsersAndTeam(backend) {
+  const [owner, otherUser] = await Promise.all([registerUser(backend), registerUser(backend)]);
+  return { owner, otherUser, team: await createTeam(owner) };
+}
+
 export async function addMember(owner, user, team) {
   await owner.inviteMember({ ...team, username: user.username });
   await user.acceptInvitation(team);

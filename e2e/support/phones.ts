@@ -43,20 +43,20 @@ export async function createPhone(serverUrl) {
   return phone;
 }
 
-/** Without `username`, registers a new user. */
-export async function signIn(phone, username = undefined) {
-  const { authApi } = phone.client.getApi();
-  const newUsername = createUsername();
-  const session = username
-    ? await authApi.login({ username, password: PASSWORD })
-    : await authApi.register({
-        username: newUsername,
-        password: PASSWORD,
-        email: `${newUsername}@example.com`,
-      });
+async function startSession(phone, routeName, input) {
+  const session = await phone.client.getApi().authApi[routeName]({ ...input, password: PASSWORD });
   await phone.client.signIn(session);
   phone.user = session.user;
   return phone;
+}
+
+export function signIn(phone, username) {
+  return startSession(phone, 'login', { username });
+}
+
+export function signInAsNewUser(phone) {
+  const username = createUsername();
+  return startSession(phone, 'register', { username, email: `${username}@example.com` });
 }
 
 export async function syncPhones(...phones) {
@@ -72,8 +72,8 @@ export async function shareTeam(owner, member, { teamId }) {
 
 /** Returns two users' phones that both have one team with one live game. */
 export async function createSharedGame(serverUrl) {
-  const owner = await signIn(await createPhone(serverUrl));
-  const member = await signIn(await createPhone(serverUrl));
+  const owner = await signInAsNewUser(await createPhone(serverUrl));
+  const member = await signInAsNewUser(await createPhone(serverUrl));
   const team = await seedTeam(owner.database);
   const gameKey = await seedGame(owner.database, team);
   await shareTeam(owner, member, team);
@@ -131,15 +131,12 @@ export async function describeGame({ database }, { teamId, gameId }) {
   return `${game.status} ${game.scoreFor}–${game.scoreAgainst} ${game.opponent}`;
 }
 
-export async function readAllRecords({ database }) {
+export function readRecords({ database }, type) {
+  return database.sql.selectFrom(type).selectAll().orderBy('teamId').orderBy('id').execute();
+}
+
+export async function readAllRecords(phone) {
   const recordsByType = {};
-  for (const type of RECORD_TYPES) {
-    recordsByType[type] = await database.sql
-      .selectFrom(type)
-      .selectAll()
-      .orderBy('teamId')
-      .orderBy('id')
-      .execute();
-  }
+  for (const type of RECORD_TYPES) recordsByType[type] = await readRecords(phone, type);
   return recordsByType;
 }

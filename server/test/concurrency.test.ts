@@ -1,16 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { buildPlayerRecord, PASSWORD, registerOwner, sendRequest } from './support/httpClient';
-import { startTestServer } from './support/startTestServer';
+import { setUpServer } from './support/setUpServer';
 import { connectToDatabase } from './support/testDatabase';
 
-let server;
+const server = setUpServer();
 let owner;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server?.stop());
 beforeEach(async () => {
   owner = await registerOwner(server.url);
 });
@@ -62,7 +58,10 @@ test('a member who is removed while their push waits for the lock writes nothing
 
 test('a sign-in with the old password during a password change gets no session', async () => {
   const connection = await beginTransaction(`UPDATE account SET "passwordHash" = 'changed'`);
-  const signIn = owner.send('POST /auth/login', { username: owner.username, password: PASSWORD });
+  const signIn = owner.sendRequest('POST /auth/login', {
+    username: owner.username,
+    password: PASSWORD,
+  });
   await waitForBlockedQueries(1);
 
   await connection.query('DELETE FROM session; COMMIT');

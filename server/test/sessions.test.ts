@@ -1,14 +1,11 @@
-import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { PASSWORD, registerOwner, sendRequest } from './support/httpClient';
+import { setUpServer } from './support/setUpServer';
 import { startTestServer } from './support/startTestServer';
 
-let server;
+const server = setUpServer(() => startTestServer({ TRUSTED_PROXIES: '127.0.0.1' }));
 let owner;
 
-beforeAll(async () => {
-  server = await startTestServer({ TRUSTED_PROXIES: '127.0.0.1' });
-});
-afterAll(() => server?.stop());
 beforeEach(async () => {
   owner = await registerOwner(server.url);
 });
@@ -34,7 +31,7 @@ test('an access token expires after 15 minutes', async () => {
   vi.setSystemTime(Date.now() + 16 * 60_000);
   onTestFinished(() => void vi.useRealTimers());
 
-  expect((await owner.send('GET /teams')).status).toBe(401);
+  expect((await owner.sendRequest('GET /teams')).status).toBe(401);
 });
 
 test('a repeated refresh returns the same successor', async () => {
@@ -57,26 +54,31 @@ test('a refresh token with an edited generation is refused', async () => {
   expect((await refreshSession(owner.refreshToken.replace('.0.', '.1.'))).status).toBe(401);
 });
 
-test('ten wrong passwords block that address on every replica, and no other address', async () => {
+test('ten wrong passwords block that address on every replica', async () => {
   const replica = await server.startReplica();
   onTestFinished(replica.stop);
 
   for (let attempt = 0; attempt < 10; attempt += 1) await logIn('wrong');
 
   expect((await logIn(PASSWORD, { serverUrl: replica.url })).status).toBe(429);
+});
+
+test('ten wrong passwords do not block another address', async () => {
+  for (let attempt = 0; attempt < 10; attempt += 1) await logIn('wrong');
+
   expect((await logIn(PASSWORD, { address: '192.0.2.2' })).status).toBe(200);
 });
 
 test('an expired reset code is refused', async () => {
   const { username } = owner;
-  await owner.send('POST /auth/reset-code', { username });
+  await owner.sendRequest('POST /auth/reset-code', { username });
   const mail = await vi.waitUntil(
     () => server.mails.find(({ to }) => to === owner.user.email),
     10_000,
   );
   await server.runSql(`UPDATE reset_code SET "expiresAt" = now() - interval '1 second'`);
 
-  const response = await owner.send('POST /auth/reset-password', {
+  const response = await owner.sendRequest('POST /auth/reset-password', {
     username,
     code: mail.text.match(/^\d{8}\b/m)[0],
     newPassword: 'new password',

@@ -7,7 +7,7 @@ import { renewDeviceId, runWriteTransaction, type Database } from '../data/datab
 import type { Account } from '../data/database/schema';
 import { findAccount, setAccount } from '../data/sync/account';
 import { hasUnsentChanges, requeueRejectedRecords } from '../data/sync/outbox';
-import { markOwnedTeamsPurged, updateTeamLink } from '../data/sync/teamLinks';
+import { findTeamLink, markOwnedTeamsPurged, updateTeamLink } from '../data/sync/teamLinks';
 import { keepAccountTeamsAsOwnCopies } from '../data/sync/teamSharing';
 import { removeTeamCopy } from '../data/teams';
 import { createSyncSession, type SyncDependencies, type SyncSession } from './createSyncSession';
@@ -134,6 +134,7 @@ export async function openSyncClient(dependencies: SyncDependencies): Promise<Sy
     if (store.getState().outcome === 'failed') {
       throw new ApiError('unreachable', 'The sync before the deletion failed');
     }
+    await assertOwnedTeamsDownloaded(database, getSession());
   }
 
   async function deleteRemoteData(password: string): Promise<void> {
@@ -168,4 +169,17 @@ export async function openSyncClient(dependencies: SyncDependencies): Promise<Sy
     deleteRemoteData,
     deleteAccount,
   };
+}
+
+/** A successful run skips a team of which another account has unsent work on this phone. */
+async function assertOwnedTeamsDownloaded(
+  database: Database,
+  { account, api }: SyncSession,
+): Promise<void> {
+  const { teams } = await api.syncApi.listTeams({});
+  const ownedTeams = teams.filter((team) => team.role === 'owner' && team.teamState === 'active');
+  for (const { teamId } of ownedTeams) {
+    const link = await findTeamLink(database, teamId);
+    if (link?.userId !== account.id) throw new Error(`Owned team ${teamId} was not downloaded`);
+  }
 }

@@ -14,6 +14,7 @@ export interface SyncState extends OutboxCounts {
   lastSyncAt: number | null;
   progress: SyncProgress | null;
   invitations: Invitation[];
+  /** See `SyncResult`. */
   blockingUsernames: string[];
 }
 

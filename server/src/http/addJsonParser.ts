@@ -17,6 +17,12 @@ export function addJsonParser(app: FastifyInstance): void {
       else void parseJson(request, body, done);
     },
   );
+  // Fastify passes the body of a GET to no parser, and applies no size limit to it.
+  app.addHook('preParsing', async ({ method, headers }) => {
+    if (method === 'GET' && Number(headers['content-length']) > 0) {
+      throw new ApiError('invalid_request', 'A GET request must have no body');
+    }
+  });
 }
 
 function exceedsMaxDepth(json: string): boolean {

@@ -3,7 +3,7 @@ import { runWriteTransaction, type Database } from '../database/database';
 import type { TeamLink } from '../database/schema';
 import { findTeam, listTeams, TEAM_CONTENT_TABLES } from '../teams';
 import { findAccount } from './account';
-import { countRejectedRecords, queueAllRecords } from './outbox';
+import { clearOutbox, countRejectedRecords, queueAllRecords } from './outbox';
 import { findTeamLink, linkTeam } from './teamLinks';
 
 export interface TeamSharing {
@@ -63,8 +63,11 @@ export function requestTeamUpload(database: Database, teamId: string): Promise<v
 
 /** Moves a team's rows to a new id that no account or server knows, and returns that id. */
 export function keepTeamAsOwnCopy(database: Database, oldTeamId: string): Promise<string> {
-  return runWriteTransaction(database, async ({ sql, generateId }) => {
-    const teamId = generateId();
+  return runWriteTransaction(database, async (transaction) => {
+    const { sql } = transaction;
+    const teamId = transaction.generateId();
+    // An entry whose `recordId` is `oldTeamId` would have no row. An upload queues every record.
+    await clearOutbox(transaction, oldTeamId);
     await sql.deleteFrom('team_link').where('teamId', '=', oldTeamId).execute();
     await sql
       .updateTable('team')
