@@ -1,16 +1,15 @@
-import { expect, test } from '@playwright/test';
-import { press } from './support/appActions';
+import { expect } from '@playwright/test';
+import { test } from './support/appActions';
 
 test.use({ locale: 'ru-RU', viewport: { width: 360, height: 640 } });
 
-test.beforeEach(async ({ page }) => {
-  await page.goto('/');
-  await press(page, 'Explore a sample team');
+test.beforeEach(async ({ app }) => {
+  await app.pressButtons('Explore a sample team');
 });
 
-test('no cell of the Russian season mail overflows at 360 px', async ({ page }) => {
-  await press(page, 'Email');
-  const body = page.getByTitle('Mail body').contentFrame();
+test('no cell of the Russian season mail overflows at 360 px', async ({ app }) => {
+  await app.pressButtons('Email');
+  const body = app.page.getByTitle('Mail body').contentFrame();
   await body.getByRole('heading', { name: 'Статистика сезона' }).waitFor();
 
   const overflowingTexts = await body
@@ -26,13 +25,14 @@ test('no cell of the Russian season mail overflows at 360 px', async ({ page }) 
   expect(overflowingTexts).toEqual([]);
 });
 
-test('without a mail account, the share sheet shows the PDF with its shot map', async ({
-  page,
-}) => {
-  await page.evaluate(() => sessionStorage.setItem('hasNoMailAccount', 'true'));
+test('without a mail account, the share sheet shows the PDF with its shot map', async ({ app }) => {
+  await app.setSwitch('hasNoMailAccount', true);
 
-  await press(page, 'Email');
+  await app.pressButtons('Email');
 
-  const pdf = page.getByRole('dialog', { name: 'Share sheet' }).getByTitle('PDF').contentFrame();
+  const pdf = app.page
+    .getByRole('dialog', { name: 'Share sheet' })
+    .getByTitle('PDF')
+    .contentFrame();
   await expect(pdf.getByRole('img', { name: /^Карта бросков/ })).toBeVisible();
 });

@@ -1,66 +1,57 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { createUsername, PASSWORD } from '../server/test/support/httpClient';
-import { createTeam, fillField, press, startGame } from './support/appActions';
+import { createTeam, openApp, startGame, test } from './support/appActions';
 
-let secondPage;
+let secondApp;
 
-async function fillCredentials(page, username) {
-  await fillField(page, 'Username', username);
-  await fillField(page, 'Password', PASSWORD);
+async function fillCredentials(app, username) {
+  await app.fillFields({ Username: username, Password: PASSWORD });
 }
 
 // Two browser contexts are two phones. Both end signed in to one account, with its team.
-test.beforeEach(async ({ page, browser }) => {
+test.beforeEach(async ({ app, browser }) => {
   const username = createUsername();
-  await page.goto('/');
-  await press(page, 'Sign in to a shared team');
-  await press(page, 'Create account');
-  await fillCredentials(page, username);
-  await press(page, 'Create account');
-  await createTeam(page, [[17, 'Lindqvist']]);
-  await page.getByRole('button', { name: 'Synced', exact: true }).waitFor();
+  await app.pressButtons('Sign in to a shared team', 'Create account');
+  await fillCredentials(app, username);
+  await app.pressButtons('Create account');
+  await createTeam(app, [[17, 'Lindqvist']]);
+  await app.getControl('Synced').waitFor();
 
-  secondPage = await browser.newPage();
-  await secondPage.goto('/');
-  await press(secondPage, 'Sign in to a shared team');
-  await fillCredentials(secondPage, username);
-  await press(secondPage, 'Sign in');
-  await secondPage.getByRole('button', { name: 'New game, Ice Wolves' }).waitFor();
+  secondApp = await openApp(await browser.newPage());
+  await secondApp.pressButtons('Sign in to a shared team');
+  await fillCredentials(secondApp, username);
+  await secondApp.pressButtons('Sign in');
+  await secondApp.page.getByRole('button', { name: 'New game, Ice Wolves' }).waitFor();
 });
 
-test.afterEach(() => secondPage?.close());
+test.afterEach(() => secondApp?.page.close());
 
-async function openLiveGameAfterSync(page) {
-  await press(page, 'Synced');
-  await press(page, 'Sync now');
-  await press(page, 'Back');
-  await press(page, 'Resume game');
+async function openLiveGameAfterSync(app) {
+  await app.pressButtons('Synced', 'Sync now', 'Back', 'Resume game');
 }
 
 test('acceptance 12: a game created offline appears on the second device', async ({
-  page,
+  app,
   context,
 }) => {
   await context.setOffline(true);
-  await startGame(page);
-  await press(page, 'Back');
-  await page.getByRole('button', { name: 'Not synced', exact: true }).waitFor();
+  await startGame(app);
+  await app.pressButtons('Back');
+  await app.getControl('Not synced').waitFor();
 
   await context.setOffline(false);
-  await page.getByRole('button', { name: 'Synced', exact: true }).waitFor();
-  await openLiveGameAfterSync(secondPage);
+  await app.getControl('Synced').waitFor();
+  await openLiveGameAfterSync(secondApp);
 
-  await expect(secondPage.getByText('River Hawks').last()).toBeVisible();
+  await expect(secondApp.page.getByText('River Hawks').last()).toBeVisible();
 });
 
-test('a second device follows a live game’s clock and goals within seconds', async ({ page }) => {
-  await Promise.all([startGame(page), page.waitForResponse('**/sync/records')]);
-  await openLiveGameAfterSync(secondPage);
+test('a second device follows a live game’s clock and goals within seconds', async ({ app }) => {
+  await Promise.all([startGame(app), app.page.waitForResponse('**/sync/records')]);
+  await openLiveGameAfterSync(secondApp);
 
-  await press(page, /^Start clock/);
-  await press(page, 'Goal');
-  await press(page, '17 Lindqvist');
+  await app.pressButtons(/^Start clock/, 'Goal', '17 Lindqvist');
 
-  await expect(secondPage.getByText('Goal · 17 Lindqvist')).toBeVisible({ timeout: 10_000 });
-  await expect(secondPage.getByRole('button', { name: /^Stop clock/ })).toBeVisible();
+  await expect(secondApp.page.getByText('Goal · 17 Lindqvist')).toBeVisible({ timeout: 10_000 });
+  await expect(secondApp.page.getByRole('button', { name: /^Stop clock/ })).toBeVisible();
 });

@@ -1,95 +1,90 @@
-import { expect, test } from '@playwright/test';
-import { fillField, press } from './support/appActions';
+import { expect } from '@playwright/test';
+import { test } from './support/appActions';
 
 const ROSTER =
   '9;Anna;Novak;F\n17;Elin;Lindqvist;F\n4;Ivana;Kovac;D\n30;Nora;Berg;G\n35;Aino;Aalto;G';
 
-async function pressButtons(page, ...names) {
-  for (const name of names) await press(page, name);
+async function importTeam(app) {
+  await app.pressButtons('Create your first team');
+  await app.fillFields({ 'Team name': 'Ice Wolves' });
+  await app.pressButtons('Save', 'Import text file');
+  await app.fillFields({ 'Or paste your roster': ROSTER });
+  await app.pressButtons('Preview players', 'Import 5 players', 'Back');
 }
 
-async function importTeam(page) {
-  await press(page, 'Create your first team');
-  await fillField(page, 'Team name', 'Ice Wolves');
-  await pressButtons(page, 'Save', 'Import text file');
-  await fillField(page, 'Or paste your roster', ROSTER);
-  await pressButtons(page, 'Preview players', 'Import 5 players', 'Back');
+async function startGameAgainst(app, opponent) {
+  await app.pressButtons('New game, Ice Wolves');
+  await app.fillFields({ Opponent: opponent });
+  await app.pressControl('radio', '30 Berg');
+  await app.pressButtons('Start game');
 }
 
-async function startGameAgainst(page, opponent) {
-  await press(page, 'New game, Ice Wolves');
-  await fillField(page, 'Opponent', opponent);
-  await press(page, '30 Berg', 'radio');
-  await press(page, 'Start game');
+async function setClock(app, period, timeLeft) {
+  await app.pressButtons('Set the clock');
+  await app.pressControl('radio', period);
+  await app.fillFields({ 'Time left on the scoreboard': timeLeft });
+  await app.pressButtons('Set clock');
 }
 
-async function setClock(page, period, timeLeft) {
-  await press(page, 'Set the clock');
-  await press(page, period, 'radio');
-  await fillField(page, 'Time left on the scoreboard', timeLeft);
-  await press(page, 'Set clock');
+async function confirmGameEnd(app) {
+  await app.page.getByRole('dialog').getByRole('button', { name: 'End game' }).click();
+  await app.page.getByRole('button', { name: 'Email' }).waitFor();
+  await app.pressButtons('Back');
 }
 
-async function confirmGameEnd(page) {
-  await page.getByRole('dialog').getByRole('button', { name: 'End game' }).click();
-  await page.getByRole('button', { name: 'Email' }).waitFor();
-  await press(page, 'Back');
+async function recordRegulationWin(app) {
+  await startGameAgainst(app, 'River Hawks');
+  await setClock(app, '1st', '1000');
+  await app.pressButtons('Opponent penalty', '2 min', 'Opponent penalty', '2 min');
+  await setClock(app, '1st', '930');
+  await app.page.getByText('Power play 5–3 · 1:30').waitFor();
+  await app.pressButtons('Goal', '17 Lindqvist', 'Done', 'End period', 'Go to 2nd period');
+  await app.pressButtons('Goal', '4 Kovac', 'Done');
+  await app.pressButtons(/^Change goalie/, '35 Aalto');
+  await app.pressButtons('End period', 'Go to 3rd period', 'End period');
+  await confirmGameEnd(app);
 }
 
-async function recordRegulationWin(page) {
-  await startGameAgainst(page, 'River Hawks');
-  await setClock(page, '1st', '1000');
-  await pressButtons(page, 'Opponent penalty', '2 min', 'Opponent penalty', '2 min');
-  await setClock(page, '1st', '930');
-  await page.getByText('Power play 5–3 · 1:30').waitFor();
-  await pressButtons(page, 'Goal', '17 Lindqvist', 'Done', 'End period', 'Go to 2nd period');
-  await pressButtons(page, 'Goal', '4 Kovac', 'Done');
-  await pressButtons(page, /^Change goalie/, '35 Aalto');
-  await pressButtons(page, 'End period', 'Go to 3rd period', 'End period');
-  await confirmGameEnd(page);
+async function recordShootoutLoss(app) {
+  await startGameAgainst(app, 'Polar Foxes');
+  await setClock(app, '3rd', '030');
+  await app.pressButtons('Save');
+  await app.pressButtons('End period', 'Overtime', 'Go to overtime', 'End period', 'Shootout');
+  await app.pressButtons('We missed', '9 Novak', 'They scored', 'End game');
+  await confirmGameEnd(app);
 }
 
-async function recordShootoutLoss(page) {
-  await startGameAgainst(page, 'Polar Foxes');
-  await setClock(page, '3rd', '030');
-  await press(page, 'Save');
-  await pressButtons(page, 'End period', 'Overtime', 'Go to overtime', 'End period', 'Shootout');
-  await pressButtons(page, 'We missed', '9 Novak', 'They scored', 'End game');
-  await confirmGameEnd(page);
+async function recordOvertimeWinAfterPulledGoalie(app) {
+  await startGameAgainst(app, 'Valley Lynx');
+  await setClock(app, '3rd', '200');
+  await app.pressButtons('Goal against', '30 Berg', 'Done', /^Change goalie/, 'Empty net');
+  await setClock(app, '3rd', '005');
+  await app.pressButtons('Goal', '17 Lindqvist', 'Done');
+  await app.pressButtons('End period', 'Overtime', 'Go to overtime', '30 Berg');
+  await setClock(app, 'OT', '400');
+  await app.pressButtons('Goal', '9 Novak', 'Done');
+  await confirmGameEnd(app);
 }
 
-async function recordOvertimeWinAfterPulledGoalie(page) {
-  await startGameAgainst(page, 'Valley Lynx');
-  await setClock(page, '3rd', '200');
-  await pressButtons(page, 'Goal against', '30 Berg', 'Done', /^Change goalie/, 'Empty net');
-  await setClock(page, '3rd', '005');
-  await pressButtons(page, 'Goal', '17 Lindqvist', 'Done');
-  await pressButtons(page, 'End period', 'Overtime', 'Go to overtime', '30 Berg');
-  await setClock(page, 'OT', '400');
-  await pressButtons(page, 'Goal', '9 Novak', 'Done');
-  await confirmGameEnd(page);
+async function correctLastScorer(app) {
+  await app.pressButtons(/^Last: /);
+  await app.pressControl('tab', 'Score sheet');
+  await app.pressButtons(/Goal · 9 Novak/, 'Edit finished game', /^Scorer/, '17 Lindqvist');
+  await app.pressButtons('Save', 'Back');
 }
 
-async function correctLastScorer(page) {
-  await press(page, /^Last: /);
-  await press(page, 'Score sheet', 'tab');
-  await pressButtons(page, /Goal · 9 Novak/, 'Edit finished game', /^Scorer/, '17 Lindqvist');
-  await pressButtons(page, 'Save', 'Back');
-}
+test('a new coach’s three games and a correction add up in the season', async ({ app }) => {
+  await importTeam(app);
+  await recordRegulationWin(app);
+  await recordShootoutLoss(app);
+  await recordOvertimeWinAfterPulledGoalie(app);
+  await correctLastScorer(app);
 
-test('a new coach’s three games and a correction add up in the season', async ({ page }) => {
-  await page.goto('/');
-  await importTeam(page);
-  await recordRegulationWin(page);
-  await recordShootoutLoss(page);
-  await recordOvertimeWinAfterPulledGoalie(page);
-  await correctLastScorer(page);
+  await app.pressButtons('Ice Wolves');
+  await app.pressControl('tab', 'Statistics');
 
-  await press(page, 'Ice Wolves');
-  await press(page, 'Statistics', 'tab');
-
-  await expect(page.getByLabel('Record 2–1–0')).toBeVisible();
-  await expect(page.getByLabel('Lindqvist, Goals: 3')).toBeVisible();
-  await press(page, 'Goalies', 'radio');
-  await expect(page.getByLabel('Berg, Time in net: 144:00')).toBeVisible();
+  await expect(app.page.getByLabel('Record 2–1–0')).toBeVisible();
+  await expect(app.page.getByLabel('Lindqvist, Goals: 3')).toBeVisible();
+  await app.pressControl('radio', 'Goalies');
+  await expect(app.page.getByLabel('Berg, Time in net: 144:00')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { chromium, type Browser } from '@playwright/test';
 import { getChromiumLaunchOptions } from './browser/getChromiumLaunchOptions';
 import { startPreviewBuild } from './browser/startPreviewBuild';
+import { resolvePathArgument } from './resolvePathArgument';
 import { DEVICE_PROFILES, type DeviceProfile } from './screenshots/deviceProfiles';
 import { runScenario, type Scenario } from './screenshots/runScenario';
 import { SCENARIOS } from './screenshots/scenarios';
@@ -79,7 +80,7 @@ async function captureScreenshots(outputDirectory: string, jobs: Job[]): Promise
 const [outputDirectory, ...filters] = process.argv.slice(2);
 const jobs = listJobs(filters);
 if (outputDirectory && jobs.length > 0) {
-  void captureScreenshots(outputDirectory, jobs);
+  void captureScreenshots(resolvePathArgument(outputDirectory), jobs);
 } else {
   console.error(outputDirectory ? `No scenario matches ${filters.join(', ')}\n${USAGE}` : USAGE);
   process.exitCode = 2;

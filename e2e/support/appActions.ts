@@ -1,31 +1,32 @@
-/** Presses the last match, which is in the open sheet if there is one. */
-export async function press(page, name, role = 'button') {
-  await page.getByRole(role, { name, exact: true }).last().click();
+import { test as baseTest } from '@playwright/test';
+import { AppDriver } from '../../scripts/browser/AppDriver';
+
+export async function openApp(page) {
+  await page.goto('/');
+  return new AppDriver(page);
 }
 
-export async function fillField(page, label, text) {
-  await page.getByRole('textbox', { name: label, exact: true }).fill(text);
-}
+/** Adds the fixture `app`: the empty app in the test's page. */
+export const test = baseTest.extend({
+  app: async ({ page }, provideFixture) => provideFixture(await openApp(page)),
+});
 
 /** From the empty app, creates the Ice Wolves with `players`, a list of [number, last name]. */
-export async function createTeam(page, players) {
-  await press(page, 'Create your first team');
-  await fillField(page, 'Team name', 'Ice Wolves');
-  await press(page, 'Save');
-  await press(page, 'Add player');
+export async function createTeam(app, players) {
+  await app.pressButtons('Create your first team');
+  await app.fillFields({ 'Team name': 'Ice Wolves' });
+  await app.pressButtons('Save', 'Add player');
   for (const [number, lastName] of players) {
-    await fillField(page, 'Last name', lastName);
-    await fillField(page, 'Number', String(number));
-    await press(page, 'Save and add another');
-    await page.getByText(`${lastName} added`).waitFor();
+    await app.fillFields({ 'Last name': lastName, Number: String(number) });
+    await app.pressButtons('Save and add another');
+    await app.page.getByText(`${lastName} added`).waitFor();
   }
-  await press(page, 'Close');
-  await press(page, 'Back');
+  await app.pressButtons('Close', 'Back');
 }
 
 /** From Home, starts a game against the River Hawks. */
-export async function startGame(page) {
-  await press(page, 'New game, Ice Wolves');
-  await fillField(page, 'Opponent', 'River Hawks');
-  await press(page, 'Start game');
+export async function startGame(app) {
+  await app.pressButtons('New game, Ice Wolves');
+  await app.fillFields({ Opponent: 'River Hawks' });
+  await app.pressButtons('Start game');
 }

@@ -1,6 +1,6 @@
 import type { Browser, Page } from '@playwright/test';
-import { AppDriver } from './AppDriver';
 import type { DeviceProfile } from './deviceProfiles';
+import { ScenarioDriver, type StateListener } from './ScenarioDriver';
 
 const ACTION_TIMEOUT_MS = 20_000;
 
@@ -13,14 +13,17 @@ export interface Scenario {
   /** The device's locale, which selects the language of statistics. */
   locale?: string;
   /** `openDevice` starts a second device on the same fake server. */
-  runSteps: (app: AppDriver, openDevice: (fixture: string) => Promise<AppDriver>) => Promise<void>;
+  runSteps: (
+    app: ScenarioDriver,
+    openDevice: (fixture: string) => Promise<ScenarioDriver>,
+  ) => Promise<void>;
 }
 
 interface RunOptions {
   browser: Browser;
   previewUrl: string;
   profile: DeviceProfile;
-  onState: (page: Page, stateName: string) => Promise<void>;
+  onState: StateListener;
 }
 
 /** Runs `scenario` in a browser context of its own. */
@@ -37,12 +40,12 @@ export async function runScenario(
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
 
-  async function openDevice(fixture: string): Promise<AppDriver> {
+  async function openDevice(fixture: string): Promise<ScenarioDriver> {
     const page = await context.newPage();
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.goto(`${previewUrl}?frameless&fixture=${fixture}&fontScale=${fontScale}`);
-    return new AppDriver(page, onState);
+    return new ScenarioDriver(page, onState);
   }
 
   try {

@@ -1,4 +1,4 @@
-import type { AppDriver } from '../AppDriver';
+import type { AppDriver } from '../../browser/AppDriver';
 import type { Scenario } from '../runScenario';
 
 const PASSWORD = 'blue line 2027';
@@ -23,6 +23,11 @@ async function inviteMember(owner: AppDriver, member: AppDriver): Promise<void> 
   await owner.pressButtons('Invite');
   await owner.getControl('Remove assistant').waitFor();
   await syncNow(member);
+}
+
+async function acceptInvitation(member: AppDriver): Promise<void> {
+  await member.pressButtons('Accept');
+  await member.getControl('Resume game').waitFor();
 }
 
 export const ACCOUNT_SCENARIOS: Scenario[] = [
@@ -116,8 +121,7 @@ export const ACCOUNT_SCENARIOS: Scenario[] = [
       const owner = await openDevice('live');
       await inviteMember(owner, app);
       await app.captureState('invitation', 'coach invited you');
-      await app.pressButtons('Accept');
-      await app.getControl('Resume game').waitFor();
+      await acceptInvitation(app);
       await owner.pressButtons('Remove assistant');
       await owner.captureState('remove-member', 'Remove assistant?');
       await owner.pressButtons('Remove');
@@ -149,8 +153,7 @@ export const ACCOUNT_SCENARIOS: Scenario[] = [
     async runSteps(app, openDevice) {
       const owner = await openDevice('live');
       await inviteMember(owner, app);
-      await app.pressButtons('Accept');
-      await app.getControl('Resume game').waitFor();
+      await acceptInvitation(app);
       await app.pressButtons('Synced', 'Ice Wolves, Shared with you', 'Leave team');
       await app.captureState('leave-team', 'Leave Ice Wolves?');
       await app.pressButtons('Cancel', 'Back', 'Back', 'Resume game');

@@ -4,14 +4,9 @@ import type { SwitchName } from '../../app/dev/previewSwitches';
 type AccessibleName = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
 
-const SCROLL_FRACTION = 0.55;
-
 /** Operates one preview device by accessible names. */
 export class AppDriver {
-  constructor(
-    readonly page: Page,
-    private readonly onState: (page: Page, stateName: string) => Promise<void>,
-  ) {}
+  constructor(readonly page: Page) {}
 
   /** Returns the last match, which is in the open sheet if there is one. */
   getControl(name: AccessibleName, role: Role = 'button'): Locator {
@@ -44,26 +39,5 @@ export class AppDriver {
       name,
       String(isOn),
     ] as const);
-  }
-
-  /** Reports the state to `onState` once `expectedText` is visible and the fonts are loaded. */
-  async captureState(stateName: string, expectedText?: string): Promise<void> {
-    if (expectedText)
-      await this.page.getByText(expectedText).filter({ visible: true }).last().waitFor();
-    await this.page.evaluate(() => document.fonts.ready);
-    await this.onState(this.page, stateName);
-  }
-
-  /** Scrolls down `pageCount` times by about one page of content, and reports each position. */
-  async captureScrolledStates(stateName: string, pageCount: number): Promise<void> {
-    const { width, height } = await this.page.evaluate(() => ({
-      width: innerWidth,
-      height: innerHeight,
-    }));
-    await this.page.mouse.move(width / 2, height * 0.6);
-    for (let index = 1; index <= pageCount; index += 1) {
-      await this.page.mouse.wheel(0, height * SCROLL_FRACTION);
-      await this.onState(this.page, `${stateName}-scrolled-${index}`);
-    }
   }
 }
