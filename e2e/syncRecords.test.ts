@@ -14,6 +14,7 @@ import {
   failRequest,
   interceptResponse,
   readAllRecords,
+  readRecords,
   recordEvent,
   recordShots,
   shareTeam,
@@ -181,6 +182,43 @@ describe('transfer', () => {
     await syncPhones(owner, member);
 
     expect(await listGameEvents(member.database, gameKey)).toHaveLength(300);
+  });
+});
+
+describe('an upload of three pages', () => {
+  beforeEach(() => recordShots(owner, gameKey, 30));
+
+  test('reads the second page before the first response arrives', async () => {
+    const executeSpy = vi.spyOn(owner.connection, 'execute');
+    const countPageReads = () =>
+      executeSpy.mock.calls.filter(([sql]) => sql.startsWith('select * from "event"')).length;
+    interceptResponse(owner, 'POST /sync/records', () =>
+      vi.waitUntil(() => countPageReads() === 2, 10_000),
+    );
+
+    await owner.client.sync(10);
+
+    expect(owner.getState().outcome).toBe('synced');
+  });
+
+  test('sends no page after a failed one', async () => {
+    interceptResponse(owner, 'POST /sync/records', failRequest);
+
+    await owner.client.sync(10);
+
+    expect(await server.countRows('event', team)).toBe(10);
+  });
+
+  test('keeps an edit of a record whose page was read already', async () => {
+    const { id } = (await readRecords(owner, 'event'))[15];
+    interceptResponse(owner, 'POST /sync/records', () =>
+      editRecord(owner, 'event', id, { clockSeconds: 99 }),
+    );
+
+    await owner.client.sync(10);
+    await syncPhones(owner, member);
+
+    expect((await readRecords(member, 'event'))[15].clockSeconds).toBe(99);
   });
 });
 

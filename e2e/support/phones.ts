@@ -1,6 +1,6 @@
 import { RECORD_TYPES } from '@hockey/core/sync/syncRecords';
 import { createMemoryTokenStore } from '../../app/dev/standIns/createStorageTokenStore';
-import { openMemoryDatabase } from '../../app/dev/standIns/openMemoryDatabase';
+import { openMemoryConnection, openNodeDatabase } from '../../app/dev/standIns/openMemoryDatabase';
 import { createApolloApi } from '../../app/src/api/createApolloApi';
 import { createGameEvent, recordGameEvent } from '../../app/src/data/gameEvents';
 import { listGameSummaries } from '../../app/src/data/gameSummaries';
@@ -12,6 +12,7 @@ import { createUsername, PASSWORD } from '../../server/test/support/httpClient';
 /** The app without its screens: real SQLite, the sync client and Apollo over HTTP. */
 export async function createPhone(serverUrl) {
   const phone = {
+    connection: await openMemoryConnection(),
     clockOffsetMs: 0,
     /** The method and path of each request. */
     requests: [],
@@ -38,7 +39,7 @@ export async function createPhone(serverUrl) {
     return phone.handleRequest(route, () => fetch(url, init), init);
   }
 
-  phone.database = await openMemoryDatabase(() => Date.now() + phone.clockOffsetMs);
+  phone.database = await openNodeDatabase(phone.connection, () => Date.now() + phone.clockOffsetMs);
   await phone.restart();
   return phone;
 }

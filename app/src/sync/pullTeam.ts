@@ -3,6 +3,7 @@ import type { RouteOutput } from '@hockey/core/sync/routes';
 import { parseSyncRecord, type TypedRecord } from '@hockey/core/sync/syncRecords';
 import { applyPulledRecords } from '../data/sync/applyPulledRecords';
 import { findTeamLink, hasTeamTombstone, updateTeamLink } from '../data/sync/teamLinks';
+import { yieldToEventLoop } from '../data/yieldToEventLoop';
 import { commitChange, type SyncRun } from './SyncRun';
 
 type Page = RouteOutput<'pullRecords'>;
@@ -37,7 +38,7 @@ export async function pullTeam(
     const page: Page = await nextPage;
     nextPage = page.hasMore ? requestPage(page.cursor) : null;
     // Yields, so that the request is sent and input is handled before this page blocks the thread.
-    if (nextPage) await new Promise<void>((resolve) => setTimeout(resolve, 0));
+    if (nextPage) await yieldToEventLoop();
     if (!(await storePage(run, teamId, page))) return;
   }
 }

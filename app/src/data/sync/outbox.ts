@@ -9,6 +9,12 @@ import { sql } from 'kysely';
 import type { Database, Transaction } from '../database/database';
 import { selectList } from '../database/selectList';
 
+export interface OutboxRange {
+  teamId: string;
+  afterSequence: number;
+  pageSize: number;
+}
+
 /** `sequences[index]` is the outbox entry of `records[index]`. */
 export interface OutboxPage {
   sequences: number[];
@@ -28,18 +34,18 @@ export interface RejectedRecord {
 }
 
 /**
- * Returns the oldest entries that were not rejected. A sent report can fill a request, so it is a
- * page of its own. A full page of any other type is below `MAX_PAGE_BYTES`.
+ * Returns the oldest entries after `afterSequence` that were not rejected. A sent report can fill a
+ * request, so it is a page of its own. A full page of any other type is below `MAX_PAGE_BYTES`.
  */
 export async function readOutboxPage(
   transaction: Transaction,
-  teamId: string,
-  pageSize: number,
+  { teamId, pageSize, afterSequence }: OutboxRange,
 ): Promise<OutboxPage> {
   const candidates = await transaction.sql
     .selectFrom('outbox')
     .select(['sequence', 'recordType', 'recordId'])
     .where('teamId', '=', teamId)
+    .where('sequence', '>', afterSequence)
     .where('rejectionCode', 'is', null)
     .orderBy('sequence')
     .limit(pageSize)
