@@ -10,8 +10,6 @@ let cachedConnection: NitroSQLiteConnection | undefined;
 export async function openDeviceSqlConnection(): Promise<SqlConnection> {
   cachedConnection ??= openNativeConnection();
   const { executeAsync } = cachedConnection;
-  // A large sort or update spills to a temporary file, and Android has no writable /tmp.
-  await executeAsync('PRAGMA temp_store = MEMORY');
   return { execute: async (sql, parameters) => (await executeAsync(sql, parameters)).rows._array };
 }
 
