@@ -14,6 +14,7 @@ import {
 } from './support/phones';
 
 const YEAR_MS = 365 * 24 * 3600 * 1000;
+const EDITED_TYPES = ['event', 'player'];
 
 const FAULTS = {
   none: (send) => send(),
@@ -43,6 +44,11 @@ const stepArbitrary = fc.record({
 
 const server = setUpServer();
 
+function getTimestampsById(recordsByType) {
+  const records = Object.values(recordsByType).flat();
+  return Object.fromEntries(records.map(({ id, updatedAt }) => [id, updatedAt]));
+}
+
 async function runScenario(steps) {
   const { owner, member, team, gameKey } = await createSharedGame(server.url);
   const phones = [owner, member, await signIn(await createPhone(server.url), owner.user.username)];
@@ -51,7 +57,7 @@ async function runScenario(steps) {
   const startTime = Date.now();
   for (const phone of phones) phone.database.getNow = () => startTime + phone.clockOffsetMs;
   const requestHistory = [];
-  const latestTimestamps = {};
+  const latestTimestamps = getTimestampsById(await readAllRecords(owner));
 
   for (const { phoneIndex, action, value, clockOffsetMs, faults } of steps) {
     const phone = phones[phoneIndex];
@@ -73,8 +79,10 @@ async function runScenario(steps) {
       syncAll: () => Promise.all(phones.map(({ client }) => client.sync(pageSize))),
     };
     await actions[action]();
-    for (const { id, updatedAt } of Object.values(await readAllRecords(phone)).flat()) {
-      latestTimestamps[id] = Math.max(updatedAt, latestTimestamps[id] ?? 0);
+    for (const type of EDITED_TYPES) {
+      for (const { id, updatedAt } of await readRecords(phone, type)) {
+        latestTimestamps[id] = Math.max(updatedAt, latestTimestamps[id] ?? 0);
+      }
     }
   }
 
@@ -93,13 +101,7 @@ test(
 
         const [records, ...otherRecords] = await Promise.all(phones.map(readAllRecords));
         expect(otherRecords).toEqual([records, records]);
-        expect(
-          Object.fromEntries(
-            Object.values(records)
-              .flat()
-              .map(({ id, updatedAt }) => [id, updatedAt]),
-          ),
-        ).toEqual(latestTimestamps);
+        expect(getTimestampsById(records)).toEqual(latestTimestamps);
         expect(phones.map((phone) => phone.getState().unsentCount)).toEqual([0, 0, 0]);
       }),
       { seed: 6, numRuns: 12, endOnFailure: true },

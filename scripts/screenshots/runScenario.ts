@@ -1,4 +1,4 @@
-import type { Browser, Page } from '@playwright/test';
+import type { Browser } from '@playwright/test';
 import type { DeviceProfile } from './deviceProfiles';
 import { ScenarioDriver, type StateListener } from './ScenarioDriver';
 

@@ -1,8 +1,7 @@
 import { once } from 'node:events';
-import { request } from 'node:http';
 import { ROUTES } from '@hockey/core/sync/routes';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { buildHeaders, PASSWORD, registerOwner } from './support/httpClient';
+import { openRequest, PASSWORD, registerOwner } from './support/httpClient';
 import { setUpServer } from './support/setUpServer';
 
 const ROUTE_NAMES = Object.keys(ROUTES);
@@ -21,11 +20,8 @@ describe('bodies', () => {
 
   /** Never ends the request, so a status proves that the server did not wait for the whole body. */
   async function sendPartialBody(name, headers, partialBody) {
-    const [method, path] = owner.getRoute(name).split(' ');
-    const clientRequest = request(server.url + path, {
-      method,
-      headers: { ...buildHeaders(owner.accessToken), ...headers },
-    });
+    const { accessToken } = owner;
+    const clientRequest = openRequest(server.url, owner.getRoute(name), { accessToken, headers });
     clientRequest.write(partialBody);
     const [response] = await once(clientRequest, 'response');
     clientRequest.destroy();

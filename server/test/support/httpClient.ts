@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { ROUTES } from '@hockey/core/sync/routes';
 
 export const PASSWORD = 'correct horse battery';
@@ -25,27 +28,27 @@ export function buildPlayerRecord(fields = {}, envelope = {}) {
   };
 }
 
-export function buildHeaders(accessToken) {
-  return {
-    'content-type': 'application/json',
-    'x-protocol-version': '1',
-    authorization: `Bearer ${accessToken}`,
-  };
+/** `route` is a method and a path. The caller writes the body. */
+export function openRequest(serverUrl, route, { accessToken = '', headers = {} }) {
+  const [method, path] = route.split(' ');
+  return request(serverUrl + path, {
+    method,
+    headers: {
+      'content-type': 'application/json',
+      'x-protocol-version': '1',
+      authorization: `Bearer ${accessToken}`,
+      ...headers,
+    },
+  });
 }
 
-/** `route` is a method and a path. A string `body` is sent as it is. */
-export async function sendRequest(
-  serverUrl,
-  route,
-  { body = undefined, accessToken = '', headers = {} } = {},
-) {
-  const [method, path] = route.split(' ');
-  const response = await fetch(serverUrl + path, {
-    method,
-    headers: { ...buildHeaders(accessToken), ...headers },
-    body: typeof body === 'string' ? body : JSON.stringify(body),
-  });
-  return { status: response.status, body: await response.json() };
+/** A string `body` is sent as it is. */
+export async function sendRequest(serverUrl, route, { body = '', ...options } = {}) {
+  const text = typeof body === 'string' ? body : JSON.stringify(body);
+  const clientRequest = openRequest(serverUrl, route, options);
+  clientRequest.setHeader('content-length', Buffer.byteLength(text)).end(text);
+  const [response] = await once(clientRequest, 'response');
+  return { status: response.statusCode, body: await json(response) };
 }
 
 /** Registers a user who owns one empty team. */
