@@ -1,25 +1,27 @@
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startTestServer } from '../server/test/support/startTestServer';
+import { expect, test } from 'vitest';
+import { setUpServer } from '../server/test/support/setUpServer';
 import {
   createPhone,
   createSharedGame,
   editRecord,
   failRequest,
   readAllRecords,
+  readRecords,
   recordEvent,
   signIn,
   syncPhones,
 } from './support/phones';
 
 const YEAR_MS = 365 * 24 * 3600 * 1000;
+const EDITED_TYPES = ['event', 'player'];
 
 const FAULTS = {
   none: (send) => send(),
   dropRequest: failRequest,
   dropResponse: (send) => send().then(failRequest),
-  repeat: (send) => send().then(send),
-  replayOldest: (send, history) => history.shift()().then(send),
+  repeatRequest: (send) => send().then(send),
+  replayOldestRequest: (send, history) => history.shift()().then(send),
 };
 
 const stepArbitrary = fc.record({
@@ -40,12 +42,12 @@ const stepArbitrary = fc.record({
   faults: fc.array(fc.constantFrom('none', 'none', ...Object.keys(FAULTS)), { maxLength: 5 }),
 });
 
-let server;
+const server = setUpServer();
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server?.stop());
+function getTimestampsById(recordsByType) {
+  const records = Object.values(recordsByType).flat();
+  return Object.fromEntries(records.map(({ id, updatedAt }) => [id, updatedAt]));
+}
 
 async function runScenario(steps) {
   const { owner, member, team, gameKey } = await createSharedGame(server.url);
@@ -55,7 +57,7 @@ async function runScenario(steps) {
   const startTime = Date.now();
   for (const phone of phones) phone.database.getNow = () => startTime + phone.clockOffsetMs;
   const requestHistory = [];
-  const latestTimestamps = {};
+  const latestTimestamps = getTimestampsById(await readAllRecords(owner));
 
   for (const { phoneIndex, action, value, clockOffsetMs, faults } of steps) {
     const phone = phones[phoneIndex];
@@ -64,10 +66,10 @@ async function runScenario(steps) {
       requestHistory.push(send);
       return FAULTS[remainingFaults.shift() ?? 'none'](send, requestHistory);
     };
-    const events = (await readAllRecords(phone)).event;
+    const events = await readRecords(phone, 'event');
     const eventId = events[value % events.length]?.id;
     const pageSize = 1 + (value % 4);
-    await {
+    const actions = {
       record: () => recordEvent(phone, gameKey, value % 2 ? 'goal' : 'goal_against'),
       edit: () => eventId && editRecord(phone, 'event', eventId, { clockSeconds: value }),
       delete: () => eventId && editRecord(phone, 'event', eventId, { deleted: true }),
@@ -75,9 +77,12 @@ async function runScenario(steps) {
       jumpClock: () => (phone.clockOffsetMs = clockOffsetMs),
       sync: () => phone.client.sync(pageSize),
       syncAll: () => Promise.all(phones.map(({ client }) => client.sync(pageSize))),
-    }[action]();
-    for (const { id, updatedAt } of Object.values(await readAllRecords(phone)).flat()) {
-      latestTimestamps[id] = Math.max(updatedAt, latestTimestamps[id] ?? 0);
+    };
+    await actions[action]();
+    for (const type of EDITED_TYPES) {
+      for (const { id, updatedAt } of await readRecords(phone, type)) {
+        latestTimestamps[id] = Math.max(updatedAt, latestTimestamps[id] ?? 0);
+      }
     }
   }
 
@@ -96,13 +101,7 @@ test(
 
         const [records, ...otherRecords] = await Promise.all(phones.map(readAllRecords));
         expect(otherRecords).toEqual([records, records]);
-        expect(
-          Object.fromEntries(
-            Object.values(records)
-              .flat()
-              .map(({ id, updatedAt }) => [id, updatedAt]),
-          ),
-        ).toEqual(latestTimestamps);
+        expect(getTimestampsById(records)).toEqual(latestTimestamps);
         expect(phones.map((phone) => phone.getState().unsentCount)).toEqual([0, 0, 0]);
       }),
       { seed: 6, numRuns: 12, endOnFailure: true },

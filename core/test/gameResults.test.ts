@@ -1,12 +1,14 @@
 import { describe, expect, test } from 'vitest';
-import { findFormatConflict } from '../src/game/findFormatConflict';
 import { SHOOTOUT_PERIOD } from '../src/game/gameTime';
+import { computeGoalsAgainstAverage, computeSavePercentage } from '../src/statistics/rates';
+import { listTeamRates } from '../src/statistics/teamRates';
 import {
-  computeGoalsAgainstAverage,
-  computePowerPlayPercentage,
-  computeSavePercentage,
-} from '../src/statistics/rates';
-import { buildBoxScore, buildEvent, buildLog, buildOpponentPenalty, getTotals } from './builders';
+  buildActions,
+  buildBoxScore,
+  buildEvent,
+  buildOpponentPenalty,
+  getTotals,
+} from './builders';
 
 describe('shootout', () => {
   const result = { endPeriod: 4, shootoutWinner: 'us' };
@@ -92,18 +94,8 @@ describe('a game whose clock was never started', () => {
   });
 
   test('has no PP%', () => {
-    expect(computePowerPlayPercentage(boxScore.sides)).toBeNull();
-  });
-});
+    const rates = listTeamRates({ games: [{ boxScore }], actions: buildActions() });
 
-describe('changing the format of a recorded game', () => {
-  const log = buildLog({ events: [buildEvent('goal', '16:00', { period: 3 })] });
-
-  test.each([
-    [{ periodMinutes: 15 }, 'periodMinutes'],
-    [{ periods: 2 }, 'periods'],
-    [{ periodMinutes: 16 }, null],
-  ])('%o gives the conflict %s', (changes, expected) => {
-    expect(findFormatConflict(log, { ...log.game, ...changes })).toBe(expected);
+    expect(rates.find(({ id }) => id === 'powerPlay').percentage).toBeNull();
   });
 });

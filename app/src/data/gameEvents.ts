@@ -1,3 +1,4 @@
+import { applyEventUpdate } from '@hockey/core/game/eventEdits';
 import {
   getAssistRejection,
   toggleAssist,
@@ -5,7 +6,7 @@ import {
 } from '@hockey/core/game/eventPlayers';
 import { getPeriodSeconds, type GameTime } from '@hockey/core/game/gameTime';
 import { findLinkedShot, getDefaultShotEventId } from '@hockey/core/game/linkedShots';
-import { applyEventUpdate, normalizeEvent } from '@hockey/core/game/normalizeEvent';
+import { normalizeEvent } from '@hockey/core/game/normalizeEvent';
 import type { RecordKey } from '@hockey/core/records/fields';
 import type { GameKey } from '@hockey/core/records/game';
 import {
@@ -61,9 +62,8 @@ export function recordGameEvent(
     if (precedingEvent && input.shotEventId === undefined) {
       event.shotEventId = getDefaultShotEventId([precedingEvent], event);
     }
-    await saveGameEvent(transaction, event);
     await addUndoEntry(transaction, event);
-    return event;
+    return saveGameEvent(transaction, event);
   });
 }
 
@@ -80,8 +80,7 @@ export function updateGameEvent(
       .where('id', '=', id)
       .where('deleted', '=', false)
       .executeTakeFirstOrThrow();
-    const event = applyEventUpdate(storedEvent, update);
-    await saveGameEvent(transaction, event);
+    const event = await saveGameEvent(transaction, applyEventUpdate(storedEvent, update));
 
     // A goal and its linked shot are one shot, so a corrected scorer applies to both.
     if (event.playerId !== storedEvent.playerId && event.shotEventId === storedEvent.shotEventId) {
@@ -110,14 +109,14 @@ export function recordAssist(
   });
 }
 
-async function saveGameEvent(transaction: Transaction, event: GameEvent): Promise<void> {
+async function saveGameEvent(transaction: Transaction, event: GameEvent): Promise<GameEvent> {
   const periodSeconds = getPeriodSeconds(await getGame(transaction, event), event.period);
   if (event.clockSeconds > periodSeconds) {
     throw new RangeError(
       `clockSeconds ${event.clockSeconds} exceeds periodSeconds ${periodSeconds}`,
     );
   }
-  await saveRecord(transaction, 'event', event);
+  return saveRecord(transaction, 'event', event);
 }
 
 /** Returns the last event up to the time of `event` in its period. */

@@ -42,13 +42,17 @@ function useFocusedQuery<Data>(
   queryKey: QueryKey,
   queryFn: QueryFunction<Data>,
 ): UseQueryResult<Data> {
-  const route = useRoute();
+  const screenQueryKey = useScreenQueryKey(queryKey);
   const isFocused = useIsFocused();
   return useQuery({
-    // The route key keeps a form from taking its initial values from a covered screen's stale data.
-    queryKey: [route.key, ...queryKey],
+    queryKey: screenQueryKey,
     queryFn,
     enabled: isFocused,
     placeholderData: keepPreviousData,
   });
+}
+
+/** The route key keeps a form from taking its initial values from a covered screen's stale data. */
+export function useScreenQueryKey(queryKey: QueryKey): QueryKey {
+  return [useRoute().key, ...queryKey];
 }

@@ -46,7 +46,7 @@ export const ru: Translation<'one' | 'few' | 'many'> = {
     plusMinus: { heading: '+/-', description: 'Плюс-минус' },
     penaltyMinutes: { heading: 'Штр', description: 'Штрафное время' },
     shotsOnGoal: { heading: 'БВ', description: 'Броски по воротам' },
-    shotPercentage: { heading: '%БВ', description: 'Реализация бросков' },
+    shotPercentage: { heading: '%БВ', description: 'Процент реализованных бросков' },
     powerPlayGoals: { heading: 'ШБ', description: 'Шайбы в большинстве' },
     shorthandedGoals: { heading: 'ШМ', description: 'Шайбы в меньшинстве' },
     gameWinningGoals: { heading: 'ШП', description: 'Победные шайбы' },
@@ -198,11 +198,11 @@ export const ru: Translation<'one' | 'few' | 'many'> = {
   },
   notes: {
     missingOnIce_one:
-      'Для {{count}} гола из {{total}} не указаны игроки на льду, поэтому показатель +/- неполный.',
+      'Для {{count}} гола из {{total}} указаны не все игроки на льду, поэтому показатель +/- неполный.',
     missingOnIce_few:
-      'Для {{count}} голов из {{total}} не указаны игроки на льду, поэтому показатель +/- неполный.',
+      'Для {{count}} голов из {{total}} указаны не все игроки на льду, поэтому показатель +/- неполный.',
     missingOnIce_many:
-      'Для {{count}} голов из {{total}} не указаны игроки на льду, поэтому показатель +/- неполный.',
+      'Для {{count}} голов из {{total}} указаны не все игроки на льду, поэтому показатель +/- неполный.',
     scoreOnly_one:
       'Для {{count}} матча указан только итоговый счёт. Он учтён в балансе, шайбах команды и числе игр.',
     scoreOnly_few:

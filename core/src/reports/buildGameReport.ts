@@ -14,11 +14,11 @@ import { computeBoxScore } from '../statistics/computeBoxScore';
 import { describeEvent } from '../statistics/describeEvent';
 import { describeGameStatus, formatPeriodScores, listGameNotes } from '../statistics/describeGame';
 import { countEntryGaps } from '../statistics/entryNotes';
-import { buildPeriodTable } from '../statistics/periodTable';
+import { buildPeriodTable } from '../statistics/buildPeriodTable';
 import { isRecorded } from '../statistics/scope';
 import { computeScoreSheet, groupByPeriod, type ScoreSheetEntry } from '../statistics/scoreSheet';
 import { listShotMarkers } from '../statistics/shotMap';
-import { buildTeamComparison } from '../statistics/teamComparison';
+import { buildTeamComparison } from '../statistics/buildTeamComparison';
 import {
   buildLeaderSection,
   buildLegend,
@@ -109,8 +109,10 @@ function buildSingleContent(
   translator: Translator,
 ): ReportContent {
   const notes = listGameNotes(boxScore, actions, translator);
-  const count = countEntryGaps('missingPlayer', boxScore, actions);
-  if (count > 0) notes.unshift(translator.t('game.missingPlayers', { count }));
+  const missingPlayerCount = countEntryGaps('missingPlayer', boxScore, actions);
+  if (missingPlayerCount > 0) {
+    notes.unshift(translator.t('game.missingPlayers', { count: missingPlayerCount }));
+  }
   return {
     sections: [
       ...PLAYER_GROUPS.map((group) => buildPlayerSection(tables, group, translator)),

@@ -1,4 +1,4 @@
-import { getPenalizedSide, getScoringSide } from '../game/builtInActions';
+import { getPenalizedSide } from '../game/builtInActions';
 import { excludeShootout, getEndTime, hasEventTimes, type GameLog } from '../game/gameLog';
 import type { GameTime } from '../game/gameTime';
 import { mergeLinkedShots } from '../game/linkedShots';
@@ -40,23 +40,12 @@ export function analyzeGame(log: GameLog): GameAnalysis {
   };
 }
 
-/** A power-play goal counts in nobody's plus-minus. */
-export function isPlusMinusGoal(event: GameEvent, { manpower }: GameAnalysis): boolean {
-  return (
-    getScoringSide(event.actionTypeId) !== null &&
-    manpower.goalStrengths.get(event.id) !== 'power_play'
-  );
-}
-
-/** Nobody else is on the ice for a penalty shot. */
-export function isMissingOnIce(event: GameEvent, analysis: GameAnalysis): boolean {
-  return isPlusMinusGoal(event, analysis) && !event.isPenaltyShot && event.onIceIds.length === 0;
-}
-
 /** Returns the winner's goal number (loser's total + 1). A tie or a shootout has none. */
 function findWinningGoal(events: GameEvent[]): GameEvent | null {
   const score = countGoals(events);
-  const winnerActionId = getOutcome(score) === 'win' ? 'goal' : 'goal_against';
+  const outcome = getOutcome(score);
+  if (outcome === 'tie') return null;
+  const winnerActionId = outcome === 'win' ? 'goal' : 'goal_against';
   const loserGoalCount = Math.min(score.scoreFor, score.scoreAgainst);
   return events.filter((event) => event.actionTypeId === winnerActionId)[loserGoalCount] ?? null;
 }

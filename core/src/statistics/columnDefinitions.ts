@@ -1,5 +1,5 @@
 import type { BuiltInActionId } from '../game/builtInActions';
-import { isActionEnabled, type TeamAction } from '../game/teamActions';
+import { areActionsEnabled, listCustomActions, type TeamAction } from '../game/teamActions';
 import type { StatisticsStrings } from '../locales/en';
 import type { Translator } from '../locales/translator';
 import type { PlayerRow, PlayerTotals } from './boxScore';
@@ -69,7 +69,14 @@ const COLUMN_DEFINITIONS: Record<PlayerGroup, ColumnDefinition[]> = {
       actionIds: ['goal', 'assist'],
       getValue: ({ totals }) => totals.goals + totals.assists,
     },
-    { ...defineTotal('plusMinus', ['goal', 'goal_against']), format: 'signed' },
+    {
+      id: 'plusMinus',
+      actionIds: ['goal', 'goal_against'],
+      format: 'signed',
+      // A goalie has plus-minus only from games played as a skater.
+      getValue: ({ position, totals }) =>
+        position === 'G' && totals.onIceGoals === 0 ? null : totals.plusMinus,
+    },
     PENALTY_MINUTES,
     defineTotal('shotsOnGoal', ['shot_on_goal']),
     {
@@ -137,7 +144,7 @@ export function listColumns({
 }: ColumnOptions): StatisticColumn[] {
   const builtInColumns = COLUMN_DEFINITIONS[group]
     .filter((definition) => span === 'several_games' || !definition.isHiddenInSingleGame)
-    .filter((definition) => definition.actionIds.every((id) => isActionEnabled(actions, id)))
+    .filter((definition) => areActionsEnabled(actions, definition.actionIds))
     .map(({ id, getValue, format = 'count', isInverse = false }): StatisticColumn => ({
       id,
       getValue,
@@ -146,7 +153,7 @@ export function listColumns({
       heading: translator.t(`columns.${id}.heading`),
       description: translator.t(`columns.${id}.description`),
     }));
-  const customActions = actions.filter((action) => !action.builtIn && action.enabled);
+  const customActions = listCustomActions(actions).filter((action) => action.enabled);
   return [...builtInColumns, ...customActions.map(createCustomColumn)];
 }
 
