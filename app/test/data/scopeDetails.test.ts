@@ -37,7 +37,7 @@ function deleteGame({ teamId, gameId }) {
   return deleteRecord(database, 'game', { teamId, id: gameId });
 }
 
-test('a season equals the sum of its games', { timeout: 30_000 }, async () => {
+test('a season equals the sum of its games', async () => {
   const eventsArbitrary = fc.array(createEventArbitrary(playerIds), { maxLength: 12, size: 'max' });
 
   await fc.assert(
@@ -110,46 +110,42 @@ async function recomputeBoxScores(gameKeys) {
   return boxScores;
 }
 
-test(
-  'cached figures equal recomputed ones after any sequence of changes',
-  { timeout: 30_000 },
-  async () => {
-    const eventArbitrary = createEventArbitrary(playerIds);
-    const changeArbitrary = fc.record({
-      name: fc.constantFrom(...Object.keys(CHANGES)),
-      gameIndex: fc.nat(2),
-      event: eventArbitrary,
-    });
+test('cached figures equal recomputed ones after any sequence of changes', async () => {
+  const eventArbitrary = createEventArbitrary(playerIds);
+  const changeArbitrary = fc.record({
+    name: fc.constantFrom(...Object.keys(CHANGES)),
+    gameIndex: fc.nat(2),
+    event: eventArbitrary,
+  });
 
-    await fc.assert(
-      fc.asyncProperty(
-        fc.array(eventArbitrary, { minLength: 3, maxLength: 6 }),
-        fc.array(changeArbitrary, { minLength: 8, maxLength: 16 }),
-        async (events, changes) => {
-          const gameKeys = [];
-          for (const startsAt of [1, 2, 3])
-            gameKeys.push(
-              await seedGame(database, team, { status: 'finished', events, game: { startsAt } }),
-            );
-          await readCachedBoxScores();
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(eventArbitrary, { minLength: 3, maxLength: 6 }),
+      fc.array(changeArbitrary, { minLength: 8, maxLength: 16 }),
+      async (events, changes) => {
+        const gameKeys = [];
+        for (const startsAt of [1, 2, 3])
+          gameKeys.push(
+            await seedGame(database, team, { status: 'finished', events, game: { startsAt } }),
+          );
+        await readCachedBoxScores();
 
-          try {
-            for (const { name, gameIndex, event } of changes) {
-              const gameKey = gameKeys[gameIndex];
-              const detail = await findGameDetail(database, gameKey);
-              if (detail) await CHANGES[name]({ ...detail, gameKey, event });
+        try {
+          for (const { name, gameIndex, event } of changes) {
+            const gameKey = gameKeys[gameIndex];
+            const detail = await findGameDetail(database, gameKey);
+            if (detail) await CHANGES[name]({ ...detail, gameKey, event });
 
-              expect(await readCachedBoxScores()).toEqual(await recomputeBoxScores(gameKeys));
-            }
-          } finally {
-            for (const gameKey of gameKeys) await deleteGame(gameKey);
+            expect(await readCachedBoxScores()).toEqual(await recomputeBoxScores(gameKeys));
           }
-        },
-      ),
-      PROPERTY_OPTIONS,
-    );
-  },
-);
+        } finally {
+          for (const gameKey of gameKeys) await deleteGame(gameKey);
+        }
+      },
+    ),
+    PROPERTY_OPTIONS,
+  );
+});
 
 test('opening a season reads one more row for each more game', async () => {
   const connection = await openMemoryConnection();
