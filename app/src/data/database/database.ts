@@ -26,7 +26,7 @@ export async function openDatabase(
   await sql`PRAGMA journal_mode = WAL`.execute(kysely);
   // FULL syncs every commit, so that an event also survives a battery that fails in a cold rink.
   await sql`PRAGMA synchronous = FULL`.execute(kysely);
-  // A temporary table must not need disk space.
+  // A large sort or update would spill to a temporary file, and Android has no writable /tmp.
   await sql`PRAGMA temp_store = MEMORY`.execute(kysely);
   await migrateDatabase(kysely);
 

@@ -1,10 +1,15 @@
 import { sql, type Kysely } from 'kysely';
+import { CACHE_ONLY_FINISHED_GAMES } from './migrations/cacheOnlyFinishedGames';
 import { CREATE_GAME_TABLES } from './migrations/createGameTables';
 import { CREATE_SYNC_TABLES } from './migrations/createSyncTables';
 import type { Schema } from './schema';
 
 /** Each entry is the statements of one schema version. A released entry never changes. */
-const MIGRATIONS: string[][] = [CREATE_GAME_TABLES, CREATE_SYNC_TABLES];
+export const MIGRATIONS: string[][] = [
+  CREATE_GAME_TABLES,
+  CREATE_SYNC_TABLES,
+  CACHE_ONLY_FINISHED_GAMES,
+];
 
 export class NewerDatabaseError extends Error {}
 

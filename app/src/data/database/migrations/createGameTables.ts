@@ -71,7 +71,7 @@ export const CREATE_GAME_TABLES = [
   'CREATE INDEX outbox_by_team ON outbox (teamId, sequence)',
   `CREATE TABLE box_score_cache (
      teamId TEXT NOT NULL, gameId TEXT NOT NULL, statisticsVersion INTEGER NOT NULL,
-     ending TEXT NOT NULL, scoreFor INTEGER NOT NULL,
+     status TEXT NOT NULL, ending TEXT NOT NULL, scoreFor INTEGER NOT NULL,
      scoreAgainst INTEGER NOT NULL, boxScoreJson TEXT NOT NULL, PRIMARY KEY (teamId, gameId))`,
   `CREATE TABLE undo_entry (
      sequence INTEGER PRIMARY KEY, teamId TEXT NOT NULL, gameId TEXT NOT NULL,
