@@ -4,6 +4,9 @@ import { getEventLocation, RINK, type RinkLocation } from '../game/rink';
 import type { Side } from '../game/side';
 import type { GameEvent } from '../records/gameEvent';
 
+/** Keeps a game's first few shots from being drawn at full density. */
+const MIN_PEAK_SHOT_COUNT = 3;
+
 const BIN_METRES = 3;
 const BIN_ROW_COUNT = RINK.width / BIN_METRES + 1;
 
@@ -20,7 +23,8 @@ export interface ShotMarker extends RinkLocation {
 
 /** The mean location of the shots in one square of the rink. */
 export interface DensityBin extends RinkLocation {
-  shotCount: number;
+  /** The shot count as a fraction of the largest bin's. */
+  density: number;
 }
 
 /** Returns one marker for each shot that has a location. */
@@ -42,7 +46,7 @@ export function listShotMarkers(events: GameEvent[]): ShotMarker[] {
 }
 
 export function computeShotDensity(locations: RinkLocation[]): DensityBin[] {
-  const sumsByBin = new Map<number, DensityBin>();
+  const sumsByBin = new Map<number, RinkLocation & { shotCount: number }>();
   for (const { x, y } of locations) {
     const columnIndex = Math.floor((x * RINK.length) / BIN_METRES);
     const rowIndex = Math.floor((y * RINK.width) / BIN_METRES);
@@ -50,9 +54,11 @@ export function computeShotDensity(locations: RinkLocation[]): DensityBin[] {
     const sum = sumsByBin.get(key) ?? { x: 0, y: 0, shotCount: 0 };
     sumsByBin.set(key, { x: sum.x + x, y: sum.y + y, shotCount: sum.shotCount + 1 });
   }
-  return [...sumsByBin.values()].map(({ x, y, shotCount }) => ({
+  const sums = [...sumsByBin.values()];
+  const peakShotCount = Math.max(MIN_PEAK_SHOT_COUNT, ...sums.map((sum) => sum.shotCount));
+  return sums.map(({ x, y, shotCount }) => ({
     x: x / shotCount,
     y: y / shotCount,
-    shotCount,
+    density: shotCount / peakShotCount,
   }));
 }

@@ -15,9 +15,6 @@ const VIEW_STYLES = {
   half: { densityDiameter: 0.3, markerScale: 1.2 },
 };
 
-/** Keeps a game's first few shots from being drawn at full density. */
-const MIN_PEAK_SHOT_COUNT = 3;
-
 export type MappedShot = Pick<ShotMarker, 'x' | 'y' | 'side' | 'isGoal' | 'actionId'>;
 
 interface MapLayout {
@@ -87,7 +84,6 @@ function buildDensitySeries(
 ): ScatterSeriesOption {
   const color = getSideColor(side, colors);
   const bins = computeShotDensity(shots.filter((shot) => shot.side === side));
-  const peakShotCount = Math.max(MIN_PEAK_SHOT_COUNT, ...bins.map((bin) => bin.shotCount));
   const colorStops = [
     { offset: 0, color: chartColor.modifyAlpha(color, 0.62) },
     { offset: 0.45, color: chartColor.modifyAlpha(color, 0.3) },
@@ -100,7 +96,7 @@ function buildDensitySeries(
     itemStyle: { color: { type: 'radial', x: 0.5, y: 0.5, r: 0.5, colorStops } },
     data: bins.map((bin) => ({
       value: getChartPoint(bin, side, view),
-      itemStyle: { opacity: bin.shotCount / peakShotCount },
+      itemStyle: { opacity: bin.density },
     })),
   };
 }

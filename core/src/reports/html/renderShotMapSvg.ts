@@ -5,8 +5,6 @@ import { escapeHtml, REPORT_COLORS } from './markup';
 
 export const SIDE_COLORS = { us: REPORT_COLORS.primary, opponent: REPORT_COLORS.opponent };
 
-/** Keeps a game's first few shots from being drawn at full density. */
-const MIN_PEAK_SHOT_COUNT = 3;
 const MAX_DENSITY_OPACITY = 0.4;
 const DENSITY_RADIUS = 5;
 
@@ -56,10 +54,9 @@ function renderEndMarkings(): string {
 
 function renderDensity(shots: ShotMarker[], side: Side): string {
   const bins = computeShotDensity(shots.filter((shot) => shot.side === side));
-  const peakShotCount = Math.max(MIN_PEAK_SHOT_COUNT, ...bins.map((bin) => bin.shotCount));
   const color = SIDE_COLORS[side];
   const circles = bins.map((bin) => {
-    const opacity = ((MAX_DENSITY_OPACITY * bin.shotCount) / peakShotCount).toFixed(2);
+    const opacity = (MAX_DENSITY_OPACITY * bin.density).toFixed(2);
     return renderCircle(bin, DENSITY_RADIUS, `fill="url(#${side})" opacity="${opacity}"`);
   });
   return `<radialGradient id="${side}"><stop stop-color="${color}"/><stop offset="1" stop-color="${color}" stop-opacity="0"/></radialGradient>${circles.join('')}`;
