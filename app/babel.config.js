@@ -1,5 +1,11 @@
+const PRESET = 'module:@react-native/babel-preset';
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [PRESET],
   // zod needs the first plugin. The worklets plugin must be last.
   plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  env: {
+    // As with Metro's inline requires, a module is loaded, and so transformed, at its first use.
+    test: { presets: [[PRESET, { lazyImportExportTransform: () => true }]] },
+  },
 };

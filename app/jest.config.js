@@ -28,4 +28,10 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The default reserves one core for the main process, which leaves one worker on two cores.
+  maxWorkers: '100%',
+  // With a cold cache, the first test of a project also transforms the modules that it loads.
+  testTimeout: 300_000,
+};
