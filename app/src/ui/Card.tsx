@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { RADII, SPACING, useTheme } from './theme';
 
@@ -17,7 +17,7 @@ export function RowCard({ children }: { children: ReactNode }): ReactNode {
   return (
     <Card style={styles.rowCard}>
       {Children.toArray(children).map((child, index) => (
-        <Fragment key={index}>
+        <Fragment key={isValidElement(child) ? child.key : index}>
           {index > 0 && <Divider />}
           {child}
         </Fragment>

@@ -6,6 +6,7 @@ import { layout } from './layout';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, SPACING, useTheme, type ColorName } from './theme';
 import { Touchable } from './Touchable';
+import { useOptimisticValue, type ChangeHandler } from './useOptimisticValue';
 
 interface RowContentProps {
   title: string;
@@ -22,10 +23,15 @@ interface ListRowProps extends RowContentProps {
   accessibilityLabel?: string;
 }
 
-interface ToggleRowProps extends RowContentProps {
+interface CheckboxRowProps extends RowContentProps {
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;
+}
+
+interface SwitchRowProps extends RowContentProps {
+  value: boolean;
+  onChange: ChangeHandler<boolean>;
 }
 
 export function ListRow({ onPress, accessibilityLabel, ...content }: ListRowProps): ReactNode {
@@ -55,7 +61,7 @@ export function CheckboxRow({
   onChange,
   isDisabled,
   ...content
-}: ToggleRowProps): ReactNode {
+}: CheckboxRowProps): ReactNode {
   const { colors } = useTheme();
   const boxColors = value
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
@@ -98,16 +104,17 @@ export function RadioRow({
   );
 }
 
-export function SwitchRow({ value, onChange, isDisabled, ...content }: ToggleRowProps): ReactNode {
+export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
+  // A native switch reverts unless its value changes in the render that follows the tap.
+  const [shownValue, changeValue] = useOptimisticValue(value, onChange);
   return (
     <View style={styles.row}>
       <RowContent {...content} />
       <Switch
         aria-label={content.title}
-        value={value}
-        disabled={isDisabled}
-        onValueChange={onChange}
+        value={shownValue}
+        onValueChange={changeValue}
         trackColor={{ false: colors.outline, true: colors.primary }}
         thumbColor={colors.onScoreboard}
       />

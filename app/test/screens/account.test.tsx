@@ -5,7 +5,14 @@ import { recordGameEvent } from '../../src/data/gameEvents';
 import { savePlayer } from '../../src/data/players';
 import { openSyncClient } from '../../src/sync/openSyncClient';
 import { createTestDevice } from '../support/createTestDevice';
-import { fillField, press, pressDrawerItem, renderApp, renderTeam } from '../support/renderApp';
+import {
+  fillField,
+  pauseStorage,
+  press,
+  pressDrawerItem,
+  renderApp,
+  renderTeam,
+} from '../support/renderApp';
 import { seedGame, seedTeam } from '../support/seed';
 
 const PASSWORD = 'correct horse';
@@ -95,17 +102,34 @@ describe('signing in', () => {
     expect(await screen.findByRole('button', { name: 'New game, Ice Wolves' })).toBeOnTheScreen();
   });
 
-  test('a new account offers to upload the teams on the phone', async () => {
-    await renderTeam();
+  async function registerWithLocalTeam() {
+    const device = await renderTeam();
     await pressDrawerItem('Account');
     await press('Create account');
     await fillField('Username', 'coach');
     await fillField('Password', PASSWORD);
     await press('Create account');
+    return device;
+  }
+
+  test('a new account offers to upload the teams on the phone', async () => {
+    await registerWithLocalTeam();
 
     await press('Upload 1 team');
 
     expect(await screen.findByText('You own this team')).toBeOnTheScreen();
+  });
+
+  test('leaving while an upload is being queued stays on Home', async () => {
+    const { state } = await registerWithLocalTeam();
+    await screen.findByText('Upload 1 team');
+    const resumeStorage = pauseStorage(state);
+
+    await press('Upload 1 team');
+    await press('Close');
+    await resumeStorage();
+
+    expect(screen.getByLabelText('New game, Ice Wolves')).toBeOnTheScreen();
   });
 });
 
@@ -197,7 +221,7 @@ describe('a shared team', () => {
     expect(await screen.findByText('More than one player wears number 9.')).toBeOnTheScreen();
   });
 
-  test('Keep one removes the second entry of a goal', async () => {
+  async function openDuplicateGoal() {
     const { owner, member, team, gameKey } = await createSharedTeam();
     for (const { database, client } of [member, owner]) {
       await recordGameEvent(database, gameKey, {
@@ -210,9 +234,25 @@ describe('a shared team', () => {
     }
     await renderApp(owner);
     await press('Resume game');
-
     await press('Same goal twice?');
+    return owner;
+  }
+
+  test('Keep one removes the second entry of a goal', async () => {
+    await openDuplicateGoal();
+
     await press('Keep one');
+
+    expect(screen.getAllByText('Goal · 17 Lindqvist')).toHaveLength(1);
+  });
+
+  test('Keep both is ignored while Keep one is being saved', async () => {
+    const { state } = await openDuplicateGoal();
+    const resumeStorage = pauseStorage(state);
+
+    await press('Keep one');
+    await press('Keep both');
+    await resumeStorage();
 
     expect(screen.getAllByText('Goal · 17 Lindqvist')).toHaveLength(1);
   });

@@ -44,6 +44,32 @@ describe('corrections', () => {
     expect(await screen.findByText(/^00:00 played/)).toBeOnTheScreen();
   });
 
+  test('an event that is moved from overtime to a longer period stays untimed', async () => {
+    await renderGame({ game: { periods: 1 } });
+    await press('End period');
+    await press('Overtime');
+    await press('Go to overtime');
+    await press('More');
+    await press(/^Add an earlier event/);
+
+    await press('1st', 'radio');
+
+    expect(screen.getByText(/ played\./)).toHaveTextContent(/^00:00 played/);
+  });
+
+  test('an added save can be left without a goalie', async () => {
+    await renderGame();
+    await press('More');
+    await press(/^Add an earlier event/);
+    await press('Action, Goal');
+    await press('Save', 'radio');
+    await press('Goalie, 30 Berg');
+
+    await press('Not sure, add later');
+
+    expect(screen.getByLabelText('Goalie, No player yet')).toBeOnTheScreen();
+  });
+
   test('an entry with no player is listed and can be completed', async () => {
     await renderGame({ getEvents: () => [{ actionTypeId: 'goal' }] });
     await press('Live statistics');

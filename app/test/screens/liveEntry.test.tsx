@@ -1,6 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { listGameEvents } from '../../src/data/gameLogs';
-import { fillField, press, renderApp, renderGame } from '../support/renderApp';
+import {
+  fillField,
+  isSwitchOn,
+  pauseStorage,
+  press,
+  renderApp,
+  renderGame,
+  setSwitch,
+} from '../support/renderApp';
 
 async function recordGoal() {
   await press('Goal');
@@ -154,6 +162,17 @@ describe('goal sheet', () => {
     expect(await listGameEvents(database, gameKey)).toMatchObject([
       { onIceIds: [team.playerIds[17], team.playerIds[9]] },
     ]);
+  });
+
+  test('the Penalty shot switch stays on during its write', async () => {
+    const { state } = await renderGame();
+    await recordGoal();
+    await press('Strength', 'radio');
+    pauseStorage(state);
+
+    await setSwitch('Penalty shot', true);
+
+    expect(isSwitchOn('Penalty shot')).toBe(true);
   });
 
   test('a power-play goal has a note in place of the on-ice picker', async () => {

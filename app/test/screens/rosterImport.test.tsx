@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { listPlayers, savePlayer } from '../../src/data/players';
 import { createTeam } from '../../src/data/teams';
 import { createTestDevice } from '../support/createTestDevice';
-import { fillField, press, renderApp } from '../support/renderApp';
+import { fillField, press, renderApp, setSwitch } from '../support/renderApp';
 import { seedTeam } from '../support/seed';
 
 const ROSTER_FILE = {
@@ -94,7 +94,7 @@ describe('text import', () => {
     await fillField('Or paste your roster', '7 Eva Lind');
     await press('Preview players');
 
-    fireEvent(screen.getByLabelText('Include players without a position'), 'valueChange', true);
+    await setSwitch('Include players without a position', true);
     await press('Import 1 player');
 
     expect(await readRoster()).toEqual([[7, 'Lind', 'F']]);

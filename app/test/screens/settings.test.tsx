@@ -1,10 +1,19 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addCustomAction, listTeamActions, saveTeamActions } from '../../src/data/actionTypes';
 import { exportBackup } from '../../src/data/backups';
 import { getSettings } from '../../src/data/settings';
 import { listTeams } from '../../src/data/teams';
 import { createTestDevice } from '../support/createTestDevice';
-import { fillField, press, pressDrawerItem, renderApp, renderTeam } from '../support/renderApp';
+import {
+  fillField,
+  isSwitchOn,
+  pauseStorage,
+  press,
+  pressDrawerItem,
+  renderApp,
+  renderTeam,
+  setSwitch,
+} from '../support/renderApp';
 import { seedGame, seedTeam } from '../support/seed';
 
 async function openSettings() {
@@ -33,7 +42,7 @@ async function renderActions({ customCount = 0 } = {}) {
   await renderApp(device);
   await openTeamSettings();
   await press(/^Actions,/);
-  return { readActions: () => listTeamActions(device.database, teamId) };
+  return { ...device, readActions: () => listTeamActions(device.database, teamId) };
 }
 
 describe('actions', () => {
@@ -87,10 +96,41 @@ describe('actions', () => {
   ])('the switch "%s" is stored', async (label, expected) => {
     const { readActions } = await renderActions();
 
-    fireEvent(await screen.findByLabelText(label), 'valueChange', false);
-    await press('Back');
+    await setSwitch(label, false);
 
     expect((await readActions())[0]).toMatchObject(expected);
+  });
+
+  test('a switch returns to its stored value when the write fails', async () => {
+    const { state } = await renderActions();
+    state.isStorageFull = true;
+
+    await setSwitch('Goal', false);
+
+    expect(isSwitchOn('Goal')).toBe(true);
+  });
+
+  test('the arrow of a moved action stays mounted, which keeps its touch and focus', async () => {
+    await renderActions();
+    await press('Reorder');
+    const arrow = screen.getByLabelText('Move Goal down');
+
+    await press('Move Goal down');
+
+    expect(screen.getByLabelText('Move Goal up')).toBeEnabled();
+    expect(arrow).toBeOnTheScreen();
+  });
+
+  test('closing a form during its save leaves the screen below it open', async () => {
+    const { state } = await renderActions({ customCount: 1 });
+    await press(/^Drill 1/);
+    const resumeStorage = pauseStorage(state);
+
+    await press('Save');
+    await press('Close');
+    await resumeStorage();
+
+    expect(screen.getByText('Add custom action')).toBeOnTheScreen();
   });
 
   test('deleting a custom action says how many events it has', async () => {
@@ -129,6 +169,18 @@ describe('settings', () => {
       clockDirection: 'up',
       theme: 'dark',
     });
+  });
+
+  test('two quick presses of a stepper make two steps', async () => {
+    const { state, database } = await renderTeam();
+    await openSettings();
+    const resumeStorage = pauseStorage(state);
+
+    await press('Decrease Period length');
+    await press('Decrease Period length');
+    await resumeStorage();
+
+    expect(await getSettings(database)).toMatchObject({ defaultPeriodMinutes: 18 });
   });
 
   test('Delete local data returns to the empty Home after confirmation', async () => {

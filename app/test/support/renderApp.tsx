@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { App } from '../../src/App';
 import { createTestDevice } from './createTestDevice';
 import { seedGame, seedTeam } from './seed';
@@ -24,6 +25,28 @@ export async function press(name, role = 'button') {
 export async function fillField(label, text) {
   fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
   await flushUpdates();
+}
+
+export async function setSwitch(label, value) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+  await flushUpdates();
+}
+
+export function isSwitchOn(label) {
+  const { props } = screen.getByLabelText(label);
+  return Platform.select({ ios: props.value, android: props.on });
+}
+
+/** Suspends every SQL statement, as a busy phone does. Returns the function that resumes them. */
+export function pauseStorage(state) {
+  let resumeStatements;
+  state.storageResumption = new Promise((resolve) => {
+    resumeStatements = resolve;
+  });
+  return async () => {
+    resumeStatements();
+    await flushUpdates();
+  };
 }
 
 export async function pressRink(locationX, locationY) {

@@ -10,16 +10,18 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useIsTeamReadOnly } from '../../state/useIsTeamReadOnly';
 import { useScreenQuery } from '../../state/useScreenQuery';
 import { useWrite } from '../../state/useWrite';
+import { IconBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { RowCard } from '../../ui/Card';
 import { Header } from '../../ui/Header';
+import { SwitchRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { ReadOnlyTeamScreen } from '../account/sharing/ReadOnlyTeamScreen';
+import { getActionAppearance } from '../events/getActionAppearance';
 import { ActionOrderRow } from './ActionOrderRow';
-import { ActionSwitchRow } from './ActionSwitchRow';
 import { CustomActionsSection } from './CustomActionsSection';
 
 export function ActionsScreen({ route }: ScreenProps<'Actions'>): ReactNode {
@@ -55,12 +57,12 @@ export function ActionsScreen({ route }: ScreenProps<'Actions'>): ReactNode {
           }
         />
       ) : (
-        <ActionSwitchRow
+        <SwitchRow
           key={id}
-          actionId={id}
           title={getName(id)}
-          storedValue={enabled}
-          onSave={(value) => saveChanges(id, { enabled: value })}
+          leading={<IconBadge {...getActionAppearance(id)} />}
+          value={enabled}
+          onChange={(value) => saveChanges(id, { enabled: value })}
         />
       ),
     );
@@ -98,12 +100,12 @@ export function ActionsScreen({ route }: ScreenProps<'Actions'>): ReactNode {
               {actions
                 .filter(({ id }) => getShootingSide(id) !== null)
                 .map(({ id, hasLocationStep }) => (
-                  <ActionSwitchRow
+                  <SwitchRow
                     key={id}
-                    actionId={id}
                     title={t('actions.locationLabel', { name: getName(id) })}
-                    storedValue={hasLocationStep}
-                    onSave={(value) => saveChanges(id, { hasLocationStep: value })}
+                    leading={<IconBadge {...getActionAppearance(id)} />}
+                    value={hasLocationStep}
+                    onChange={(value) => saveChanges(id, { hasLocationStep: value })}
                   />
                 ))}
             </RowCard>

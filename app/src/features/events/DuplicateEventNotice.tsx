@@ -23,6 +23,7 @@ import { Notice } from '../../ui/Notice';
 import { Sheet, SheetPage } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { GRID_FONT_SCALE } from '../../ui/theme';
+import { useExclusiveTask } from '../../ui/useExclusiveTask';
 import { getActionAppearance } from './getActionAppearance';
 
 interface DuplicateEventNoticeProps {
@@ -47,12 +48,25 @@ function PairNotice({
   const [{ id: firstId, actionTypeId }] = pair;
   const { t } = useTranslation('sync');
   const runWrite = useWrite();
+  const { runTask } = useExclusiveTask();
   const [isOpen, setIsOpen] = useState(false);
   const [chosenId, setChosenId] = useState(firstId);
   const isReadOnly = useIsTeamReadOnly(detail.team.id);
   if (isReadOnly) return null;
   const kind = getScoringSide(actionTypeId) ? 'goal' : 'penalty';
   const message = t(`duplicateEvent.notices.${kind}`);
+
+  /** `pair` is stale once a write has started, so a second answer would restore a deleted event. */
+  function saveAnswer(answer: 'keepOne' | 'keepBoth'): Promise<void> {
+    return runTask(answer, async () => {
+      const isSaved = await runWrite((database) =>
+        answer === 'keepOne'
+          ? keepOneEvent(database, pair, chosenId)
+          : keepBothEvents(database, pair),
+      );
+      if (isSaved) setIsOpen(false);
+    });
+  }
 
   return (
     <View style={style}>
@@ -75,14 +89,11 @@ function PairNotice({
             leading={<IconBadge {...getActionAppearance(actionTypeId)} size={42} />}
             footer={
               <>
-                <Button
-                  label={t('duplicateEvent.keepOne')}
-                  onPress={() => runWrite((database) => keepOneEvent(database, pair, chosenId))}
-                />
+                <Button label={t('duplicateEvent.keepOne')} onPress={() => saveAnswer('keepOne')} />
                 <Button
                   label={t('duplicateEvent.keepBoth')}
                   tone="neutral"
-                  onPress={() => runWrite((database) => keepBothEvents(database, pair))}
+                  onPress={() => saveAnswer('keepBoth')}
                 />
               </>
             }

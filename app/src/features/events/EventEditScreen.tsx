@@ -72,9 +72,10 @@ function EventForm({
   const [sheetName, setSheetName] = useState<EventPickerName | 'reassign' | null>(null);
   const timeInput = useGameTimeInput(game, initialEvent);
   const [isShotLinkChosen, setIsShotLinkChosen] = useState(storedEvent !== null);
+  const [isPlayerChosen, setIsPlayerChosen] = useState(false);
   const timedDraft = { ...draft, ...timeInput.time };
   if (!isShotLinkChosen) timedDraft.shotEventId = getDefaultShotEventId(detail.events, timedDraft);
-  const event = storedEvent ? timedDraft : applyGoalieInNet(detail, timedDraft);
+  const event = storedEvent || isPlayerChosen ? timedDraft : applyGoalieInNet(detail, timedDraft);
   const guard = useLeaveGuard(
     draft !== initialEvent || !timeInput.time || compareGameTimes(event, initialEvent) !== 0,
   );
@@ -85,6 +86,12 @@ function EventForm({
 
   function chooseShotLink(update: EventUpdate): void {
     setIsShotLinkChosen(true);
+    updateDraft(update);
+  }
+
+  function applyPickerUpdate(update: EventUpdate): void {
+    if (sheetName === 'player') setIsPlayerChosen(true);
+    if (sheetName === 'action') setIsPlayerChosen(false);
     updateDraft(update);
   }
 
@@ -122,7 +129,6 @@ function EventForm({
       if (isDeleted) guard.leaveScreen();
     },
   };
-  const fieldProps = { detail, event, onUpdate: updateDraft };
 
   return (
     <FormScreen
@@ -147,13 +153,23 @@ function EventForm({
         />
       )}
       <ShotLinkField detail={detail} event={event} onUpdate={chooseShotLink} />
-      <EventDetailFields {...fieldProps} onOpenPicker={setSheetName} />
+      <EventDetailFields
+        detail={detail}
+        event={event}
+        onUpdate={updateDraft}
+        onOpenPicker={setSheetName}
+      />
       {sheetName && (
         <Sheet onClose={closeSheet}>
           {sheetName === 'reassign' ? (
             <ReassignPage detail={detail} shots={listShotsToReassign()} />
           ) : (
-            <EventPickerPage name={sheetName} {...fieldProps} />
+            <EventPickerPage
+              name={sheetName}
+              detail={detail}
+              event={event}
+              onUpdate={applyPickerUpdate}
+            />
           )}
         </Sheet>
       )}

@@ -31,10 +31,11 @@ export interface GameTimeInput {
 export function useGameTimeInput(format: GameFormat, initialTime: GameTime): GameTimeInput {
   const { clockDirection } = useSettings();
   const [period, setPeriod] = useState(initialTime.period);
-  const [text, setText] = useState(() =>
-    formatScoreboardClock(format, initialTime, clockDirection),
-  );
+  const [typedText, setTypedText] = useState<string | null>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  // The start of a period stays the start when `period` changes to one of another length.
+  const defaultTime = initialTime.clockSeconds === 0 ? { period, clockSeconds: 0 } : initialTime;
+  const text = typedText ?? formatScoreboardClock(format, defaultTime, clockDirection);
   const clockSeconds = parseElapsedSeconds(text, getPeriodSeconds(format, period), clockDirection);
   const time = clockSeconds === null ? null : { period, clockSeconds };
   return {
@@ -44,7 +45,7 @@ export function useGameTimeInput(format: GameFormat, initialTime: GameTime): Gam
     time,
     isErrorVisible: wasSubmitted && !time,
     setPeriod,
-    setText,
+    setText: setTypedText,
     showError: () => setWasSubmitted(true),
   };
 }

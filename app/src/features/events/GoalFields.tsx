@@ -17,13 +17,14 @@ import { Column } from '../../ui/layout';
 import { SwitchRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import type { ChangeHandler } from '../../ui/useOptimisticValue';
 import { PlayerGrid } from './PlayerGrid';
 
 /** Live entry stores each update at once. The event editor applies it to its draft. */
 export interface EventFieldProps {
   detail: GameDetail;
   event: GameEvent;
-  onUpdate: (update: EventUpdate) => void;
+  onUpdate: ChangeHandler<EventUpdate>;
 }
 
 /** Renders nothing unless the goal follows its scorer's shot on goal. */

@@ -9,7 +9,7 @@ import { layout, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { GRID_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { useExclusiveTask } from './useExclusiveTask';
+import { useExclusiveTask } from '../../ui/useExclusiveTask';
 import { useReportDelivery } from './useReportDelivery';
 
 /** For a scoreboard-coloured header. `buildReport` runs only on a press. */

@@ -19,7 +19,7 @@ import { IconButton } from '../../ui/IconButton';
 import { layout, Row } from '../../ui/layout';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
-import { useExclusiveTask } from './useExclusiveTask';
+import { useExclusiveTask } from '../../ui/useExclusiveTask';
 import { useReportDelivery } from './useReportDelivery';
 
 export function SentReportScreen({ route, navigation }: ScreenProps<'SentReport'>): ReactNode {
@@ -40,7 +40,8 @@ export function SentReportScreen({ route, navigation }: ScreenProps<'SentReport'
   }
 
   async function confirmDeletion(): Promise<void> {
-    if (await runWrite((database) => deleteSentReport(database, report))) navigation.goBack();
+    const isDeleted = await runWrite((database) => deleteSentReport(database, report));
+    if (isDeleted && navigation.isFocused()) navigation.goBack();
   }
 
   return (

@@ -11,7 +11,7 @@ import { RowCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { SheetPage, useCloseSheet } from '../../ui/Sheet';
 import { useTheme } from '../../ui/theme';
-import { useExclusiveTask } from './useExclusiveTask';
+import { useExclusiveTask } from '../../ui/useExclusiveTask';
 import { useReportDelivery } from './useReportDelivery';
 
 const FORMATS = [

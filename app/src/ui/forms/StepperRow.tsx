@@ -8,11 +8,12 @@ import { IconButton } from '../IconButton';
 import { layout } from '../layout';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
+import { useOptimisticValue, type ChangeHandler } from '../useOptimisticValue';
 
 interface StepperRowProps {
   title: string;
   value: number;
-  onChange: (value: number) => void;
+  onChange: ChangeHandler<number>;
   /** A step to a value that the schema rejects is disabled. */
   schema: z.ZodType<number>;
   step?: number;
@@ -28,6 +29,7 @@ export function StepperRow({
   formatValue = String,
 }: StepperRowProps): ReactNode {
   const { t } = useTranslation('common');
+  const [shownValue, changeValue] = useOptimisticValue(value, onChange);
   return (
     <ListRow
       title={title}
@@ -37,18 +39,18 @@ export function StepperRow({
             label={t('decrease', { name: title })}
             icon={Minus}
             isFilled
-            isDisabled={!schema.safeParse(value - step).success}
-            onPress={() => onChange(value - step)}
+            isDisabled={!schema.safeParse(shownValue - step).success}
+            onPress={() => changeValue(shownValue - step)}
           />
           <Text aria-live="polite" variant="heading" align="center" isTabular style={styles.value}>
-            {formatValue(value)}
+            {formatValue(shownValue)}
           </Text>
           <IconButton
             label={t('increase', { name: title })}
             icon={Plus}
             isFilled
-            isDisabled={!schema.safeParse(value + step).success}
-            onPress={() => onChange(value + step)}
+            isDisabled={!schema.safeParse(shownValue + step).success}
+            onPress={() => changeValue(shownValue + step)}
           />
         </View>
       }

@@ -29,6 +29,8 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
     },
     cancelLeaving: () => setBlockedAction(null),
     leaveScreen(navigate = () => navigation.goBack()) {
+      // The user may have left during the save. `navigate` would then remove another screen.
+      if (!navigation.isFocused()) return;
       isLeavingRef.current = true;
       navigate();
     },

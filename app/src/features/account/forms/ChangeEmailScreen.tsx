@@ -3,7 +3,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../../navigation/routes';
 import { useSyncClient } from '../../../state/SyncProvider';
 import { FormScreen } from '../../../ui/forms/FormScreen';
 import { NEXT_FIELD_PROPS } from '../../../ui/forms/TextField';
@@ -34,7 +33,6 @@ export function ChangeEmailScreen(): ReactNode {
 function EmailForm({ email }: { email: string }): ReactNode {
   const { t } = useTranslation(['account', 'common']);
   const client = useSyncClient();
-  const navigation = useAppNavigation();
   const showToast = useShowToast();
   const form = useForm({
     resolver: zodResolver(emailFormSchema),
@@ -45,7 +43,7 @@ function EmailForm({ email }: { email: string }): ReactNode {
     async send(values) {
       await client.getApi().authApi.changeEmail(values);
       showToast('success', t(values.email ? 'email.saved' : 'email.removed'));
-      if (navigation.isFocused()) guard.leaveScreen();
+      guard.leaveScreen();
     },
     errorFields: { wrong_password: 'password' },
   });

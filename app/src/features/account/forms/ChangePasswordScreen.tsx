@@ -3,7 +3,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../../../navigation/routes';
 import { useSyncClient } from '../../../state/SyncProvider';
 import { FormScreen } from '../../../ui/forms/FormScreen';
 import { NEXT_FIELD_PROPS } from '../../../ui/forms/TextField';
@@ -14,7 +13,7 @@ import { PasswordField } from './AccountFields';
 import { SubmitButton } from './SubmitButton';
 import { useServerSubmit } from './useServerSubmit';
 
-export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactNode {
+export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation('account');
   const client = useSyncClient();
   const showToast = useShowToast();
@@ -27,7 +26,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     async send(values) {
       await client.getApi().authApi.changePassword(values);
       showToast('success', t('password.changed'));
-      if (navigation.isFocused()) guard.leaveScreen();
+      guard.leaveScreen();
     },
     errorFields: { wrong_password: 'password' },
   });

@@ -14,10 +14,7 @@ import { SubmitButton } from './SubmitButton';
 import { useServerSubmit } from './useServerSubmit';
 
 /** Delete remote data or Delete account. Entering the password is the confirmation. */
-export function DeleteFromServerScreen({
-  route,
-  navigation,
-}: ScreenProps<'DeleteFromServer'>): ReactNode {
+export function DeleteFromServerScreen({ route }: ScreenProps<'DeleteFromServer'>): ReactNode {
   const { target } = route.params;
   const { t } = useTranslation('account');
   const client = useSyncClient();
@@ -34,7 +31,7 @@ export function DeleteFromServerScreen({
         ? client.deleteAccount(password)
         : client.deleteRemoteData(password));
       showToast('success', t(`${target}.done`));
-      if (navigation.isFocused()) guard.leaveScreen();
+      guard.leaveScreen();
     },
     errorFields: { wrong_password: 'password' },
   });

@@ -14,8 +14,6 @@ export function useCompleteSignIn(guard: LeaveGuard): (session: Session) => Prom
     const isRenewal = client.store.getState().account?.id === session.user.id;
     await client.signIn(session);
     const shouldOfferUpload = !isRenewal && (await listUnlinkedTeams(database)).length > 0;
-    // The user may have left during a slow request, and may be recording by now.
-    if (!navigation.isFocused()) return;
     guard.leaveScreen(() =>
       navigation.reset({
         routes: shouldOfferUpload

@@ -1,8 +1,9 @@
 import { getErrorCode, type ApiErrorCode } from '@hockey/core/sync/ApiError';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../../services/ServicesContext';
+import { useExclusiveTask } from '../../../ui/useExclusiveTask';
 import { describeRequestError, type UnreachableKey } from '../describeRequestError';
 
 export interface ServerSubmission {
@@ -25,7 +26,7 @@ export function useServerSubmit<Values extends FieldValues, Output>(
 ): ServerSubmission {
   const { reportError } = useServices();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const isSendingRef = useRef(false);
+  const { runTask } = useExclusiveTask<'submit'>();
 
   function showError(error: unknown): void {
     const code = getErrorCode(error);
@@ -37,12 +38,11 @@ export function useServerSubmit<Values extends FieldValues, Output>(
     AccessibilityInfo.announceForAccessibility(message);
   }
 
-  async function submitForm(): Promise<void> {
-    if (isSendingRef.current) return;
-    isSendingRef.current = true;
-    setErrorMessage(null);
-    await form.handleSubmit(send)().catch(showError);
-    isSendingRef.current = false;
+  function submitForm(): Promise<void> {
+    return runTask('submit', () => {
+      setErrorMessage(null);
+      return form.handleSubmit(send)().catch(showError);
+    });
   }
 
   return { submitForm, errorMessage };

@@ -29,7 +29,7 @@ export function UploadTeamsScreen({ navigation }: ScreenProps<'UploadTeams'>): R
       for (const team of selectedTeams) await requestTeamUpload(database, team.id);
     });
     // Account shows the upload's progress and leads to each team's members.
-    if (isSaved) navigation.replace('Account');
+    if (isSaved && navigation.isFocused()) navigation.replace('Account');
   }
 
   return (

@@ -6,7 +6,7 @@ interface ExclusiveTask<Name> {
   runTask: (name: Name, work: () => Promise<void>) => Promise<void>;
 }
 
-/** Runs one task at a time, since the phone writes one PDF and shows one composer at a time. */
+/** Runs one task at a time, for tasks that several controls can start. */
 export function useExclusiveTask<Name extends string>(): ExclusiveTask<Name> {
   const [pendingTask, setPendingTask] = useState<Name | null>(null);
   // State alone would let through a second press that arrives before the next render.
