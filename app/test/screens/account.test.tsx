@@ -63,15 +63,24 @@ function reconnectDevice(device) {
 }
 
 describe('signing in', () => {
-  test('a build without a server says that sync is not set up', async () => {
+  async function renderWithoutServer() {
     const device = await createTestDevice();
     device.services.createServerApi = null;
-
     await renderApp(device);
+  }
+
+  test('a build without a server says that sync is not set up', async () => {
+    await renderWithoutServer();
 
     expect(
       await screen.findByText('Sync is not set up', { includeHiddenElements: true }),
     ).toBeOnTheScreen();
+  });
+
+  test('a build without a server does not offer to sign in', async () => {
+    await renderWithoutServer();
+    await screen.findByText('Create your first team');
+
     expect(screen.queryByRole('button', { name: 'Sign in to a shared team' })).toBeNull();
   });
 
@@ -150,7 +159,7 @@ describe('Account', () => {
     expect(screen.getByText(/1 change has not been sent/)).toBeOnTheScreen();
   });
 
-  test('Delete remote data asks for the password and makes the team local-only', async () => {
+  test('Delete remote data makes the team local-only', async () => {
     await renderApp((await createInvitation()).owner);
     await press('Synced');
     await press(/^Delete remote data/);

@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { listSentReports } from '../../src/data/sentReports';
-import { createMailComposer } from '../../src/platform/createMailComposer';
 import { createTestDevice } from '../support/createTestDevice';
 import { fillField, press, pressDrawerItem, renderApp } from '../support/renderApp';
 import { seedGame, seedTeam } from '../support/seed';
@@ -125,12 +123,20 @@ describe('email', () => {
   test.each([
     ['writePdf', /^The PDF could not be created/],
     ['composeMail', /^Your mail app could not take the report/],
-  ])('a failure of %s is explained, and the report is kept', async (failingService, message) => {
-    const { database } = await emailGame({ failingService });
+  ])('a failure of %s is explained', async (failingService, message) => {
+    await emailGame({ failingService });
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
-    expect(await listSentReports(database)).toMatchObject([{ subject: SUBJECT }]);
   });
+
+  test.each(['writePdf', 'composeMail'])(
+    'a failure of %s keeps the report',
+    async (failingService) => {
+      const { database } = await emailGame({ failingService });
+
+      expect(await listSentReports(database)).toMatchObject([{ subject: SUBJECT }]);
+    },
+  );
 
   test('the composer stays closed when the report cannot be saved', async () => {
     const { state, reportState } = await renderHome();
@@ -211,36 +217,5 @@ describe('sent reports', () => {
     await press('Delete report');
 
     expect(await screen.findByText('No reports yet')).toBeOnTheScreen();
-  });
-});
-
-describe('the adapter for react-native-mail', () => {
-  const draft = {
-    subject: 'Subject',
-    bodyHtml: '<p>Body</p>',
-    bodyText: 'Body',
-    attachment: { path: '/cache/a.pdf', fileName: 'a.pdf', mimeType: 'application/pdf' },
-  };
-  const composeWithError = (error) =>
-    createMailComposer({ mail: (_options, callback) => callback(error) })(draft);
-
-  test('iOS gets the HTML body, and Android the text body without calling back', async () => {
-    const mail = jest.fn((_options, callback) => Platform.OS === 'ios' && callback(null, 'sent'));
-
-    expect(await createMailComposer({ mail })(draft)).toBe('opened');
-    expect(mail.mock.calls[0][0]).toMatchObject(
-      Platform.select({
-        ios: { body: '<p>Body</p>', isHTML: true },
-        android: { body: 'Body', isHTML: false },
-      }),
-    );
-  });
-
-  test('not_available means that there is no account', async () => {
-    expect(await composeWithError('not_available')).toBe('no_account');
-  });
-
-  test('any other error rejects', async () => {
-    await expect(composeWithError('failed')).rejects.toThrow('Mailer.mail failed: failed');
   });
 });

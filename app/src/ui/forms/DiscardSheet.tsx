@@ -7,7 +7,7 @@ import type { LeaveGuard } from './useLeaveGuard';
 export function DiscardSheet({ guard }: { guard: LeaveGuard }): ReactNode {
   const { t } = useTranslation('common');
   return (
-    guard.isAsking && (
+    guard.isConfirmingDiscard && (
       <ConfirmationSheet
         isDestructive
         title={t('discard.title')}

@@ -2,8 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useRef, useState } from 'react';
 
 export interface LeaveGuard {
-  /** True while the user is being asked whether to discard the changes. */
-  isAsking: boolean;
+  isConfirmingDiscard: boolean;
   confirmLeaving: () => void;
   cancelLeaving: () => void;
   /** Leaves without asking, after a save or a deletion. `navigate` defaults to going back. */
@@ -22,7 +21,7 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
   });
 
   return {
-    isAsking: blockedAction !== null,
+    isConfirmingDiscard: blockedAction !== null,
     confirmLeaving() {
       setBlockedAction(null);
       if (blockedAction) navigation.dispatch(blockedAction);
