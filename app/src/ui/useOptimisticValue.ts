@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 /** A handler that stores `value` returns a promise, which resolves to false when the write fails. */
-export type ChangeHandler<Value> = (value: Value) => Promise<boolean> | void;
+export type ChangeHandler<Value> = (value: Value) => unknown;
 
 /**
  * Returns the value that a control shows, and the function that changes it. A query is stale for a
@@ -19,7 +19,7 @@ export function useOptimisticValue<Value>(
     if (!(result instanceof Promise)) return;
     const change = { value, isSaved: false };
     setLatestChange(change);
-    void result.then((isSaved) =>
+    void result.then((isSaved: boolean) =>
       setLatestChange((current) => {
         if (current !== change) return current;
         return isSaved ? { value, isSaved } : null;
