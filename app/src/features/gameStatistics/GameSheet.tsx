@@ -17,7 +17,7 @@ import { ConfirmationPage } from '../../ui/ConfirmationPage';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet, SheetPage } from '../../ui/Sheet';
 import { FinalScorePage } from '../games/FinalScorePage';
-import { getOpponentLabel } from '../games/gameText';
+import { getOpponentLabel } from '../games/getOpponentLabel';
 import { ShareReportPage } from '../reports/ShareReportPage';
 
 export type GameSheetPage = 'menu' | 'share' | 'reopen' | 'finalScore';

@@ -9,7 +9,8 @@ import { IconBadge } from '../../ui/Badge';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { GRID_FONT_SCALE } from '../../ui/theme';
-import { formatGameStart, getOpponentLabel } from './gameText';
+import { formatGameStart } from './formatGameStart';
+import { getOpponentLabel } from './getOpponentLabel';
 import { OutcomeBadge } from './OutcomeBadge';
 import { useOpenGame } from './useOpenGame';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { UI_TRANSLATOR } from '../../i18n/i18n';
 import { Field } from '../../ui/forms/Field';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { getIntermissionTime } from '../events/defaultEventTime';
+import { getIntermissionTime } from '../events/getIntermissionTime';
 import { useSetStep, type PendingEntry } from './entryStore';
 
 /** The period of a goal that is entered between two periods. Otherwise it renders nothing. */

@@ -18,7 +18,7 @@ import { undoLastEntry } from '../../data/undoEntries';
 import { useServices } from '../../services/ServicesContext';
 import { useWrite, type RunWrite } from '../../state/useWrite';
 import { useOverlayStore, useShowToast } from '../../ui/overlayStore';
-import { getIntermissionTime } from '../events/defaultEventTime';
+import { getIntermissionTime } from '../events/getIntermissionTime';
 import { useSetStep, type PendingEntry } from './entryStore';
 import { useSetLiveGame } from './useLiveGame';
 

@@ -10,7 +10,7 @@ import { IconBadge } from '../../../ui/Badge';
 import { RowCard } from '../../../ui/Card';
 import { ListRow } from '../../../ui/ListRow';
 import { SheetPage } from '../../../ui/Sheet';
-import { getOpponentLabel } from '../../games/gameText';
+import { getOpponentLabel } from '../../games/getOpponentLabel';
 import { useSetStep } from '../entryStore';
 
 export function MenuPage({ detail }: { detail: GameDetail }): ReactNode {

@@ -1,12 +1,7 @@
 import type { Game } from '@hockey/core/records/game';
-import dayjs from 'dayjs';
 import { i18n } from '../../i18n/i18n';
 
 /** Returns "vs River Hawks" at home and "at River Hawks" away. */
 export function getOpponentLabel({ home, opponent }: Game): string {
   return i18n.t(home ? 'homeOpponent' : 'awayOpponent', { ns: 'games', opponent });
-}
-
-export function formatGameStart(game: Game): string {
-  return dayjs(game.startsAt).format('ddd D MMM, HH:mm');
 }
