@@ -4,7 +4,6 @@ import Mail from 'lucide-react-native/icons/mail';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShallow } from 'zustand/react/shallow';
 import { useAppNavigation } from '../../navigation/routes';
 import { useOptionalSyncClient, useSyncState } from '../../state/SyncProvider';
 import { IconBadge } from '../../ui/Badge';
@@ -13,9 +12,9 @@ import { RowCard } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { ListRow } from '../../ui/ListRow';
-import { Notice } from '../../ui/Notice';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { SectionHeading } from '../../ui/SectionHeading';
+import { BlockedTeamNotices } from './BlockedTeamNotices';
 import { DeleteFromServerRow } from './DeleteFromServerRow';
 import { DetachAccountRow } from './DetachAccountRow';
 import { AccountTeams } from './sharing/AccountTeams';
@@ -62,16 +61,11 @@ function SignedInContent(): ReactNode {
   const { t } = useTranslation(['account', 'sync']);
   const navigation = useAppNavigation();
   const isSignInRequired = useSyncState((state) => state.outcome === 'signInRequired');
-  const blockingUsernames = useSyncState(
-    useShallow((state) => [...new Set(state.blockingUsernames)]),
-  );
   return (
     <>
       <SyncStatusCard />
       <SyncProgressCard />
-      {blockingUsernames.map((username) => (
-        <Notice key={username} tone="warningTint" message={t('sync:blocked', { username })} />
-      ))}
+      <BlockedTeamNotices />
       <AccountTeams />
       <SectionHeading title={t('title')} />
       {isSignInRequired ? (

@@ -9,6 +9,7 @@ import { FormScreen } from '../../../ui/forms/FormScreen';
 import { useLeaveGuard } from '../../../ui/forms/useLeaveGuard';
 import { Notice } from '../../../ui/Notice';
 import { useShowToast } from '../../../ui/overlayStore';
+import { BlockedTeamNotices } from '../BlockedTeamNotices';
 import { PasswordField } from './AccountFields';
 import { SubmitButton } from './SubmitButton';
 import { useServerSubmit } from './useServerSubmit';
@@ -44,6 +45,7 @@ export function DeleteFromServerScreen({ route }: ScreenProps<'DeleteFromServer'
       footer={<SubmitButton label={t(`${target}.title`)} tone="negative" submission={submission} />}
     >
       <Notice tone="warningTint" message={t(`${target}.message`)} />
+      <BlockedTeamNotices />
       <PasswordField control={form.control} name="password" />
     </FormScreen>
   );
