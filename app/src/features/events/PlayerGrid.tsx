@@ -1,6 +1,7 @@
 import { getNumberedName, getShortName, type Player } from '@hockey/core/records/player';
-import type { ReactNode } from 'react';
-import { Tile, TileGrid } from './Tile';
+import { memo, type ReactNode } from 'react';
+import { useStableCallback } from '../../state/useStableCallback';
+import { Tile, TileGrid, type TileProps } from './Tile';
 
 interface PlayerGridProps {
   players: Player[];
@@ -20,21 +21,44 @@ export function PlayerGrid({
   isWide,
   getMarker,
 }: PlayerGridProps): ReactNode {
+  const handlePress = useStableCallback(onPress);
   return (
     <TileGrid>
       {players.map((player) => (
-        <Tile
+        <PlayerTile
           key={player.id}
-          number={player.number}
-          caption={getShortName(player)}
-          accessibilityLabel={getNumberedName(player)}
+          player={player}
           isChecked={selectedIds?.includes(player.id)}
           isDisabled={player.id === disabledId}
           isWide={isWide}
           marker={getMarker?.(player.id)}
-          onPress={() => onPress(player)}
+          onPress={handlePress}
         />
       ))}
     </TileGrid>
   );
 }
+
+interface PlayerTileProps extends Pick<
+  TileProps,
+  'isChecked' | 'isDisabled' | 'isWide' | 'marker'
+> {
+  player: Player;
+  onPress: (player: Player) => void;
+}
+
+const PlayerTile = memo(function PlayerTile({
+  player,
+  onPress,
+  ...tileProps
+}: PlayerTileProps): ReactNode {
+  return (
+    <Tile
+      {...tileProps}
+      number={player.number}
+      caption={getShortName(player)}
+      accessibilityLabel={getNumberedName(player)}
+      onPress={() => onPress(player)}
+    />
+  );
+});

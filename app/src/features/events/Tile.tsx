@@ -17,7 +17,7 @@ export function TileGrid({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.grid}>{children}</View>;
 }
 
-interface TileProps {
+export interface TileProps {
   number: number | null;
   caption: string;
   accessibilityLabel: string;
