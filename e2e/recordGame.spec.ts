@@ -42,6 +42,18 @@ test('the second tap of a double tap does not mark a location', async ({ app }) 
   await expect(app.getControl('Location, None')).toBeVisible();
 });
 
+test('a double tap on Save records one save', async ({ app }) => {
+  await createTeam(app, PLAYERS);
+  await startGame(app);
+  await app.pressButtons(/^Change goalie/, '9 Novak');
+
+  await app.getControl('Save').dblclick({ delay: 40 });
+  await app.pressButtons('Block', '17 Lindqvist');
+
+  await app.getControl(/Block, 17 Lindqvist/).waitFor();
+  await expect(app.page.getByRole('button', { name: /Save, 9 Novak/ })).toHaveCount(1);
+});
+
 test('the default actions and 22 players fit at 375 × 667', async ({ app }) => {
   await createTeam(
     app,

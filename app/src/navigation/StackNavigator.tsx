@@ -53,6 +53,7 @@ export function StackNavigator(): ReactNode {
       <Stack.Screen
         name="LiveEntry"
         component={LiveEntryScreen}
+        getId={({ params }) => `${params.teamId} ${params.gameId}`}
         options={{ gestureEnabled: false }}
       />
       <Stack.Screen name="EventEdit" component={EventEditScreen} />

@@ -68,6 +68,29 @@ describe('entry', () => {
     expect(await listGameEvents(database, gameKey)).toHaveLength(1);
   });
 
+  test('a second player tapped during the write does not replace the first', async () => {
+    const { state } = await renderGame();
+    await press('Faceoff won');
+    const resumeStorage = pauseStorage(state);
+
+    await press('9 Novak');
+    await press('17 Lindqvist');
+    await resumeStorage();
+
+    expect(await screen.findByLabelText('00:00, Faceoff won, 9 Novak, 0–0')).toBeOnTheScreen();
+  });
+
+  test('the player can be tapped again after a failed write', async () => {
+    const { state } = await renderGame();
+    state.isStorageFull = true;
+    await recordGoal();
+    state.isStorageFull = false;
+
+    await press('17 Lindqvist');
+
+    expect(await screen.findByText('Goal recorded · 1–0')).toBeOnTheScreen();
+  });
+
   test('a failed write says so', async () => {
     const { state } = await renderGame();
     state.isStorageFull = true;
@@ -95,6 +118,14 @@ describe('entry', () => {
     await press('Save');
 
     expect(await screen.findByLabelText('00:00, Save, 30 Berg, 0–0')).toBeOnTheScreen();
+  });
+
+  test('a save offers its location step when that is turned on', async () => {
+    await renderGame({ actionChanges: { save: { hasLocationStep: true } } });
+
+    await press('Save');
+
+    expect(await screen.findByText('Save recorded')).toBeOnTheScreen();
   });
 
   test('a save asks for the goalie when none is in net', async () => {
@@ -146,6 +177,72 @@ describe('entry', () => {
     await press('Back');
 
     expect(state.isScreenAwake).toBe(false);
+  });
+});
+
+describe('slow storage', () => {
+  test('a save is recorded while the previous one is being written', async () => {
+    const { state, database, gameKey } = await renderGame();
+    const resumeStorage = pauseStorage(state);
+
+    await press('Save');
+    await press('Save');
+    await resumeStorage();
+
+    expect(await listGameEvents(database, gameKey)).toHaveLength(2);
+  });
+
+  test('the commit of a save leaves the next entry open', async () => {
+    const { state } = await renderGame();
+    const resumeStorage = pauseStorage(state);
+
+    await press('Save');
+    await press('Block');
+    await resumeStorage();
+
+    expect(screen.getByRole('button', { name: '4 Kovac' })).toBeOnTheScreen();
+  });
+
+  test('a save with a location step does not ask for the goalie in net', async () => {
+    const { state } = await renderGame({ actionChanges: { save: { hasLocationStep: true } } });
+    pauseStorage(state);
+
+    await press('Save');
+
+    expect(screen.queryByText('Who was in goal?')).toBeNull();
+  });
+
+  test('a committed goal is shown before the game is read again', async () => {
+    const { state } = await renderGame();
+    state.onCommit = () => pauseStorage(state);
+
+    await recordGoal();
+
+    expect(screen.getByText('Goal recorded · 1–0')).toBeOnTheScreen();
+  });
+
+  test('an entry right after a change of period is in the new period', async () => {
+    const { state } = await renderGame();
+    await press('End period');
+    state.onCommit = () => pauseStorage(state);
+
+    await press('Go to 2nd period');
+    await press('Block');
+
+    expect(screen.getByText('Block · 2nd period 00:00')).toBeOnTheScreen();
+  });
+
+  test('changing the scoreboard’s direction keeps the time that is set', async () => {
+    const { state } = await renderGame();
+    await press('Set the clock');
+    await fillField('Time left on the scoreboard', '15:00');
+    const resumeStorage = pauseStorage(state);
+
+    await press('Counts up', 'radio');
+    await press('Set clock');
+    await resumeStorage();
+
+    expect(await screen.findByLabelText('Start clock, 05:00')).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { App } from '../../src/App';
+import { updateTeamAction } from '../../src/data/actionTypes';
 import { createTestDevice } from './createTestDevice';
 import { seedGame, seedTeam } from './seed';
 
@@ -70,11 +71,19 @@ export async function renderTeam() {
 
 /**
  * Renders Live entry, or the statistics of a finished game. `getEvents` receives the player ids by
- * jersey number.
+ * jersey number. `actionChanges` holds the changed settings of each action by its id.
  */
-export async function renderGame({ status = 'live', game = {}, getEvents = () => [] } = {}) {
+export async function renderGame({
+  status = 'live',
+  game = {},
+  getEvents = () => [],
+  actionChanges = {},
+} = {}) {
   const device = await createTestDevice();
   const team = await seedTeam(device.database);
+  for (const [id, changes] of Object.entries(actionChanges)) {
+    await updateTeamAction(device.database, { teamId: team.teamId, id }, changes);
+  }
   const gameKey = await seedGame(device.database, team, {
     status,
     game,

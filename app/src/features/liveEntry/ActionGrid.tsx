@@ -1,5 +1,4 @@
 import { SHOOTOUT_ACTION_IDS } from '@hockey/core/game/builtInActions';
-import type { GameDetail } from '@hockey/core/game/gameDetail';
 import { isLargeAction, type TeamAction } from '@hockey/core/game/teamActions';
 import { getActionName } from '@hockey/core/locales/gameLabels';
 import { memo, type ReactNode } from 'react';
@@ -12,13 +11,15 @@ import { Text } from '../../ui/Text';
 import { GRID_FONT_SCALE, RADII, SPACING, TONES, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { getActionAppearance } from '../events/getActionAppearance';
-import { useEntryActions } from './useEntryActions';
+import { useChooseAction } from './useChooseAction';
+import { useLatestDetail } from './useLatestDetail';
 
 const TALL_WINDOW_HEIGHT = 760;
 const GAP = 7;
 
-export function ActionGrid({ detail }: { detail: GameDetail }): ReactNode {
-  const chooseAction = useStableCallback(useEntryActions(detail).chooseAction);
+export function ActionGrid(): ReactNode {
+  const detail = useLatestDetail();
+  const chooseAction = useStableCallback(useChooseAction(detail));
   return (
     <ActionButtons
       teamActions={detail.actions}

@@ -5,7 +5,7 @@ import type { GameAnalysis } from '@hockey/core/statistics/analyzeGame';
 import type { ReactNode } from 'react';
 import { Sheet } from '../../ui/Sheet';
 import { ReassignPage } from '../events/ReassignPage';
-import { useSetStep, useStep, type EntryStep } from './entryStore';
+import { getEntryId, useSetStep, useStep, type EntryStep } from './entryStore';
 import { ClockPage } from './pages/ClockPage';
 import { EndGamePage } from './pages/EndGamePage';
 import { EntryPage } from './pages/EntryPage';
@@ -22,10 +22,11 @@ interface EntrySheetProps {
 export function EntrySheet({ detail, analysis }: EntrySheetProps): ReactNode {
   const step = useStep();
   const setStep = useSetStep();
-  if (!step) return null;
+  const entryId = getEntryId(step);
+  const event = detail.events.find(({ id }) => id === entryId);
+  if (!step || (step.name === 'oneTapEntry' && !event)) return null;
 
   function closeSheet(): void {
-    const event = step?.name === 'entry' && detail.events.find(({ id }) => id === step.entry.id);
     const isOvertimeGoal =
       event && getScoringSide(event.actionTypeId) && isOvertime(detail.game, event.period);
     setStep(isOvertimeGoal ? { name: 'endGame', time: event } : null);
@@ -41,6 +42,7 @@ export function EntrySheet({ detail, analysis }: EntrySheetProps): ReactNode {
 function StepPage({ detail, analysis, step }: EntrySheetProps & { step: EntryStep }): ReactNode {
   switch (step.name) {
     case 'entry':
+    case 'oneTapEntry':
       return <EntryPage detail={detail} analysis={analysis} entry={step.entry} />;
     case 'goalie':
       return <GoaliePage detail={detail} time={step.time} />;

@@ -9,9 +9,9 @@ import { ActionGrid } from './ActionGrid';
 import { EndButtons } from './EndButtons';
 import { EntrySheet } from './EntrySheet';
 import { createEntryStore, EntryStoreContext } from './entryStore';
-import { LatestDetailContext } from './LatestScoreboard';
 import { LiveHeader } from './LiveHeader';
 import { RecentEvents } from './RecentEvents';
+import { LatestDetailContext } from './useLatestDetail';
 
 /** Draws a change of the score first. Everything else follows in a deferred render. */
 export function LiveGameView({ liveGame }: { liveGame: LiveGame }): ReactNode {
@@ -46,7 +46,7 @@ const LiveGameLayout = memo(function LiveGameLayout({
       >
         <View style={styles.body}>
           <RecentEvents detail={detail} analysis={analysis} lastEntry={lastEntry} />
-          {!isReadOnly && <ActionGrid detail={detail} />}
+          {!isReadOnly && <ActionGrid />}
         </View>
       </Screen>
       {!isReadOnly && <EntrySheet detail={detail} analysis={analysis} />}

@@ -23,10 +23,11 @@ import { Text } from '../../ui/Text';
 import { GRID_FONT_SCALE, RADII, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { DuplicateEventNotice } from '../events/DuplicateEventNotice';
+import { Scoreboard } from '../games/Scoreboard';
 import { useGameClock } from '../games/useGameClock';
 import { useSetStep } from './entryStore';
-import { LatestScoreboard } from './LatestScoreboard';
 import { ScoreboardChips } from './ScoreboardChips';
+import { useLatestDetail } from './useLatestDetail';
 
 export function LiveHeader({
   detail,
@@ -73,6 +74,15 @@ export function LiveHeader({
       </LatestScoreboard>
       <ScoreboardChips detail={detail} isReadOnly={isReadOnly} />
     </Header>
+  );
+}
+
+function LatestScoreboard({ children }: { children: ReactNode }): ReactNode {
+  const detail = useLatestDetail();
+  return (
+    <Scoreboard detail={detail} translator={UI_TRANSLATOR}>
+      {children}
+    </Scoreboard>
   );
 }
 

@@ -17,7 +17,7 @@ import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { GRID_FONT_SCALE, SPACING } from '../../ui/theme';
 import { EventRow } from '../events/EventRow';
-import { useEntryActions } from './useEntryActions';
+import { useUndoEntry } from './useUndoEntry';
 
 interface RecentEventsProps extends Pick<LiveGame, 'detail' | 'lastEntry'> {
   analysis: GameAnalysis;
@@ -27,7 +27,7 @@ interface RecentEventsProps extends Pick<LiveGame, 'detail' | 'lastEntry'> {
 export function RecentEvents({ detail, analysis, lastEntry }: RecentEventsProps): ReactNode {
   const { game, clock, players, actions } = detail;
   const { t } = useTranslation('liveEntry');
-  const entryActions = useEntryActions(detail);
+  const undoEntry = useUndoEntry(game);
   const entries = computeScoreSheet(analysis, detail.actions).reverse();
   const pinnedEntry = entries.find(({ event }) => event.id === lastEntry?.eventId);
 
@@ -69,7 +69,7 @@ export function RecentEvents({ detail, analysis, lastEntry }: RecentEventsProps)
               icon={Undo2}
               tone="inverse"
               maxFontSizeMultiplier={GRID_FONT_SCALE}
-              onPress={entryActions.undoEntry}
+              onPress={undoEntry}
             />
           </View>
           <Divider />

@@ -1,9 +1,5 @@
 import { setClockTime } from '@hockey/core/game/clockState';
-import {
-  CLOCK_DIRECTIONS,
-  formatScoreboardClock,
-  type ClockDirection,
-} from '@hockey/core/game/clockText';
+import { CLOCK_DIRECTIONS, type ClockDirection } from '@hockey/core/game/clockText';
 import type { GameDetail } from '@hockey/core/game/gameDetail';
 import { getEndTime } from '@hockey/core/game/gameLog';
 import type { GameTime } from '@hockey/core/game/gameTime';
@@ -12,18 +8,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { updateGameClock } from '../../../data/games';
 import { updateSettings } from '../../../data/settings';
-import { useSettings } from '../../../state/SettingsProvider';
 import { useWrite } from '../../../state/useWrite';
 import { Button } from '../../../ui/Button';
 import { Field } from '../../../ui/forms/Field';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { SheetPage, useCloseSheet } from '../../../ui/Sheet';
 import { GameTimeFields, useGameTimeInput } from '../../events/GameTimeFields';
+import { useGameStateWrite } from '../useGameStateWrite';
 
 export function ClockPage({ detail, time }: { detail: GameDetail; time: GameTime }): ReactNode {
   const { game } = detail;
   const { t } = useTranslation('liveEntry');
-  const { clockDirection } = useSettings();
+  const runGameStateWrite = useGameStateWrite(game);
   const runWrite = useWrite();
   const closeSheet = useCloseSheet();
   const input = useGameTimeInput(game, time);
@@ -31,7 +27,7 @@ export function ClockPage({ detail, time }: { detail: GameDetail; time: GameTime
 
   async function saveClock(): Promise<void> {
     if (!enteredTime) return input.showError();
-    const isSaved = await runWrite((database) =>
+    const isSaved = await runGameStateWrite((database) =>
       updateGameClock(database, getGameKey(game), (clock) =>
         setClockTime(game, clock, enteredTime, database.getNow()),
       ),
@@ -39,11 +35,9 @@ export function ClockPage({ detail, time }: { detail: GameDetail; time: GameTime
     if (isSaved) closeSheet();
   }
 
-  async function changeDirection(direction: ClockDirection): Promise<void> {
-    const isSaved = await runWrite((database) =>
-      updateSettings(database, { clockDirection: direction }),
-    );
-    if (isSaved && enteredTime) input.setText(formatScoreboardClock(game, enteredTime, direction));
+  function changeDirection(clockDirection: ClockDirection): void {
+    input.setDirection(clockDirection);
+    void runWrite((database) => updateSettings(database, { clockDirection }));
   }
 
   return (
@@ -62,7 +56,7 @@ export function ClockPage({ detail, time }: { detail: GameDetail; time: GameTime
             value,
             label: t(`clock.directions.${value}`),
           }))}
-          value={clockDirection}
+          value={input.direction}
           onChange={changeDirection}
         />
       </Field>

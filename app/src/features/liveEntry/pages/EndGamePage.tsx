@@ -28,6 +28,7 @@ import { SwitchRow } from '../../../ui/ListRow';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { SheetPage } from '../../../ui/Sheet';
 import { useSetStep } from '../entryStore';
+import { useGameStateWrite } from '../useGameStateWrite';
 
 interface EndGamePageProps {
   detail: GameDetail;
@@ -45,7 +46,7 @@ export function EndGamePage({ detail, time }: EndGamePageProps): ReactNode {
 function EndOfPlayPage({ detail, time }: EndGamePageProps): ReactNode {
   const { game } = detail;
   const { t } = useTranslation('liveEntry');
-  const runWrite = useWrite();
+  const runWrite = useGameStateWrite(game);
   const setStep = useSetStep();
   const endGame = useEndGame(detail);
   const score = countGoals(detail.events);
@@ -158,6 +159,7 @@ function useEndGame({ game }: GameDetail): (end: GameEnd) => Promise<void> {
   return async (end) => {
     if (!(await runWrite((database) => finishGame(database, getGameKey(game), end)))) return;
     setStep(null);
-    navigation.replace('GameStatistics', getGameKey(game));
+    // The user may have left during the write. This would then replace another screen.
+    if (navigation.isFocused()) navigation.replace('GameStatistics', getGameKey(game));
   };
 }

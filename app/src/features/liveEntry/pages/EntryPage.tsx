@@ -19,7 +19,7 @@ import { PenaltyMinutesPicker } from '../../events/PenaltyMinutesPicker';
 import { PlayerPickerPage, type PlayerChoice } from '../../events/PlayerPickerPage';
 import type { PendingEntry } from '../entryStore';
 import { IntermissionField } from '../IntermissionField';
-import { useEntryActions } from '../useEntryActions';
+import { useCompleteEntry } from '../useCompleteEntry';
 import { GoalPage } from './GoalPage';
 import { PenaltyPage, ShotPage } from './RecordedPages';
 
@@ -35,7 +35,7 @@ export function EntryPage({
 }): ReactNode {
   const { actionTypeId } = entry;
   const { t } = useTranslation('liveEntry');
-  const { completeEntry, addAssist } = useEntryActions(detail);
+  const { completeEvent, completeAssist } = useCompleteEntry(detail);
   const closeSheet = useCloseSheet();
 
   const event = detail.events.find(({ id }) => id === entry.id);
@@ -63,15 +63,15 @@ export function EntryPage({
       >
         <PenaltyMinutesPicker
           value={null}
-          onChange={(penaltyMinutes) => completeEntry(entry, { penaltyMinutes })}
+          onChange={(penaltyMinutes) => completeEvent(entry, { penaltyMinutes })}
         />
       </SheetPage>
     );
   }
 
   function choosePlayer(choice: PlayerChoice): void {
-    if (actionTypeId !== 'assist') void completeEntry(entry, choice);
-    else if (choice.playerId) void addAssist(choice.playerId);
+    if (actionTypeId !== 'assist') void completeEvent(entry, choice);
+    else if (choice.playerId) void completeAssist(entry, choice.playerId);
     else closeSheet();
   }
 

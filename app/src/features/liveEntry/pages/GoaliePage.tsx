@@ -10,14 +10,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changeGoalie } from '../../../data/goalieChanges';
 import { UI_TRANSLATOR } from '../../../i18n/i18n';
-import { useWrite } from '../../../state/useWrite';
 import { useOverlayStore } from '../../../ui/overlayStore';
 import { PlayerPickerPage, type PlayerChoice } from '../../events/PlayerPickerPage';
 import { useSetStep } from '../entryStore';
+import { useGameStateWrite } from '../useGameStateWrite';
 
 export function GoaliePage({ detail, time }: { detail: GameDetail; time: GameTime }): ReactNode {
   const { t } = useTranslation('liveEntry');
-  const runWrite = useWrite();
+  const runWrite = useGameStateWrite(detail.game);
   const setStep = useSetStep();
   const blockTouches = useOverlayStore((state) => state.blockTouches);
 

@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { updateGameClock } from '../../../data/games';
 import { saveRecord } from '../../../data/records/saveRecord';
 import { UI_TRANSLATOR } from '../../../i18n/i18n';
-import { useWrite } from '../../../state/useWrite';
 import { Button } from '../../../ui/Button';
 import { RowCard } from '../../../ui/Card';
 import { ConfirmationPage } from '../../../ui/ConfirmationPage';
@@ -18,6 +17,7 @@ import { FieldError } from '../../../ui/forms/Field';
 import { SheetPage } from '../../../ui/Sheet';
 import { FormatStepper } from '../../games/form/FormatFields';
 import { useSetStep } from '../entryStore';
+import { useGameStateWrite } from '../useGameStateWrite';
 
 export function EndPeriodPage({ detail }: { detail: GameDetail }): ReactNode {
   const { game, clock } = detail;
@@ -67,7 +67,7 @@ function useStartNextPeriod({
   clock,
   events,
 }: GameDetail): (format?: GameFormat) => Promise<void> {
-  const runWrite = useWrite();
+  const runWrite = useGameStateWrite(game);
   const setStep = useSetStep();
   return async (format) => {
     const time = { period: clock.period + 1, clockSeconds: 0 };

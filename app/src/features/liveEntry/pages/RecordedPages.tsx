@@ -15,7 +15,7 @@ import { SheetPage, useCloseSheet } from '../../../ui/Sheet';
 import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { LocationPicker } from '../../events/LocationPicker';
 import { PenaltyMinutesPicker } from '../../events/PenaltyMinutesPicker';
-import { useEntryActions } from '../useEntryActions';
+import { useUndoEntry } from '../useUndoEntry';
 import { useUpdateEvent } from '../useUpdateEvent';
 
 export interface RecordedEventProps {
@@ -42,7 +42,7 @@ export function RecordedPage({
 }: RecordedPageProps): ReactNode {
   const { t } = useTranslation('liveEntry');
   const hasLargeText = useHasLargeText();
-  const { undoEntry } = useEntryActions(detail);
+  const undoEntry = useUndoEntry(detail.game);
   return (
     <SheetPage
       title={title}
