@@ -236,7 +236,8 @@ describe('slow storage', () => {
     const { state } = await renderGame();
     await press('Set the clock');
     await fillField('Time left on the scoreboard', '15:00');
-    const resumeStorage = pauseStorage(state);
+    let resumeStorage;
+    state.onCommit = () => (resumeStorage ??= pauseStorage(state));
 
     await press('Counts up', 'radio');
     await press('Set clock');
