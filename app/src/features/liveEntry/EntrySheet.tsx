@@ -1,8 +1,7 @@
 import { getScoringSide } from '@hockey/core/game/builtInActions';
 import type { GameDetail } from '@hockey/core/game/gameDetail';
 import { isOvertime } from '@hockey/core/game/gameTime';
-import type { GameAnalysis } from '@hockey/core/statistics/analyzeGame';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Sheet } from '../../ui/Sheet';
 import { ReassignPage } from '../events/ReassignPage';
 import { getEntryId, useSetStep, useStep, type EntryStep } from './entryStore';
@@ -14,12 +13,7 @@ import { LatePlayerPage, NewPlayerPage } from './pages/LatePlayerPage';
 import { MenuPage } from './pages/MenuPage';
 import { EndPeriodPage, OvertimePage } from './pages/NextPeriodPages';
 
-interface EntrySheetProps {
-  detail: GameDetail;
-  analysis: GameAnalysis;
-}
-
-export function EntrySheet({ detail, analysis }: EntrySheetProps): ReactNode {
+export const EntrySheet = memo(function EntrySheet({ detail }: { detail: GameDetail }): ReactNode {
   const step = useStep();
   const setStep = useSetStep();
   const entryId = getEntryId(step);
@@ -34,16 +28,16 @@ export function EntrySheet({ detail, analysis }: EntrySheetProps): ReactNode {
 
   return (
     <Sheet onClose={closeSheet}>
-      <StepPage detail={detail} analysis={analysis} step={step} />
+      <StepPage detail={detail} step={step} />
     </Sheet>
   );
-}
+});
 
-function StepPage({ detail, analysis, step }: EntrySheetProps & { step: EntryStep }): ReactNode {
+function StepPage({ detail, step }: { detail: GameDetail; step: EntryStep }): ReactNode {
   switch (step.name) {
     case 'entry':
     case 'oneTapEntry':
-      return <EntryPage detail={detail} analysis={analysis} entry={step.entry} />;
+      return <EntryPage detail={detail} entry={step.entry} />;
     case 'goalie':
       return <GoaliePage detail={detail} time={step.time} />;
     case 'reassign':

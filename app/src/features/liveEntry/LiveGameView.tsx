@@ -2,6 +2,7 @@ import { analyzeGame } from '@hockey/core/statistics/analyzeGame';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LiveGame } from '../../data/liveGames';
+import { useTrailingValue } from '../../state/useTrailingValue';
 import { Screen } from '../../ui/Screen';
 import { CONTENT_COLUMN, SPACING } from '../../ui/theme';
 import { TeamNotice } from '../account/sharing/TeamNotice';
@@ -13,15 +14,17 @@ import { LiveHeader } from './LiveHeader';
 import { RecentEvents } from './RecentEvents';
 import { LatestDetailContext } from './useLatestDetail';
 
-/** Draws a change of the score first. Everything else follows in a deferred render. */
+/** Draws a change in three frames: the scoreboard, then the sheet, then what lies behind it. */
 export function LiveGameView({ liveGame }: { liveGame: LiveGame }): ReactNode {
   const [entryStore] = useState(createEntryStore);
   const deferredLiveGame = useDeferredValue(liveGame);
+  const trailingLiveGame = useTrailingValue(deferredLiveGame);
   return (
     <EntryStoreContext value={entryStore}>
       <LatestDetailContext value={liveGame.detail}>
-        <LiveGameLayout {...deferredLiveGame} />
+        <LiveGameLayout {...trailingLiveGame} />
       </LatestDetailContext>
+      {!liveGame.isReadOnly && <EntrySheet detail={deferredLiveGame.detail} />}
     </EntryStoreContext>
   );
 }
@@ -33,24 +36,21 @@ const LiveGameLayout = memo(function LiveGameLayout({
 }: LiveGame): ReactNode {
   const analysis = analyzeGame(detail);
   return (
-    <>
-      <Screen
-        header={<LiveHeader detail={detail} score={analysis.score} isReadOnly={isReadOnly} />}
-        footer={
-          isReadOnly ? (
-            <TeamNotice teamId={detail.team.id} />
-          ) : (
-            <EndButtons game={detail.game} clock={detail.clock} />
-          )
-        }
-      >
-        <View style={styles.body}>
-          <RecentEvents detail={detail} analysis={analysis} lastEntry={lastEntry} />
-          {!isReadOnly && <ActionGrid />}
-        </View>
-      </Screen>
-      {!isReadOnly && <EntrySheet detail={detail} analysis={analysis} />}
-    </>
+    <Screen
+      header={<LiveHeader detail={detail} score={analysis.score} isReadOnly={isReadOnly} />}
+      footer={
+        isReadOnly ? (
+          <TeamNotice teamId={detail.team.id} />
+        ) : (
+          <EndButtons game={detail.game} clock={detail.clock} />
+        )
+      }
+    >
+      <View style={styles.body}>
+        <RecentEvents detail={detail} analysis={analysis} lastEntry={lastEntry} />
+        {!isReadOnly && <ActionGrid />}
+      </View>
+    </Screen>
   );
 });
 

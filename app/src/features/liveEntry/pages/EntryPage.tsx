@@ -8,7 +8,6 @@ import { formatClock } from '@hockey/core/game/clockText';
 import type { GameDetail } from '@hockey/core/game/gameDetail';
 import { hasLocationStep } from '@hockey/core/game/teamActions';
 import { getActionName, getPeriodName, joinLabels } from '@hockey/core/locales/gameLabels';
-import type { GameAnalysis } from '@hockey/core/statistics/analyzeGame';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UI_TRANSLATOR } from '../../../i18n/i18n';
@@ -26,11 +25,9 @@ import { PenaltyPage, ShotPage } from './RecordedPages';
 /** Asks for tap 2 until the event is in the database, and then offers its optional steps. */
 export function EntryPage({
   detail,
-  analysis,
   entry,
 }: {
   detail: GameDetail;
-  analysis: GameAnalysis;
   entry: PendingEntry;
 }): ReactNode {
   const { actionTypeId } = entry;
@@ -40,7 +37,7 @@ export function EntryPage({
 
   const event = detail.events.find(({ id }) => id === entry.id);
   if (event && getScoringSide(actionTypeId)) {
-    return <GoalPage detail={detail} analysis={analysis} event={event} />;
+    return <GoalPage detail={detail} event={event} />;
   }
   if (event && actionTypeId === 'penalty') return <PenaltyPage detail={detail} event={event} />;
   if (event && hasLocationStep(detail.actions, actionTypeId)) {

@@ -1,10 +1,10 @@
 import { formatClock } from '@hockey/core/game/clockText';
 import { getOnIceSelection } from '@hockey/core/game/eventPlayers';
-import { formatScore } from '@hockey/core/game/score';
+import { countGoals, formatScore } from '@hockey/core/game/score';
 import { hasLocationStep, isActionEnabled } from '@hockey/core/game/teamActions';
 import { joinLabels } from '@hockey/core/locales/gameLabels';
 import type { RinkLocation } from '@hockey/core/game/rink';
-import type { GameAnalysis } from '@hockey/core/statistics/analyzeGame';
+import { getGoalStrength } from '@hockey/core/statistics/getGoalStrength';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,11 +22,7 @@ const MIN_STEP_HEIGHT = 258;
 
 type GoalStep = 'location' | 'assists' | 'onIce' | 'strength';
 
-export function GoalPage({
-  detail,
-  analysis,
-  event,
-}: RecordedEventProps & { analysis: GameAnalysis }): ReactNode {
+export function GoalPage({ detail, event }: RecordedEventProps): ReactNode {
   const { t } = useTranslation(['liveEntry', 'events', 'common']);
   const updateGoal = useUpdateEvent(event);
   const closeSheet = useCloseSheet();
@@ -61,11 +57,11 @@ export function GoalPage({
       detail={detail}
       event={event}
       title={t(event.actionTypeId === 'goal' ? 'recorded.goal' : 'recorded.goalAgainst', {
-        score: formatScore(analysis.score),
+        score: formatScore(countGoals(detail.events)),
       })}
       note={joinLabels([
         formatClock(event.clockSeconds),
-        t(`events:strengths.${analysis.manpower.goalStrengths.get(event.id) ?? 'even'}`),
+        t(`events:strengths.${getGoalStrength(detail, event)}`),
       ])}
       buttons={
         nextStep === 'assists' || nextStep === 'onIce' ? (
