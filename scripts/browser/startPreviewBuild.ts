@@ -9,12 +9,18 @@ export interface PreviewBuild {
   stop: () => Promise<void>;
 }
 
-/** Builds the preview for production and serves it on a free loopback port. */
-export async function startPreviewBuild(): Promise<PreviewBuild> {
+const PREVIEW_DIRECTORY = path.resolve(__dirname, '../../app/dev');
+
+/**
+ * Builds the preview for production and serves it on a free loopback port. `pageDirectory` holds the
+ * index.html, and is relative to app/dev.
+ */
+export async function startPreviewBuild(pageDirectory: string = '.'): Promise<PreviewBuild> {
   const { build, preview } = await import('vite');
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'hockey-preview-'));
   const configuration = {
-    configFile: path.resolve(__dirname, '../../app/dev/vite.config.mts'),
+    configFile: path.join(PREVIEW_DIRECTORY, 'vite.config.mts'),
+    root: path.join(PREVIEW_DIRECTORY, pageDirectory),
     logLevel: 'error',
     build: { outDir: outputDirectory, emptyOutDir: true },
   } as const;
