@@ -10,12 +10,10 @@ export function SampleTeamButton(): ReactNode {
   const navigation = useAppNavigation();
   const runWrite = useWrite();
 
-  async function openSampleTeam(): Promise<void> {
-    let teamId = '';
-    const isSaved = await runWrite(async (database) => {
-      teamId = await createSampleTeam(database);
-    });
-    if (isSaved) navigation.navigate('TeamDetail', { teamId, tab: 'statistics' });
+  function openSampleTeam(): Promise<boolean> {
+    return runWrite(createSampleTeam, (teamId) =>
+      navigation.navigate('TeamDetail', { teamId, tab: 'statistics' }),
+    );
   }
 
   return <Button label={t('exploreSample')} tone="neutral" onPress={openSampleTeam} />;
