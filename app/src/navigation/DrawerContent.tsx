@@ -5,7 +5,7 @@ import House from 'lucide-react-native/icons/house';
 import Mail from 'lucide-react-native/icons/mail';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,7 +21,10 @@ import { Text } from '../ui/Text';
 import { GRID_FONT_SCALE, SPACING, useTheme } from '../ui/theme';
 import type { Routes } from './routes';
 
-export function DrawerContent({ navigation }: DrawerContentComponentProps): ReactNode {
+/** Memoized, because the drawer's navigator renders again whenever a screen opens or closes. */
+export const DrawerContent = memo(function DrawerContent({
+  navigation,
+}: Pick<DrawerContentComponentProps, 'navigation'>): ReactNode {
   const { t } = useTranslation(['teams', 'common']);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -91,7 +94,7 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps): Reac
       </ScrollView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { padding: SPACING.lg + 2 },

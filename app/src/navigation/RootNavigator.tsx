@@ -26,7 +26,7 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer theme={theme}>
       <Drawer.Navigator
-        drawerContent={(props) => <DrawerContent {...props} />}
+        drawerContent={({ navigation }) => <DrawerContent navigation={navigation} />}
         screenOptions={({ route }) => ({
           headerShown: false,
           drawerType: 'front',
