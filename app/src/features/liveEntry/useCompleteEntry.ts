@@ -41,17 +41,16 @@ export function useCompleteEntry({ game, actions, players }: GameDetail): EntryC
   ): Promise<void> {
     if (store.getState().submittedEntryId === entry.id) return;
     store.setState({ submittedEntryId: entry.id });
-    const isSaved = await runWrite(work, (result) => {
-      onCommit(result);
-      blockTouches();
-    });
+    const isSaved = await runWrite(work, onCommit);
     if (!isSaved) store.setState({ submittedEntryId: null });
   }
 
   /** During a slow write, the user may have opened another step. */
   function closeEntry(entryId: string): void {
     const { step, setStep } = store.getState();
-    if (getEntryId(step) === entryId) setStep(null);
+    if (getEntryId(step) !== entryId) return;
+    setStep(null);
+    blockTouches();
   }
 
   function showEvent(event: GameEvent): void {

@@ -4,7 +4,7 @@ import type { GameEvent } from '@hockey/core/records/gameEvent';
 import { describeEventPlayer } from '@hockey/core/statistics/describeEvent';
 import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UI_TRANSLATOR } from '../../../i18n/i18n';
 import { IconBadge } from '../../../ui/Badge';
@@ -43,6 +43,9 @@ export function RecordedPage({
   const { t } = useTranslation('liveEntry');
   const hasLargeText = useHasLargeText();
   const undoEntry = useUndoEntry(detail.game);
+  const blockTouches = useOverlayStore((state) => state.blockTouches);
+  // This page replaces the target of tap 2.
+  useLayoutEffect(() => blockTouches(), [blockTouches]);
   return (
     <SheetPage
       title={title}
