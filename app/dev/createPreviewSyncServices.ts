@@ -42,6 +42,7 @@ export function readFakeServerState(): FakeServerState {
 /** Local storage lets every tab, and so every preview device, reach the same fake server. */
 export function withFakeServerState(work: (state: FakeServerState) => object): Promise<object> {
   assertOnline();
+  if (isSwitchOn('isUpgradeRequired')) throw new ApiError('upgrade_required');
   return navigator.locks.request(FAKE_STATE_KEY, () => {
     const state = readFakeServerState();
     const previousJson = JSON.stringify(state);

@@ -12,6 +12,7 @@ export const FIXTURE_SWITCHES = [
   { name: 'isStorageSlow', label: 'Storage slow' },
   { name: 'isStorageUnreadable', label: 'Storage unreadable' },
   { name: 'shouldLiveEntryCrash', label: 'Live entry crashes' },
+  { name: 'isUpgradeRequired', label: 'Server needs a newer app' },
   { name: 'hasNoServer', label: 'No server, after a reload' },
 ] as const;
 

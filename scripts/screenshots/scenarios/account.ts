@@ -178,4 +178,21 @@ export const ACCOUNT_SCENARIOS: Scenario[] = [
       await owner.captureState('members-offline', 'Cannot reach the server');
     },
   },
+  {
+    name: 'remote-changes',
+    fixture: 'empty',
+    async runSteps(app, openDevice) {
+      const owner = await openDevice('live');
+      await inviteMember(owner, app);
+      await acceptInvitation(app);
+      await app.pressButtons('Resume game');
+      await owner.pressButtons('Back', 'Back', 'Resume game', 'End game', 'End game');
+      await app.captureState('game-ended', 'This game has ended');
+      await app.pressButtons('Back');
+      await app.setSwitch('isUpgradeRequired', true);
+      await app.page.evaluate(() => dispatchEvent(new Event('online')));
+      await app.pressButtons('Update needed');
+      await app.captureState('update-needed', 'Update the app to keep syncing');
+    },
+  },
 ];

@@ -71,6 +71,17 @@ export const LIVE_ENTRY_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'no-goalie',
+    fixture: 'live',
+    async runSteps(app) {
+      await app.pressButtons('New game, Ice Wolves');
+      await app.fillFields({ Opponent: 'Polar Foxes' });
+      await app.pressControl('radio', 'Decide later');
+      await app.pressButtons('Start game', /^Change goalie/);
+      await app.captureState('starter', 'Who started in goal?');
+    },
+  },
+  {
     name: 'whole-game',
     fixture: 'live',
     async runSteps(app) {
