@@ -6,7 +6,7 @@ export default defineConfig({
   testMatch: '**/*.spec.ts',
   globalSetup: './e2e/support/setUpPreview.ts',
   reporter: 'list',
-  workers: 2,
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {

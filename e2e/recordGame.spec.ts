@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createTeam, startGame, test } from './support/appActions';
+import { createTeam, pressTwice, startGame, test } from './support/appActions';
 
 const PLAYERS = [
   [9, 'Novak'],
@@ -36,7 +36,7 @@ test('the second tap of a double tap does not mark a location', async ({ app }) 
   await startGame(app);
   await app.pressButtons('Shot on goal');
 
-  await app.getControl('17 Lindqvist').dblclick({ delay: 40 });
+  await pressTwice(app, '17 Lindqvist');
   await app.pressButtons('Skip', /Shot on goal, 17 Lindqvist/);
 
   await expect(app.getControl('Location, None')).toBeVisible();
@@ -47,7 +47,7 @@ test('a double tap on Save records one save', async ({ app }) => {
   await startGame(app);
   await app.pressButtons(/^Change goalie/, '9 Novak');
 
-  await app.getControl('Save').dblclick({ delay: 40 });
+  await pressTwice(app, 'Save');
   await app.pressButtons('Block', '17 Lindqvist');
 
   await app.getControl(/Block, 17 Lindqvist/).waitFor();

@@ -24,6 +24,14 @@ export async function createTeam(app, players) {
   await app.pressButtons('Close', 'Back');
 }
 
+/** Pauses the page's timers, so that the taps count as a double tap on a slow machine too. */
+export async function pressTwice(app, name) {
+  await app.getControl(name).click({ trial: true });
+  await app.page.clock.pauseAt(Date.now() + 10_000);
+  await app.getControl(name).dblclick({ delay: 100 });
+  await app.page.clock.resume();
+}
+
 /** From Home, starts a game against the River Hawks. */
 export async function startGame(app) {
   await app.pressButtons('New game, Ice Wolves');
