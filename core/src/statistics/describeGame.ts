@@ -6,7 +6,10 @@ import type { Game } from '../records/game';
 import type { BoxScore } from './boxScore';
 
 /** Returns "Live", "Final", "Final · OT" or "Final · SO". */
-export function describeGameStatus({ status, ending }: BoxScore, { t }: Translator): string {
+export function describeGameStatus(
+  { status, ending }: Pick<BoxScore, 'status' | 'ending'>,
+  { t }: Translator,
+): string {
   const hasExtraTime = ending === 'overtime' || ending === 'shootout';
   return joinLabels([
     t(`game.status.${status}`),

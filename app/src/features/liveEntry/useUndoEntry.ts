@@ -1,8 +1,8 @@
 import { getGameKey, type Game } from '@hockey/core/records/game';
+import { useRef } from 'react';
 import { undoLastEntry } from '../../data/undoEntries';
 import { useWrite } from '../../state/useWrite';
 import { useOverlayStore } from '../../ui/overlayStore';
-import { useRef } from 'react';
 import { useSetStep } from './entryStore';
 
 export function useUndoEntry(game: Game): () => Promise<void> {
